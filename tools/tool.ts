@@ -1,7 +1,9 @@
 // A maintainer's way into the app's core: `npm run -s tool -- VERB FILE...`. See docs/measurements.md.
 type Verb = () => Promise<{ run: (files: string[]) => Promise<void> }>;
 
-const verbs: Record<string, Verb> = {};
+const verbs: Record<string, Verb> = {
+  extract: () => import('./verbs/extract'),
+};
 
 const [name = '', ...files] = process.argv.slice(2);
 const verb = verbs[name];

@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+import { parseFragment, serialize } from 'parse5';
+import { describe, expect, it } from 'vitest';
+import { cleanHtml, htmlToText, textToHtml } from './clean-html';
+
+const BASE = 'https://example.org/notes/basil';
+const clean = (html) => cleanHtml(html, BASE).html;
+
+const LANGUAGE = ['id', 'lang', 'dir'];
+const MATH = 'display displaystyle mathvariant stretchy accent linethickness width columnspan rowspan'.split(
+  ' ',
+);
+const allow = (tags, attributes) => tags.split(' ').map((tag) => [tag, attributes]);
+const ALLOWED = new Map([
+  ...allow('p h2 h3 h4 h5 h6 blockquote pre ul li dl dt dd figure figcaption caption tr', LANGUAGE),
+  ...allow('em strong code kbd sub sup s u small q cite span ruby rt', LANGUAGE),
+  ...allow('br hr tbody', []),
+  ...allow('td th', [...LANGUAGE, 'colspan', 'rowspan']),
+  ...allow('math mi mn mo ms mtext mrow mfrac msup', MATH),
+  ['a', [...LANGUAGE, 'href']],
+  ['ol', [...LANGUAGE, 'start']],
+  ['table', [...LANGUAGE, 'role']],
+  ['img', ['src', 'alt', 'width', 'height']],
+]);
+
+const nodesOf = (node) => [node, ...(node.childNodes ?? []).flatMap(nodesOf)];
+const browserText = (html) =>
+  nodesOf(parseFragment(html))
+    .map((node) => node.value ?? '')
+    .join('');
+
+const tag = fc.constantFrom(
+  ...`p div span a a b i em pre code ul ol li li dl dt dd table table tr tr td td th caption tbody h1 h3 blockquote br br hr
+  img figure figcaption ruby rt rp math mi mtext mfrac msup mglyph annotation-xml svg script style iframe form select
+  textarea noscript template title sup video object base meta xmp`.split(/\s+/),
+);
+const attribute = fc.constantFrom(
+  ...['', '', ' href="/a?b=1&c=2"', ' href="java\nscript:alert(1)"', ' href="#x"', ' id="x"', ' id="n-y"'],
+  ...[
+    ' src="/a.png"',
+    ' src="javascript:alert(1)"',
+    ' onclick="alert(1)"',
+    ' style="color:red"',
+    ' role="table"',
+  ],
+  ...[
+    ' lang="he" dir="rtl"',
+    ' lang="x&quot; onload=&quot;y"',
+    ' src="b.png" alt="&quot;><script>"',
+    ' colspan=2',
+  ],
+);
+const piece = fc.oneof(
+  { weight: 4, arbitrary: fc.tuple(tag, attribute).map(([name, attributes]) => `<${name}${attributes}>`) },
+  { weight: 2, arbitrary: tag.map((name) => `</${name}>`) },
+  {
+    weight: 4,
+    arbitrary: fc.constantFrom(
+      'word',
+      ' two  words ',
+      '\n',
+      '\r\n',
+      '\t',
+      '&nbsp;',
+      '&lt;b&gt;',
+      '&#0;',
+      '&#13;',
+      '\0',
+      '語',
+    ),
+  },
+  { weight: 1, arbitrary: fc.constantFrom('<!--', '-->', '<', '>', '"', '&', '<![CDATA[', '&shy;') },
+  { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: 4 }) },
+);
+const soup = fc.array(piece, { maxLength: 40, size: 'max' }).map((pieces) => pieces.join(''));
+const holds = (check) => fc.assert(fc.property(soup, check), { seed: 7, numRuns: 2000 });
+
+describe('for any input, the cleaned HTML', () => {
+  it('holds only what the list allows, as a second parser reads it', () => {
+    holds((source) => {
+      for (const node of nodesOf(parseFragment(clean(source))).slice(1)) {
+        if (node.nodeName === '#text') continue;
+        expect([...ALLOWED.keys()]).toContain(node.nodeName);
+        for (const { name, value } of node.attrs) {
+          expect(ALLOWED.get(node.nodeName)).toContain(name);
+          if (name === 'href' || name === 'src') expect(value).toMatch(/^(https:\/\/|#n-)/);
+        }
+      }
+    });
+  });
+
+  it('has exactly the text that a browser finds in it', () => {
+    holds((source) => {
+      const { html, text } = cleanHtml(source, BASE);
+      expect(browserText(html)).toBe(text);
+      expect(htmlToText(html)).toBe(text);
+    });
+  });
+
+  it('needs no repair by a browser', () => {
+    const tags = (html) => html.replace(/="[^"]*"|<\/?tbody>/g, '').match(/<[^>]+>/g);
+    holds((source) => {
+      const html = clean(source);
+      expect(tags(serialize(parseFragment(html)))).toEqual(tags(html));
+    });
+  });
+
+  it('passes through again unchanged', () => {
+    holds((source) => {
+      const article = cleanHtml(source, BASE);
+      expect(cleanHtml(article.html, null)).toEqual(article);
+    });
+  });
+});
+
+it('turns plain text into paragraphs and keeps its markup as text', () => {
+  expect(textToHtml('One <b>\r\ntwo\n\n\nThree & four')).toBe(
+    '<p>One &lt;b&gt;<br>\ntwo</p>\n<p>Three &amp; four</p>\n',
+  );
+});

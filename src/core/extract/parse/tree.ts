@@ -1,0 +1,100 @@
+import type { Steps } from '../steps';
+
+export interface Element {
+  tag: string;
+  attributes: Record<string, string | undefined>;
+  children: Node[];
+  parent: Element | null;
+  /** The place in `Tree.elements`. Its descendants are those after it, up to `lastIndex`. */
+  index: number;
+  lastIndex: number;
+  /** Left out of the article, with all that it holds. */
+  dropped: boolean;
+}
+
+export interface Text {
+  tag: null;
+  text: string;
+  dropped: boolean;
+}
+
+export type Node = Element | Text;
+
+export interface Tree {
+  root: Element;
+  /** In document order, from the root on. */
+  elements: Element[];
+  /** The source of each JSON-LD script. */
+  linkedData: string[];
+  hasScripts: boolean;
+}
+
+export function elementsNamed(tree: Tree, tag: string): Element[] {
+  return tree.elements.filter((element) => element.tag === tag);
+}
+
+export function descendants(tree: Tree, element: Element, limit = Infinity): Element[] {
+  return tree.elements.slice(element.index + 1, Math.min(element.lastIndex, element.index + limit) + 1);
+}
+
+export function contains(outer: Element, inner: Element): boolean {
+  return outer.index <= inner.index && inner.index <= outer.lastIndex;
+}
+
+/** The class and id, which say what the page's author took an element to be. */
+export function namesOf({ attributes }: Element): string {
+  return `${attributes.class ?? ''} ${attributes.id ?? ''}`;
+}
+
+export function squash(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+const MAX_LABEL_NODES = 200;
+
+/** The text of something short, such as a heading or a link. It reads no further than a label could go. */
+export function labelOf(element: Element): string {
+  let label = '';
+  let nodesLeft = MAX_LABEL_NODES;
+  const read = (node: Node): boolean => {
+    if (node.tag === null) label += node.text.slice(0, 2000);
+    else if (node.tag === 'br' || node.tag === 'div' || node.tag === 'p') label += ' ';
+    return --nodesLeft > 0 && (node.tag === null || node.children.every(read));
+  };
+  read(element);
+  return squash(label);
+}
+
+export interface Visitor {
+  /** Returns whether to go inside. Only then is `leave` called. */
+  enter(element: Element): boolean;
+  leave(element: Element): void;
+  text(node: Text): void;
+}
+
+const NODES_PER_STEP = 400;
+
+/** Visits what lies under `root` and has not been dropped, in document order. */
+export function* walk(root: Element, visitor: Visitor): Steps<void> {
+  const resumeAt: number[] = [];
+  let element = root;
+  let position = 0;
+  for (let visited = 1; ; visited++) {
+    if (visited % NODES_PER_STEP === 0) yield;
+    const node = element.children[position++];
+    if (node === undefined) {
+      if (element === root) return;
+      visitor.leave(element);
+      element = element.parent ?? root;
+      position = resumeAt.pop() ?? 0;
+    } else if (node.dropped) {
+      continue;
+    } else if (node.tag === null) {
+      visitor.text(node);
+    } else if (visitor.enter(node)) {
+      resumeAt.push(position);
+      element = node;
+      position = 0;
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import { createPacer } from '../pace';
+
+/** Work that yields wherever it may be paused, so that one body of code serves both runners below. */
+export type Steps<Result> = Generator<void, Result, void>;
+
+export async function runPaced<Result>(steps: Steps<Result>, signal?: AbortSignal): Promise<Result> {
+  const pace = createPacer(signal);
+  for (;;) {
+    await pace();
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+export function runAtOnce<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+const BATCH_SIZE = 200;
+
+/** Visits each item, with a pause after every batch. */
+export function* inBatches<Item>(
+  items: readonly Item[],
+  visit: (item: Item, index: number) => void,
+): Steps<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    const end = Math.min(items.length, start + BATCH_SIZE);
+    for (let index = start; index < end; index++) visit(items[index] as Item, index);
+    yield;
+  }
+}

@@ -1,0 +1,47 @@
+/**
+ * What a block holds. `paragraphs` wraps all text in p; `mixed` leaves its first line bare, as lists
+ * and tables expect; `line` and `code` hold no blocks; `parts` holds only the parts named for it.
+ */
+export type Holds = 'paragraphs' | 'mixed' | 'line' | 'code' | 'parts';
+
+export interface BlockRule {
+  holds: Holds;
+  /** The only block that this one may stand in. */
+  parent?: string;
+  /** The part that takes in stray content. */
+  defaultPart?: string;
+}
+
+/** Every block that may be written, besides p and hr. The rules keep a parser from moving anything. */
+export const BLOCK_RULES: ReadonlyMap<string, BlockRule> = new Map<string, BlockRule>([
+  ...['h2', 'h3', 'h4', 'h5', 'h6'].map((tag): [string, BlockRule] => [tag, { holds: 'line' }]),
+  ['blockquote', { holds: 'paragraphs' }],
+  ['figure', { holds: 'mixed' }],
+  ['figcaption', { holds: 'line' }],
+  ['pre', { holds: 'code' }],
+  ['ul', { holds: 'parts', defaultPart: 'li' }],
+  ['ol', { holds: 'parts', defaultPart: 'li' }],
+  ['li', { holds: 'mixed', parent: 'ul ol' }],
+  ['dl', { holds: 'parts', defaultPart: 'dd' }],
+  ['dt', { holds: 'line', parent: 'dl' }],
+  ['dd', { holds: 'mixed', parent: 'dl' }],
+  ['table', { holds: 'parts', defaultPart: 'tr' }],
+  ['caption', { holds: 'line', parent: 'table' }],
+  ['tr', { holds: 'parts', parent: 'table', defaultPart: 'td' }],
+  ['th', { holds: 'mixed', parent: 'tr' }],
+  ['td', { holds: 'mixed', parent: 'tr' }],
+]);
+
+/** The inline element written for each one read. */
+export const INLINE_TAGS: ReadonlyMap<string, string> = new Map([
+  ...'a em strong code kbd sub sup s u small q cite ruby rt'
+    .split(' ')
+    .map((tag): [string, string] => [tag, tag]),
+  ...Object.entries({ i: 'em', var: 'em', dfn: 'em', b: 'strong', tt: 'code', samp: 'code' }),
+  ...Object.entries({ del: 's', strike: 's', ins: 'u' }),
+]);
+
+export const LINK_PROTOCOLS = /^(https?|mailto|tel):$/;
+export const LANGUAGE_TAG = /^[a-z]{2,3}(-[a-z\d]{2,8}){0,3}$/i;
+/** Keeps an article's ids apart from those of the page that shows it. */
+export const ID_PREFIX = 'n-';

@@ -1,0 +1,70 @@
+import { webAddress } from '../addresses';
+import type { Element } from '../parse/tree';
+
+/** A 390-point screen at 3x shows a column about this many pixels wide; more only costs storage. */
+const WANTED_WIDTH = 1000;
+const PIXELS_PER_DENSITY = WANTED_WIDTH / 2;
+const LAZY_SOURCES = [
+  'data-src',
+  'data-lazy-src',
+  'data-original',
+  'data-lazy',
+  'data-url',
+  'data-actualsrc',
+];
+const SOURCE_SETS = ['data-srcset', 'data-lazy-srcset', 'srcset'];
+const PLACEHOLDER =
+  /\/(?:[\w-]*[_-])?(?:spacer|blank|pixel|1x1|transparent|placeholder|lazy|loading|clear|beacon)\.(?:gif|png|svg)(?:$|\?)/i;
+const TRACKER =
+  /\/(?:pixel|beacon|track|tr|collect|impression|open|piwik|matomo)(?:\.php|\.gif)?\/?\?|\/\/(?:pixel|stats?|counter|analytics|track(?:ing)?)\./i;
+const INLINE_PICTURE = /^data:image\/(?:png|jpeg|gif|webp|avif);base64,[a-z\d+/]+={0,2}$/i;
+/** Shorter inline pictures are blurred stand-ins for one that a script would load. */
+const MIN_INLINE_LENGTH = 1500;
+
+/** The address of the picture that suits a phone, or null for a tracking pixel or a placeholder. */
+export function choosePicture(image: Element, base: string | null): string | null {
+  const { attributes } = image;
+  if (isTiny(attributes.width) || isTiny(attributes.height)) return null;
+  const references = [
+    ...SOURCE_SETS.map((name) => chooseFromSet(attributes[name])),
+    ...LAZY_SOURCES.map((name) => attributes[name]),
+    ...sourcesBeside(image).map((source) =>
+      chooseFromSet(source.attributes['data-srcset'] ?? source.attributes.srcset),
+    ),
+    attributes.src,
+  ];
+  for (const reference of references) {
+    const address = webAddress(reference, base);
+    if (address && !PLACEHOLDER.test(address) && !TRACKER.test(address)) return address;
+  }
+  const { src = '' } = attributes;
+  return src.length >= MIN_INLINE_LENGTH && INLINE_PICTURE.test(src) ? src : null;
+}
+
+function isTiny(size: string | undefined): boolean {
+  return size !== undefined && /^[0-2](px)?$/.test(size);
+}
+
+/** The alternatives of a `picture`, without those in formats that some phones can't show. */
+function sourcesBeside({ parent }: Element): Element[] {
+  if (parent?.tag !== 'picture') return [];
+  return parent.children
+    .slice(0, 12)
+    .filter(
+      (node): node is Element => node.tag === 'source' && !/avif|jxl|heic/.test(node.attributes.type ?? ''),
+    );
+}
+
+/** The smallest candidate that is wide enough, or else the widest. */
+function chooseFromSet(sourceSet: string | undefined): string | undefined {
+  if (!sourceSet || sourceSet.startsWith('data:')) return undefined;
+  // An address may hold commas, so only white space or a size ends one.
+  const matches = sourceSet.slice(0, 20_000).matchAll(/[\s,]*(\S+)(?:\s+([\d.]+)([wx]))?/gy);
+  const candidates = [...matches]
+    .map(([, reference = '', size = '1', unit]) => ({
+      reference: reference.replace(/,$/, ''),
+      width: Number(size) * (unit === 'w' ? 1 : PIXELS_PER_DENSITY),
+    }))
+    .sort((a, b) => a.width - b.width);
+  return (candidates.find(({ width }) => width >= WANTED_WIDTH * 0.9) ?? candidates.at(-1))?.reference;
+}

@@ -1,0 +1,156 @@
+import { countWords } from '../count-words';
+import { BLOCK_TAGS, EMBED_TAGS, UNREAD_TAGS, isDataTable } from '../parse/tags';
+import { type Element, type Text, type Tree, type Visitor, squash, walk } from '../parse/tree';
+import type { Steps } from '../steps';
+import { BLOCK_RULES, INLINE_TAGS, LANGUAGE_TAG } from './allow-list';
+import { ArticleWriter } from './article-writer';
+import { describeEmbed } from './embeds';
+import { attribute, wholeNumberAttribute, withoutControls } from './escape';
+import { type Links, readLinks } from './links';
+import { choosePicture } from './pictures';
+import { writeMath } from './write-math';
+
+export interface Article {
+  html: string;
+  /** Exactly the text nodes of `html`, as a browser parses it. */
+  text: string;
+  wordCount: number;
+  /** The http(s) `src` of each picture, in order, without repeats. */
+  pictures: string[];
+}
+
+/** Writes what has not been dropped from the tree. Nothing is copied: every tag is made from the allow-list. */
+export function* writeArticle(tree: Tree, base: string | null): Steps<Article> {
+  const visitor = new WritingVisitor(tree, base);
+  yield* walk(tree.root, visitor);
+  const { writer, pictures } = visitor;
+  writer.closeBlocks(1);
+  writer.endLine();
+  return {
+    html: writer.html,
+    text: writer.text,
+    wordCount: countWords(writer.text),
+    pictures: [...pictures],
+  };
+}
+
+class WritingVisitor implements Visitor {
+  readonly writer = new ArticleWriter();
+  readonly pictures = new Set<string>();
+  private readonly links: Links;
+  /** For each element entered, what to do on leaving it. */
+  private readonly endings: ((() => void) | null)[] = [];
+
+  constructor(
+    private readonly tree: Tree,
+    private readonly base: string | null,
+  ) {
+    this.links = readLinks(tree, base);
+  }
+
+  text(node: Text): void {
+    this.writer.addText(node.text);
+  }
+
+  enter(element: Element): boolean {
+    const { tag } = element;
+    if (UNREAD_TAGS.has(tag) || this.writeWhole(element)) return false;
+    this.endings.push(BLOCK_TAGS.has(tag) ? this.openBlock(element) : this.openInline(element));
+    return true;
+  }
+
+  leave(): void {
+    this.endings.pop()?.();
+  }
+
+  /** Writes an element that is not walked into, and returns whether it was one. */
+  private writeWhole(element: Element): boolean {
+    const { tag } = element;
+    if (tag === 'br') this.writer.addLineBreak();
+    else if (tag === 'hr') this.writer.addRule();
+    else if (tag === 'img' || tag === 'amp-img') this.writePicture(element);
+    else if (tag === 'math') this.writeFormula(element);
+    else if (EMBED_TAGS.has(tag)) this.writeEmbed(element);
+    else return false;
+    return true;
+  }
+
+  private openBlock(element: Element): () => void {
+    const { writer } = this;
+    const tag = element.tag === 'h1' ? 'h2' : element.tag;
+    const id = this.links.claimId(element);
+    const outerLanguage = writer.paragraphAttributes;
+    const language = tag === 'body' ? '' : languageAttributes(element) || outerLanguage;
+    const isKept = BLOCK_RULES.has(tag) && (tag !== 'table' || isDataTable(this.tree, element));
+    const depth = isKept
+      ? writer.openBlock(tag, attribute('id', id) + language + blockAttributes(element))
+      : null;
+    if (depth === null) {
+      writer.endLine();
+      if (id) writer.addAnchor(id);
+    }
+    writer.paragraphAttributes = depth === null ? language : '';
+    return () => {
+      if (depth === null) writer.endLine();
+      else writer.closeBlocks(depth);
+      writer.paragraphAttributes = outerLanguage;
+    };
+  }
+
+  private openInline(element: Element): (() => void) | null {
+    const id = this.links.claimId(element);
+    const href = element.tag === 'a' ? this.links.hrefOf(element) : null;
+    const language = element.tag === 'html' ? '' : languageAttributes(element);
+    const known = element.tag === 'a' && !href ? undefined : INLINE_TAGS.get(element.tag);
+    const tag = known ?? (language ? 'span' : undefined);
+    if (tag && this.writer.openInline(tag, attribute('id', id) + attribute('href', href) + language)) {
+      return () => this.writer.closeInline();
+    }
+    if (id) this.writer.addAnchor(id);
+    return null;
+  }
+
+  private writePicture(image: Element): void {
+    const src = choosePicture(image, this.base);
+    if (!src || this.writer.isInCode) return;
+    const { alt = '', width, height } = image.attributes;
+    const size = wholeNumberAttribute('width', width) + wholeNumberAttribute('height', height);
+    const description = squash(withoutControls(alt).slice(0, 500));
+    this.writer.addMarkup(`<img${attribute('src', src)}${attribute('alt', description)}${size}>`, '');
+    if (!src.startsWith('data:')) this.pictures.add(src);
+  }
+
+  private writeFormula(math: Element): void {
+    const { html, text } = writeMath(math);
+    if (this.writer.isInCode) this.writer.addText(text);
+    else if (text) this.writer.addMarkup(html, text);
+  }
+
+  private writeEmbed(embed: Element): void {
+    const link = describeEmbed(embed, this.base);
+    if (!link) return;
+    this.writer.endLine();
+    const isOpen = this.writer.openInline('a', attribute('href', link.href));
+    this.writer.addText(link.label);
+    if (isOpen) this.writer.closeInline();
+    this.writer.endLine();
+  }
+}
+
+function languageAttributes({ attributes: { lang, dir } }: Element): string {
+  if (lang === undefined && dir === undefined) return '';
+  return (
+    attribute('lang', LANGUAGE_TAG.exec(lang ?? '')?.[0]) +
+    attribute('dir', /^(?:ltr|rtl)$/.exec(dir?.toLowerCase() ?? '')?.[0])
+  );
+}
+
+function blockAttributes({ tag, attributes }: Element): string {
+  // The role settles that this is a data table, should the article be cleaned again.
+  if (tag === 'table') return ' role="table"';
+  if (tag === 'ol') return wholeNumberAttribute('start', attributes.start);
+  if (tag !== 'td' && tag !== 'th') return '';
+  return (
+    wholeNumberAttribute('colspan', attributes.colspan) + wholeNumberAttribute('rowspan', attributes.rowspan)
+  );
+}
