@@ -1,0 +1,57 @@
+import type { IncomingShare } from '../core/ports';
+import { fileSourceOf } from './web/file-source';
+import { SHARE_PATH, addToInbox, readOldestInInbox, removeFromInbox } from './web/share-inbox';
+
+type Receive = (share: IncomingShare) => Promise<void>;
+
+// This runs as the page loads, so that the address is clean even when the library cannot be opened.
+const addressTaken = takeShareFromAddress();
+
+/** Delivers what was sent to /share, and what is pasted or dropped outside a text field. */
+export function watchShares(receive: Receive): () => void {
+  const watching = new AbortController();
+  const { signal } = watching;
+
+  function take(event: Event, data: DataTransfer | null): void {
+    if (!data || event.defaultPrevented) return;
+    const files = Array.from(data.files, fileSourceOf);
+    // A file dropped on a text field would otherwise replace the app in its tab.
+    if (isTextField(event.target) && !(event.type === 'drop' && files.length > 0)) return;
+    const text = data.getData('text/plain') || data.getData('text/uri-list');
+    if (files.length === 0 && !text.trim()) return;
+    event.preventDefault();
+    // The text that comes with a copied file is only its name or address.
+    void receive(files.length > 0 ? { files } : { text, files });
+  }
+
+  document.addEventListener('paste', (event) => take(event, event.clipboardData), { signal });
+  document.addEventListener('drop', (event) => take(event, event.dataTransfer), { signal });
+  document.addEventListener('dragover', (event) => event.preventDefault(), { signal });
+  // Dragging the app's own pictures or words would offer to save them again.
+  document.addEventListener('dragstart', (event) => isTextField(event.target) || event.preventDefault(), {
+    signal,
+  });
+  void deliverInbox(receive, signal);
+  return () => watching.abort();
+}
+
+async function takeShareFromAddress(): Promise<void> {
+  if (location.pathname !== SHARE_PATH) return;
+  // Stored first: a reload finds the share either in the address or in the inbox.
+  await addToInbox(new URLSearchParams(location.search));
+  history.replaceState(history.state, '', '/');
+}
+
+async function deliverInbox(receive: Receive, signal: AbortSignal): Promise<void> {
+  await addressTaken;
+  for (;;) {
+    const waiting = await readOldestInInbox();
+    if (!waiting || signal.aborted) return;
+    await receive(waiting.share);
+    await removeFromInbox(waiting.id);
+  }
+}
+
+function isTextField(target: EventTarget | null): boolean {
+  return target instanceof HTMLElement && (target.isContentEditable || target.matches('input, textarea'));
+}

@@ -1,0 +1,99 @@
+import { Factory, SQLITE_NOTADB, SQLITE_ROW } from '@journeyapps/wa-sqlite';
+import createModule from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs';
+import { AppError } from '../../core/errors';
+import type { SqlValue } from '../../core/ports';
+import { OpfsVfs, type SyncFile } from './opfs-vfs';
+import type { SqlTable } from './sql-protocol';
+import { bindValue, readRow, type Wasm, type WasmModule } from './sql-values';
+
+const VFS_NAME = 'opfs';
+const CACHED_STATEMENTS = 200;
+
+export interface CipherDatabase {
+  execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlTable>;
+  close(): Promise<void>;
+}
+
+// Compiling starts with the worker, while the files are still being opened.
+const loading = createModule() as Promise<WasmModule>;
+
+/** Opens a SQLCipher 4 database on its files, which are given by name. */
+export async function openCipherDatabase(
+  name: string,
+  keyHex: string,
+  files: ReadonlyMap<string, SyncFile>,
+): Promise<CipherDatabase> {
+  const module = await loading;
+  const sqlite = Factory(module);
+  sqlite.vfs_register(new OpfsVfs(VFS_NAME, module, files), true);
+  module.ccall('sqlite3mc_vfs_create', 'number', ['string', 'number'], [VFS_NAME, 1]);
+  const database = withStatementCache({ module, sqlite }, await sqlite.open_v2(name));
+
+  await database.execute(`PRAGMA cipher = 'sqlcipher'`);
+  await database.execute('PRAGMA legacy = 4');
+  const keyed = await database.execute(`PRAGMA key = "x'${keyHex}'"`);
+  if (keyed.rows[0]?.[0] !== 'ok') throw new AppError('no-cipher', 'This build cannot encrypt the library.');
+  try {
+    await database.execute('PRAGMA temp_store = MEMORY');
+    // Without shared memory, WAL needs the exclusive mode.
+    await database.execute('PRAGMA locking_mode = EXCLUSIVE');
+    await database.execute('PRAGMA journal_mode = WAL');
+  } catch (cause) {
+    if ((cause as { code?: number }).code !== SQLITE_NOTADB) throw cause;
+    throw new AppError('wrong-key', 'The key does not fit this library.', { cause });
+  }
+  return database;
+}
+
+function withStatementCache(wasm: Wasm, db: number): CipherDatabase {
+  const { sqlite } = wasm;
+  /** Idle statements by their SQL, least recently used first. */
+  const idle = new Map<string, number>();
+
+  async function prepare(sql: string): Promise<number> {
+    for await (const statement of sqlite.statements(db, sql, { unscoped: true })) return statement;
+    throw new Error('The SQL holds no statement.');
+  }
+
+  async function keep(sql: string, statement: number): Promise<void> {
+    await sqlite.reset(statement);
+    sqlite.clear_bindings(statement);
+    idle.set(sql, statement);
+    await evictDownTo(CACHED_STATEMENTS);
+  }
+
+  async function evictDownTo(count: number): Promise<void> {
+    for (const [sql, statement] of idle) {
+      if (idle.size <= count) return;
+      idle.delete(sql);
+      await sqlite.finalize(statement);
+    }
+  }
+
+  async function run(statement: number, parameters: readonly SqlValue[]): Promise<SqlValue[][]> {
+    parameters.forEach((value, index) => bindValue(wasm, statement, index + 1, value));
+    const rows: SqlValue[][] = [];
+    while ((await sqlite.step(statement)) === SQLITE_ROW) rows.push(readRow(wasm, statement));
+    return rows;
+  }
+
+  return {
+    async execute(sql, parameters = []) {
+      const statement = idle.get(sql) ?? (await prepare(sql));
+      idle.delete(sql);
+      let reusable = false;
+      try {
+        const rows = await run(statement, parameters);
+        // Many pragmas do their work when they are prepared.
+        reusable = !/^\s*pragma/i.test(sql);
+        return { columns: sqlite.column_names(statement), rows, changes: sqlite.changes(db) };
+      } finally {
+        await (reusable ? keep(sql, statement) : sqlite.finalize(statement));
+      }
+    },
+    async close() {
+      await evictDownTo(0);
+      await sqlite.close(db);
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { AppError } from '../../core/errors';
+
+const RELEASE_WAIT_MS = 10_000;
+const RETRY_MS = 25;
+
+/** A database's files, the main one last: while that is in place, an interrupted move can be repeated. */
+export const FILE_SUFFIXES = ['-journal', '-wal', ''];
+
+export async function databaseFolder(): Promise<FileSystemDirectoryHandle> {
+  const root = await navigator.storage.getDirectory();
+  return root.getDirectoryHandle('databases', { create: true });
+}
+
+/** Repeats `use` until a worker that is going away, after a reload or in another tab, lets go of the file. */
+export async function onceReleased<T>(use: () => Promise<T>): Promise<T> {
+  const deadline = Date.now() + RELEASE_WAIT_MS;
+  for (;;) {
+    try {
+      return await use();
+    } catch (cause) {
+      if (!(cause instanceof DOMException && cause.name === 'NoModificationAllowedError')) throw cause;
+      if (Date.now() > deadline) {
+        throw new AppError('in-use', 'Another tab still holds the library. Close that tab and try again.', {
+          cause,
+        });
+      }
+      await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    }
+  }
+}

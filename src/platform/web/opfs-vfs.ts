@@ -1,0 +1,95 @@
+import { FacadeVFS } from '@journeyapps/wa-sqlite/src/FacadeVFS.js';
+import {
+  SQLITE_CANTOPEN,
+  SQLITE_FULL,
+  SQLITE_IOERR,
+  SQLITE_IOERR_SHORT_READ,
+  SQLITE_OK,
+} from '@journeyapps/wa-sqlite/src/sqlite-constants.js';
+
+/** The part of FileSystemSyncAccessHandle, which only workers have, that SQLite needs. */
+export interface SyncFile {
+  read(into: Uint8Array, options: { at: number }): number;
+  write(bytes: Uint8Array, options: { at: number }): number;
+  truncate(size: number): void;
+  getSize(): number;
+  flush(): void;
+  close(): void;
+}
+
+/**
+ * SQLite's file system, over files that are already open. wa-sqlite's own AccessHandlePoolVFS can
+ * neither list nor rename a database, and throws through SQLite when the disk is full.
+ */
+export class OpfsVfs extends FacadeVFS {
+  private readonly filesById = new Map<number, SyncFile>();
+
+  constructor(
+    name: string,
+    module: unknown,
+    private readonly files: ReadonlyMap<string, SyncFile>,
+  ) {
+    super(name, module);
+  }
+
+  jOpen(path: string, id: number, flags: number, flagsOut: DataView): number {
+    const file = this.files.get(path);
+    if (!file) return SQLITE_CANTOPEN;
+    this.filesById.set(id, file);
+    flagsOut.setInt32(0, flags, true);
+    return SQLITE_OK;
+  }
+
+  jClose(id: number): number {
+    this.filesById.delete(id);
+    return SQLITE_OK;
+  }
+
+  jRead(id: number, into: Uint8Array, at: number): number {
+    return attempt(this.filesById.get(id), (file) => {
+      const count = file.read(into.subarray(), { at });
+      if (count === into.byteLength) return SQLITE_OK;
+      into.subarray().fill(0, count);
+      return SQLITE_IOERR_SHORT_READ;
+    });
+  }
+
+  jWrite(id: number, bytes: Uint8Array, at: number): number {
+    return attempt(this.filesById.get(id), (file) =>
+      file.write(bytes.subarray(), { at }) === bytes.byteLength ? SQLITE_OK : SQLITE_FULL,
+    );
+  }
+
+  jTruncate(id: number, size: number): number {
+    return attempt(this.filesById.get(id), (file) => file.truncate(size));
+  }
+
+  jSync(id: number): number {
+    return attempt(this.filesById.get(id), (file) => file.flush());
+  }
+
+  jFileSize(id: number, sizeOut: DataView): number {
+    return attempt(this.filesById.get(id), (file) => sizeOut.setBigInt64(0, BigInt(file.getSize()), true));
+  }
+
+  // A file cannot be created or deleted synchronously, so an empty one stands for a missing one.
+  jAccess(path: string, _flags: number, existsOut: DataView): number {
+    existsOut.setInt32(0, this.files.get(path)?.getSize() ? 1 : 0, true);
+    return SQLITE_OK;
+  }
+
+  jDelete(path: string): number {
+    return attempt(this.files.get(path), (file) => {
+      file.truncate(0);
+      file.flush();
+    });
+  }
+}
+
+function attempt(file: SyncFile | undefined, operate: (file: SyncFile) => number | void): number {
+  try {
+    return file ? (operate(file) ?? SQLITE_OK) : SQLITE_IOERR;
+  } catch (error) {
+    return error instanceof DOMException && error.name === 'QuotaExceededError' ? SQLITE_FULL : SQLITE_IOERR;
+  }
+}

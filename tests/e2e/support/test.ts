@@ -1,0 +1,57 @@
+import { test as base, expect } from '@playwright/test';
+import { serveArticles } from '../../support/articles';
+import { startSite, type Site } from '../../support/site';
+import { startAppServer, type AppServer } from './app-server';
+
+interface Fixtures {
+  /** A web site of the test's own, which already serves the sample articles. */
+  site: Site;
+  /** Uncaught errors, requests to other origins and breaches of the app's policy. Any left here fail the test. */
+  problems: string[];
+}
+
+/** Each test has an empty browser profile, and so an empty library. */
+export const test = base.extend<Fixtures, { appServer: AppServer }>({
+  appServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const server = await startAppServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async baseURL({ appServer }, use) {
+    await appServer.start();
+    await use(appServer.origin);
+  },
+
+  // eslint-disable-next-line no-empty-pattern -- as above
+  async site({}, use) {
+    const site = await startSite();
+    serveArticles(site);
+    await use(site);
+    await site.close();
+  },
+
+  problems: [
+    async ({ context, appServer }, use) => {
+      const problems: string[] = [];
+      context.on('weberror', (event) =>
+        problems.push(`Uncaught: ${event.error().stack || event.error().message}`),
+      );
+      context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) problems.push(message.text());
+      });
+      context.on('request', (request) => {
+        const { origin, protocol, href } = new URL(request.url());
+        if (/^(http|ws)s?:$/.test(protocol) && origin !== appServer.origin)
+          problems.push(`Request to ${href}`);
+      });
+      await use(problems);
+      expect(problems, 'page errors, and requests that left the app').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
