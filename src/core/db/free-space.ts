@@ -1,0 +1,25 @@
+import { type Kysely, sql } from 'kysely';
+import { createPacer } from '../pace';
+
+const PAGES_A_STEP = 500;
+
+/** Gives a database's free pages back to the device, in steps short enough for a tap to pass. */
+export async function giveSpaceBack<Tables>(db: Kysely<Tables>, signal?: AbortSignal): Promise<void> {
+  const pace = createPacer(signal);
+  for (let free = await readPragma(db, 'freelist_count'); free > 0; free -= PAGES_A_STEP) {
+    await sql`PRAGMA incremental_vacuum(${sql.lit(PAGES_A_STEP)})`.execute(db);
+    await pace();
+  }
+  // Until now the log has held earlier versions of the deleted pages.
+  await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+}
+
+export async function readDatabaseBytes<Tables>(db: Kysely<Tables>): Promise<number> {
+  return (await readPragma(db, 'page_count')) * (await readPragma(db, 'page_size'));
+}
+
+async function readPragma<Tables>(db: Kysely<Tables>, name: string): Promise<number> {
+  const { rows } = await sql<Record<string, number | string>>`PRAGMA ${sql.raw(name)}`.execute(db);
+  // SQLCipher answers some pragmas itself, as text and under a name of its own.
+  return Number(Object.values(rows[0] ?? {})[0]);
+}

@@ -1,0 +1,67 @@
+import type { Kysely, Transaction } from 'kysely';
+import type { FileStore } from '../files/file-store';
+import type { Clock } from '../ports';
+import { disconnect } from './connect';
+import type { Schema } from './schema';
+
+/** What a write can change, and a read can depend on. */
+export type Topic =
+  /** Anything that a list row shows, apart from progress in mid-reading and the tags' own names. */
+  | 'items'
+  /** Progress in mid-reading. No list and no article depends on it. */
+  | 'progress'
+  | 'bodies'
+  | `body:${number}`
+  /** Tags, and which items have them. */
+  | 'tags'
+  | 'collections'
+  | 'highlights'
+  | 'notes'
+  | 'reading-events'
+  | 'preferences'
+  | 'staged-shares'
+  | 'requests'
+  | 'search-index'
+  | 'enrichment'
+  | 'backups'
+  /** Items are gone for good, and what they left in files and indexes can go too. */
+  | 'purged';
+
+export type Tx = Transaction<Schema>;
+export type Changed = (...topics: Topic[]) => void;
+
+export interface Library {
+  /** For reads. Inside `write`, use only `tx`: this handle would wait for ever. */
+  readonly db: Kysely<Schema>;
+  readonly files: FileStore;
+  readonly clock: Clock;
+  /** Runs `work` in one transaction, and announces what it changed after the commit. */
+  write<Result>(work: (tx: Tx, changed: Changed) => Promise<Result>): Promise<Result>;
+  subscribe(listener: (topics: ReadonlySet<Topic>) => void): () => void;
+  /** Waits for the statements that are queued. Stop background work first. */
+  close(): Promise<void>;
+}
+
+export function createLibrary(db: Kysely<Schema>, files: FileStore, clock: Clock): Library {
+  const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
+  return {
+    db,
+    files,
+    clock,
+    async write(work) {
+      const topics = new Set<Topic>();
+      const changed: Changed = (...more) => more.forEach((topic) => topics.add(topic));
+      const result = await db.transaction().execute((tx) => work(tx, changed));
+      if (topics.size > 0) [...listeners].forEach((listener) => listener(topics));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    async close() {
+      listeners.clear();
+      await Promise.all([disconnect(db), files.close()]);
+    },
+  };
+}

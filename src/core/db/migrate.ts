@@ -1,0 +1,29 @@
+import { type Kysely, sql } from 'kysely';
+import { AppError } from '../errors';
+
+/** SQL statements that run in one transaction. */
+export type Migration = readonly string[];
+
+/** Brings a database up to date. One from a newer release is refused before anything is written. */
+export async function migrate<Tables>(db: Kysely<Tables>, migrations: readonly Migration[]): Promise<void> {
+  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
+  const version = rows[0]?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new AppError(
+      'newer-library',
+      'This library was made by a newer version of Read Later. Update the app to open it.',
+    );
+  }
+  if (version === 0) {
+    // Lets freed space go back to the device. Turning WAL on has written the header, hence the VACUUM.
+    await sql`PRAGMA auto_vacuum = INCREMENTAL`.execute(db);
+    await sql`VACUUM`.execute(db);
+  }
+  for (const [index, statements] of migrations.entries()) {
+    if (index < version) continue;
+    await db.transaction().execute(async (tx) => {
+      for (const statement of statements) await sql.raw(statement).execute(tx);
+      await sql`PRAGMA user_version = ${sql.lit(index + 1)}`.execute(tx);
+    });
+  }
+}

@@ -1,0 +1,5 @@
+import type { Migration } from '../migrate';
+import { libraryTables } from './001-library';
+
+/** In order. A released migration is never edited: add another. */
+export const LIBRARY_MIGRATIONS: Migration[] = [libraryTables];

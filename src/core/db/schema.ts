@@ -1,0 +1,212 @@
+import type { Generated, Selectable } from 'kysely';
+import type { FetchFailure } from '../links/failures';
+import type { AiState, FetchState, ItemOrigin, ItemType, TextSource } from '../items/kinds';
+
+/**
+ * The library's tables. Ids are integers that mean nothing outside this library; a `uuid` names the
+ * same thing in a backup. Times are milliseconds since 1970.
+ */
+export interface Schema {
+  items: ItemsTable;
+  bodies: BodiesTable;
+  addresses: AddressesTable;
+  pictures: PicturesTable;
+  collections: CollectionsTable;
+  tags: TagsTable;
+  itemTags: ItemTagsTable;
+  dismissedTags: DismissedTagsTable;
+  aiSettings: AiSettingsTable;
+  highlights: HighlightsTable;
+  notes: NotesTable;
+  readingEvents: ReadingEventsTable;
+  preferences: PreferencesTable;
+  stagedShares: StagedSharesTable;
+  requests: RequestsTable;
+  releasedFiles: ReleasedFilesTable;
+}
+
+export type Item = Selectable<ItemsTable>;
+export type Collection = Selectable<CollectionsTable>;
+export type Tag = Selectable<TagsTable>;
+export type Highlight = Selectable<HighlightsTable>;
+export type Note = Selectable<NotesTable>;
+export type StagedShare = Selectable<StagedSharesTable>;
+
+export type Flag = 0 | 1;
+
+interface Entity {
+  id: Generated<number>;
+  uuid: Generated<string>;
+}
+
+export interface ItemsTable extends Entity {
+  type: ItemType;
+  origin: ItemOrigin;
+  title: string;
+  titleSource: TextSource;
+  /** As it was given. Only the keys in `addresses` are normalised. */
+  url: string | null;
+  /** The address's host in lower case, without "www.". */
+  host: string | null;
+  siteName: string | null;
+  author: string | null;
+  publishedAt: number | null;
+  language: string | null;
+  direction: 'ltr' | 'rtl' | null;
+  wordCount: number | null;
+  excerpt: string | null;
+  summary: string | null;
+  summarySource: TextSource | null;
+  /** Names a file in the file store, as does `thumbnailPath`. */
+  filePath: string | null;
+  fileName: string | null;
+  mimeType: string | null;
+  sizeBytes: number | null;
+  durationSec: number | null;
+  thumbnailPath: string | null;
+  /** The `src` of the cover among the item's pictures. */
+  coverSrc: string | null;
+  codeValue: string | null;
+  codeFormat: string | null;
+  collectionId: number | null;
+  favorite: Generated<Flag>;
+  archived: Generated<Flag>;
+  archivedAt: number | null;
+  /** Set while a deletion can still be undone. Every read leaves such items out. */
+  deletedAt: number | null;
+  fetchState: Generated<FetchState>;
+  fetchTries: Generated<number>;
+  /** No try starts before this time. */
+  fetchAfter: Generated<number>;
+  /** 1 when the owner asked for this one link, which then goes before imported ones. */
+  fetchUrgent: Generated<Flag>;
+  /** Whether the owner let this item's fetch reach a private address. */
+  allowPrivate: Generated<Flag>;
+  failureReason: FetchFailure | null;
+  aiState: Generated<AiState>;
+  progress: Generated<number>;
+  /** Where reading stopped: an offset into the text, a page of a PDF, or a second of a recording. */
+  anchor: number | null;
+  lastOpenedAt: number | null;
+  readAt: number | null;
+  createdAt: number;
+  updatedAt: number;
+}
+
+/** Kept apart from `items`, so that no list reads an article. */
+interface BodiesTable {
+  itemId: number;
+  text: string;
+  /** Allow-listed HTML whose text content is `text`. Null for a PDF's text. */
+  html: string | null;
+}
+
+/** The keys by which a link is known to be saved already. */
+interface AddressesTable {
+  key: string;
+  itemId: number;
+}
+
+interface PicturesTable {
+  itemId: number;
+  src: string;
+  filePath: string;
+  mimeType: string;
+}
+
+interface CollectionsTable extends Entity {
+  name: string;
+  parentId: number | null;
+  sortOrder: number;
+  createdAt: number;
+}
+
+interface TagsTable extends Entity {
+  name: string;
+  /** `tagKey(name)`, which is unique. */
+  key: string;
+  /** The name of a swatch. */
+  color: string | null;
+  createdAt: number;
+}
+
+interface ItemTagsTable {
+  itemId: number;
+  tagId: number;
+  source: 'user' | 'ai';
+}
+
+/** Tags that the owner took off an item, which are not suggested for it again. */
+interface DismissedTagsTable {
+  itemId: number;
+  key: string;
+}
+
+interface AiSettingsTable {
+  itemId: number;
+  tags: Flag;
+  title: Flag;
+  summary: Flag;
+}
+
+interface HighlightsTable extends Entity {
+  itemId: number;
+  /** Offsets into the body's text. Null while the passage has no place in it. */
+  startOffset: number | null;
+  endOffset: number | null;
+  text: string;
+  /** The words before and after, by which the passage is found again. */
+  prefix: Generated<string>;
+  suffix: Generated<string>;
+  color: 'yellow' | 'green' | 'blue' | 'pink' | 'purple';
+  comment: string | null;
+  createdAt: number;
+}
+
+/** A note on an item. A standalone note is the one note of an item of type `note`. */
+interface NotesTable extends Entity {
+  itemId: number;
+  body: string;
+  createdAt: number;
+  updatedAt: number;
+}
+
+interface ReadingEventsTable extends Entity {
+  /** Null once the item is deleted: the streak that it earned stays. */
+  itemId: number | null;
+  at: number;
+  secondsRead: number;
+}
+
+interface PreferencesTable {
+  name: string;
+  json: string;
+}
+
+/** What has arrived through a share and waits for the owner's Save. */
+interface StagedSharesTable {
+  id: Generated<number>;
+  title: string | null;
+  url: string | null;
+  text: string | null;
+  filePath: string | null;
+  fileName: string | null;
+  mimeType: string | null;
+  sizeBytes: number | null;
+}
+
+/** Every request that the app made. */
+interface RequestsTable {
+  id: Generated<number>;
+  itemId: number;
+  at: number;
+  url: string;
+  purpose: 'page' | 'picture' | 'file';
+  /** Null when no answer came. */
+  status: number | null;
+}
+
+/** Files that a row let go of. Triggers fill it; the sweeper deletes them from the file store. */
+interface ReleasedFilesTable {
+  path: string;
+}

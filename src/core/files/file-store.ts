@@ -1,0 +1,200 @@
+import { type Generated, type Kysely, sql } from 'kysely';
+import { disconnect } from '../db/connect';
+import { giveSpaceBack, readDatabaseBytes } from '../db/free-space';
+import { anyOf } from '../db/json-rows';
+import type { Migration } from '../db/migrate';
+import { AppError } from '../errors';
+import { joinBytes } from './bytes';
+
+/** Every chunk but a file's last has this size. It divides by three, so chunks join up in base64. */
+export const CHUNK_BYTES = 768 * 1024;
+const CHUNKS_DELETED_A_STEP = 16;
+
+export interface FileTables {
+  /** `sizeBytes` is null until the file is whole. `checked` is 1 once the sweeper saw it in use. */
+  files: { id: Generated<number>; sizeBytes: number | null; checked: Generated<number> };
+  chunks: { fileId: number; position: number; bytes: Uint8Array };
+}
+
+export const FILE_MIGRATIONS: Migration[] = [
+  [
+    'CREATE TABLE files (id INTEGER PRIMARY KEY AUTOINCREMENT, sizeBytes INTEGER, checked INTEGER NOT NULL DEFAULT 0)',
+    'CREATE INDEX files_unchecked ON files (id) WHERE checked = 0',
+    `CREATE TABLE chunks (fileId INTEGER NOT NULL REFERENCES files ON DELETE CASCADE,
+       position INTEGER NOT NULL, bytes BLOB NOT NULL, UNIQUE (fileId, position))`,
+  ],
+];
+
+export interface StoredFile {
+  path: string;
+  sizeBytes: number;
+}
+
+/**
+ * Files as chunks in a second encrypted database, so that a large write holds up no list. Write the
+ * file first, then commit the row that names it; sweep.ts deletes what no row names.
+ */
+export interface FileStore {
+  /** Stores what `next` gives until it gives null, in pieces of any size. A failure leaves nothing. */
+  write(next: () => Promise<Uint8Array | null>): Promise<StoredFile>;
+  put(bytes: Uint8Array): Promise<StoredFile>;
+  /** A file's chunks in order. Throws `file-missing`. */
+  chunks(path: string): AsyncGenerator<Uint8Array>;
+  /** Up to `length` bytes from `offset`; by default the whole file. Throws `file-missing`. */
+  read(path: string, offset?: number, length?: number): Promise<Uint8Array>;
+  /** Throws `file-missing`. */
+  sizeOf(path: string): Promise<number>;
+  remove(paths: readonly string[]): Promise<void>;
+  /** Files from earlier launches that the sweeper has not yet seen in use. */
+  listUnchecked(limit: number): Promise<string[]>;
+  markChecked(paths: readonly string[]): Promise<void>;
+  giveSpaceBack(signal?: AbortSignal): Promise<void>;
+  usedBytes(): Promise<number>;
+  close(): Promise<void>;
+}
+
+export async function createFileStore(db: Kysely<FileTables>): Promise<FileStore> {
+  const { lastIdAtLaunch } = await db
+    .selectFrom('files')
+    .select(sql<number>`coalesce(max(id), 0)`.as('lastIdAtLaunch'))
+    .executeTakeFirstOrThrow();
+
+  const store: FileStore = {
+    async write(next) {
+      const { id } = await db.insertInto('files').defaultValues().returning('id').executeTakeFirstOrThrow();
+      try {
+        let sizeBytes = 0;
+        for await (const bytes of inChunks(next)) {
+          await db
+            .insertInto('chunks')
+            .values({ fileId: id, position: sizeBytes / CHUNK_BYTES, bytes })
+            .execute();
+          sizeBytes += bytes.length;
+        }
+        await db.updateTable('files').set({ sizeBytes }).where('id', '=', id).execute();
+        return { path: String(id), sizeBytes };
+      } catch (error) {
+        // On a full disk the removal can fail too; the next launch's sweep then does it.
+        await Promise.allSettled([store.remove([String(id)]).then(() => store.giveSpaceBack())]);
+        throw error;
+      }
+    },
+
+    put(bytes) {
+      const pieces = [bytes];
+      if (bytes.length > CHUNK_BYTES) return store.write(() => Promise.resolve(pieces.pop() ?? null));
+      // Most files are pictures of one chunk, which need only one commit.
+      return db.transaction().execute(async (tx) => {
+        const sizeBytes = bytes.length;
+        const { id } = await tx
+          .insertInto('files')
+          .values({ sizeBytes })
+          .returning('id')
+          .executeTakeFirstOrThrow();
+        if (sizeBytes > 0) await tx.insertInto('chunks').values({ fileId: id, position: 0, bytes }).execute();
+        return { path: String(id), sizeBytes };
+      });
+    },
+
+    async *chunks(path) {
+      const sizeBytes = await store.sizeOf(path);
+      for (let position = 0; position * CHUNK_BYTES < sizeBytes; position++)
+        yield await readChunk(path, position);
+    },
+
+    async read(path, offset = 0, length = Infinity) {
+      const end = Math.min(offset + length, await store.sizeOf(path));
+      const pieces: Uint8Array[] = [];
+      for (let at = offset; at < end; at += CHUNK_BYTES - (at % CHUNK_BYTES)) {
+        const position = Math.floor(at / CHUNK_BYTES);
+        const start = position * CHUNK_BYTES;
+        pieces.push((await readChunk(path, position)).subarray(at - start, end - start));
+      }
+      return joinBytes(pieces);
+    },
+
+    async sizeOf(path) {
+      const file = await db
+        .selectFrom('files')
+        .select('sizeBytes')
+        .where('id', '=', Number(path))
+        .executeTakeFirst();
+      if (file?.sizeBytes == null) throw fileMissing();
+      return file.sizeBytes;
+    },
+
+    async remove(paths) {
+      const ids = anyOf(paths.map(Number));
+      const someChunks = db
+        .selectFrom('chunks')
+        .select(sql<number>`rowid`.as('rowid'))
+        .where('fileId', 'in', ids)
+        .limit(CHUNKS_DELETED_A_STEP);
+      for (let deleted = CHUNKS_DELETED_A_STEP; deleted === CHUNKS_DELETED_A_STEP;) {
+        const step = await db
+          .deleteFrom('chunks')
+          .where(sql`rowid`, 'in', someChunks)
+          .executeTakeFirstOrThrow();
+        deleted = Number(step.numDeletedRows);
+      }
+      await db.deleteFrom('files').where('id', 'in', ids).execute();
+    },
+
+    async listUnchecked(limit) {
+      const rows = await db
+        .selectFrom('files')
+        .select('id')
+        .where('checked', '=', sql.lit(0))
+        .where('id', '<=', lastIdAtLaunch)
+        .limit(limit)
+        .execute();
+      return rows.map(({ id }) => String(id));
+    },
+
+    async markChecked(paths) {
+      await db
+        .updateTable('files')
+        .set({ checked: 1 })
+        .where('id', 'in', anyOf(paths.map(Number)))
+        .execute();
+    },
+
+    giveSpaceBack: (signal) => giveSpaceBack(db, signal),
+    usedBytes: () => readDatabaseBytes(db),
+    close: () => disconnect(db),
+  };
+
+  async function readChunk(path: string, position: number): Promise<Uint8Array> {
+    const chunk = await db
+      .selectFrom('chunks')
+      .select('bytes')
+      .where('fileId', '=', Number(path))
+      .where('position', '=', position)
+      .executeTakeFirst();
+    if (!chunk) throw fileMissing();
+    return chunk.bytes;
+  }
+
+  return store;
+}
+
+async function* inChunks(next: () => Promise<Uint8Array | null>): AsyncGenerator<Uint8Array> {
+  let held: Uint8Array[] = [];
+  let heldBytes = 0;
+  for (let piece = await next(); piece; piece = await next()) {
+    while (heldBytes + piece.length >= CHUNK_BYTES) {
+      const taken = CHUNK_BYTES - heldBytes;
+      yield joinBytes([...held, piece.subarray(0, taken)]);
+      piece = piece.subarray(taken);
+      held = [];
+      heldBytes = 0;
+    }
+    if (piece.length > 0) held.push(piece);
+    heldBytes += piece.length;
+  }
+  if (heldBytes > 0) yield joinBytes(held);
+}
+
+function fileMissing(): AppError {
+  return new AppError('file-missing', 'The file is no longer in the library.');
+}

@@ -1,0 +1,27 @@
+import type { Library } from '../db/library';
+import { AppError, throwIfCancelled } from '../errors';
+import type { FileSource } from '../ports';
+import { CHUNK_BYTES, type StoredFile } from './file-store';
+
+export interface TransferOptions {
+  signal?: AbortSignal;
+  onProgress?: (doneBytes: number) => void;
+}
+
+/** Copies an outside file into the file store, one chunk at a time. */
+export function storeSource(
+  library: Library,
+  source: FileSource,
+  { signal, onProgress }: TransferOptions = {},
+): Promise<StoredFile> {
+  let offset = 0;
+  return library.files.write(async () => {
+    throwIfCancelled(signal);
+    onProgress?.(offset);
+    if (offset >= source.sizeBytes) return null;
+    const bytes = await source.read(offset, Math.min(CHUNK_BYTES, source.sizeBytes - offset));
+    if (bytes.length === 0) throw new AppError('file-cut-off', 'The file ended before all of it was read.');
+    offset += bytes.length;
+    return bytes;
+  });
+}
