@@ -10,7 +10,11 @@ export async function giveSpaceBack<Tables>(db: Kysely<Tables>, signal?: AbortSi
     await sql`PRAGMA incremental_vacuum(${sql.lit(PAGES_A_STEP)})`.execute(db);
     await pace();
   }
-  // Until now the log has held earlier versions of the deleted pages.
+  await emptyLog(db);
+}
+
+/** Empties the write-ahead log, which still holds earlier versions of deleted rows. */
+export async function emptyLog<Tables>(db: Kysely<Tables>): Promise<void> {
   await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
 }
 

@@ -14,11 +14,8 @@ export async function migrate<Tables>(db: Kysely<Tables>, migrations: readonly M
       'This library was made by a newer version of Read Later. Update the app to open it.',
     );
   }
-  if (version === 0) {
-    // Lets freed space go back to the device. Turning WAL on has written the header, hence the VACUUM.
-    await sql`PRAGMA auto_vacuum = INCREMENTAL`.execute(db);
-    await sql`VACUUM`.execute(db);
-  }
+  // auto_vacuum is in the header, which turning WAL on has written already.
+  if (version === 0) await sql`VACUUM`.execute(db);
   for (const [index, statements] of migrations.entries()) {
     if (index < version) continue;
     await db.transaction().execute(async (tx) => {

@@ -35,6 +35,8 @@ export async function openLibrary(device: Device): Promise<Library> {
   }
   if (key === null) throw keyLost();
 
+  // The library reuses its free pages and does not shrink: under SQLite3 Multiple Ciphers, making
+  // this many tables in one transaction with auto_vacuum on fails as "malformed".
   const db = await openDatabase<Schema>(sqlStore, LIBRARY_DB, key, LIBRARY_MIGRATIONS, [
     'cache_size = -32000',
     'secure_delete = ON',
@@ -43,6 +45,7 @@ export async function openLibrary(device: Device): Promise<Library> {
     // Freed pages of the file store are cut off the file, so zeroing them first would gain nothing.
     const files = await openDatabase<FileTables>(sqlStore, FILES_DB, key, FILE_MIGRATIONS, [
       'secure_delete = FAST',
+      'auto_vacuum = INCREMENTAL',
     ]);
     return createLibrary(db, await createFileStore(files), clock);
   } catch (error) {

@@ -64,3 +64,18 @@ test('sweeps the orphans of an earlier launch, and not a file whose row is still
   await expect(library.files.read(orphan.path)).rejects.toMatchObject({ code: 'file-missing' });
   expect([await library.files.sizeOf(used.path), await library.files.sizeOf(fresh.path)]).toEqual([9, 9]);
 });
+
+test('files stay whole while others are removed and the store shrinks', async () => {
+  const { files } = await testLibrary();
+  const kept = new Map();
+  for (const size of fc.sample(fc.integer({ min: 0, max: 900_000 }), { seed: 2, numRuns: 90 })) {
+    const bytes = randomBytes(size);
+    kept.set((await files.put(bytes)).path, bytes);
+    if (size % 3 !== 0) continue;
+    const path = [...kept.keys()][size % kept.size];
+    kept.delete(path);
+    await files.remove([path]);
+    await files.giveSpaceBack();
+  }
+  for (const [path, bytes] of kept) expect(bytes.equals(await files.read(path))).toBe(true);
+});

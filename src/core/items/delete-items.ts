@@ -1,4 +1,4 @@
-import { giveSpaceBack } from '../db/free-space';
+import { emptyLog } from '../db/free-space';
 import { anyOf } from '../db/json-rows';
 import type { Library } from '../db/library';
 import { createPacer } from '../pace';
@@ -34,7 +34,7 @@ export async function purgeItems(
     });
     await pace();
   }
-  await giveSpaceBack(library.db, signal);
+  await emptyLog(library.db);
 }
 
 /** At launch: finishes the deletions whose Undo ended with the app. */
