@@ -42,6 +42,11 @@ function connectionTo(db: Database.Database): SqlConnection {
   const statements = new Map<string, Database.Statement>();
 
   function execute(sql: string, parameters: readonly SqlValue[]): SqlResult {
+    // Each step frees one page, and only `exec` steps a statement without columns to its end.
+    if (sql.startsWith('PRAGMA incremental_vacuum')) {
+      db.exec(sql);
+      return { rows: [], changes: 0 };
+    }
     const statement = statements.get(sql) ?? db.prepare(sql);
     if (statements.size >= STATEMENTS_KEPT) statements.clear();
     // A pragma takes effect when it is prepared.

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addItem, testDevice, testLibrary } from '../../../tests/support/library';
 import { deleteItems, purgeItems, undeleteItems } from '../items/delete-items';
