@@ -1,0 +1,37 @@
+import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { READY } from '../sandbox-page/handshake';
+import type { SandboxedPageProps } from './sandboxed-page-props';
+
+export function SandboxedPage<ToPage, FromPage>({
+  html,
+  label,
+  backgroundColor,
+  onReady,
+  onMessage,
+}: SandboxedPageProps<ToPage, FromPage>): ReactElement {
+  const frame = useRef<HTMLIFrameElement>(null);
+
+  const receive = useEffectEvent(({ source, data }: MessageEvent<string>): void => {
+    const page = frame.current?.contentWindow;
+    if (!page || source !== page) return;
+    // A sandboxed page has no origin that could be named.
+    if (data === READY) onReady({ send: (message) => page.postMessage(JSON.stringify(message), '*') });
+    else onMessage(JSON.parse(data) as FromPage);
+  });
+
+  useLayoutEffect(() => {
+    const listener = (event: MessageEvent<string>): void => receive(event);
+    window.addEventListener('message', listener);
+    return () => window.removeEventListener('message', listener);
+  }, []);
+
+  return (
+    <iframe
+      ref={frame}
+      title={label}
+      sandbox="allow-scripts"
+      srcDoc={html}
+      style={{ flex: 1, width: '100%', minHeight: 0, border: 0, backgroundColor }}
+    />
+  );
+}

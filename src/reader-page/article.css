@@ -1,0 +1,299 @@
+/* The article's own elements. Space is counted in lines, so that it follows the owner's line height. */
+
+article {
+  --line: calc(var(--leading) * 1rem);
+  --gap: calc(var(--line) * 0.68);
+}
+
+article :is(p, ul, ol, dl, details) {
+  margin-block: 0 var(--gap);
+}
+
+article.plain p {
+  margin: 0;
+  white-space: pre-wrap;
+}
+
+article :is(h1, h2, h3, h4, h5, h6) {
+  margin-block: calc(var(--line) * 1.3) calc(var(--line) * 0.35);
+  font-size: 1rem;
+  font-weight: 650;
+  line-height: 1.28;
+}
+
+article :is(h1, h2) {
+  font-size: 1.3rem;
+}
+
+article h3 {
+  font-size: 1.12rem;
+}
+
+article :is(h5, h6) {
+  color: var(--muted);
+}
+
+article :is(h1, h2, h3) + :is(h2, h3, h4) {
+  margin-top: var(--gap);
+}
+
+b,
+strong {
+  font-weight: 650;
+}
+
+[data-href] {
+  color: var(--accent);
+  text-decoration: underline;
+  text-decoration-thickness: 1px;
+  text-underline-offset: 0.16em;
+  cursor: pointer;
+}
+
+[data-href]:active {
+  opacity: 0.55;
+}
+
+sup,
+sub {
+  font-size: 0.72em;
+  line-height: 0;
+}
+
+/* A footnote's mark is tiny, so its target reaches beyond it. */
+sup [data-href],
+[data-href]:has(> sup) {
+  position: relative;
+  margin-inline: -10px;
+  padding: 14px 11px;
+  font-family: var(--sans);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+ul,
+ol {
+  padding-inline-start: 1.5em;
+}
+
+li {
+  margin-block: calc(var(--line) * 0.22);
+}
+
+li::marker {
+  color: var(--muted);
+}
+
+article li > :is(p, ul, ol) {
+  margin-block: calc(var(--line) * 0.22);
+}
+
+dt {
+  font-weight: 650;
+}
+
+dd {
+  margin: 0 0 var(--gap);
+  margin-inline-start: 1.2em;
+}
+
+blockquote {
+  margin: var(--line) 0;
+  padding-inline-start: 1em;
+  border-inline-start: 2px solid var(--accent);
+}
+
+hr {
+  width: 20%;
+  margin: calc(var(--line) * 1.4) auto;
+  border: 0;
+  border-top: 1px solid var(--muted);
+}
+
+figure {
+  margin: var(--line) 0;
+}
+
+figcaption,
+caption {
+  margin-top: 8px;
+  color: var(--muted);
+  font: var(--label) / 1.45 var(--sans);
+  text-align: start;
+}
+
+caption {
+  margin-block: 0 8px;
+}
+
+article figcaption p {
+  margin: 0;
+}
+
+.picture {
+  display: block;
+  max-width: 100%;
+  margin: var(--gap) auto;
+}
+
+figure .picture {
+  margin-block: 0 4px;
+}
+
+.picture.waiting {
+  aspect-ratio: 3 / 2;
+  border-radius: 4px;
+  background: var(--surface);
+}
+
+.picture img {
+  display: block;
+  width: 100%;
+  border-radius: 4px;
+  /* Diagrams with a clear ground are drawn for white paper. */
+  background: #fff;
+  cursor: zoom-in;
+  -webkit-touch-callout: none;
+}
+
+.dark .picture img {
+  filter: brightness(0.88);
+}
+
+.picture.inline {
+  display: inline-block;
+  margin: 0;
+  vertical-align: middle;
+}
+
+.picture.missing::before {
+  content: 'Picture not saved';
+  display: block;
+  padding: 12px 14px;
+  border-radius: 8px;
+  background: var(--surface);
+  color: var(--muted);
+  font: var(--label) / 1.45 var(--sans);
+}
+
+.picture.missing:not([data-alt=''])::before {
+  content: 'Picture not saved: ' attr(data-alt);
+}
+
+.picture.missing.inline::before {
+  content: attr(data-alt);
+  padding: 0;
+  background: none;
+}
+
+code,
+kbd,
+samp,
+pre {
+  font-family: ui-monospace, Menlo, Consolas, 'DejaVu Sans Mono', monospace;
+  font-size: 0.82em;
+}
+
+:not(pre) > code,
+kbd {
+  padding: 0.12em 0.3em;
+  border-radius: 4px;
+  background: var(--surface);
+  unicode-bidi: isolate;
+}
+
+pre {
+  margin: var(--line) 0;
+  padding: 14px 16px;
+  overflow-x: auto;
+  border-radius: 8px;
+  background: var(--surface);
+  font-size: 0.76rem;
+  line-height: 1.55;
+  direction: ltr;
+  tab-size: 4;
+}
+
+pre code {
+  font-size: 1em;
+}
+
+.scroller {
+  margin: var(--line) 0;
+  overflow: auto hidden;
+}
+
+table {
+  min-width: 100%;
+  border-collapse: collapse;
+  font: 0.83rem / 1.4 var(--sans);
+  font-variant-numeric: tabular-nums;
+}
+
+td,
+th {
+  min-width: 4.5em;
+  padding: 8px 0;
+  padding-inline-end: 16px;
+  border-bottom: 1px solid var(--hairline);
+  text-align: start;
+  vertical-align: top;
+}
+
+th {
+  border-bottom-color: var(--muted);
+  font-weight: 600;
+}
+
+article :is(td, th, blockquote) > :last-child {
+  margin-bottom: 0;
+}
+
+math[display='block'] {
+  width: max-content;
+  margin-inline: auto;
+  padding-block: 4px;
+}
+
+rt {
+  color: var(--muted);
+  font-size: 0.52em;
+}
+
+mark {
+  background: var(--surface);
+  color: var(--text);
+}
+
+mark[data-highlight] {
+  background: var(--fill);
+  box-shadow: 0 3px var(--below, transparent);
+  cursor: pointer;
+}
+
+mark.commented::after {
+  content: '';
+  position: absolute;
+  width: 7px;
+  height: 7px;
+  margin-inline-start: -3px;
+  border-radius: 50%;
+  background: var(--accent);
+}
+
+mark.spoken {
+  text-decoration: underline 2px var(--accent);
+  text-underline-offset: 0.22em;
+}
+
+mark.match {
+  border-radius: 2px;
+  outline: 1.5px solid var(--accent);
+}
+
+mark.current-match {
+  border-radius: 2px;
+  outline: 1.5px solid var(--accent);
+  background: var(--accent);
+  color: var(--background);
+}

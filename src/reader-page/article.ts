@@ -1,0 +1,59 @@
+import { directParagraphs } from './direction';
+import { article, create } from './elements';
+import { forgetMarks } from './marks';
+import { preparePictures } from './pictures';
+import type { Article, Heading } from './protocol';
+import { mapText, offsetAt } from './text-map';
+
+/** Never in allow-listed HTML. They go all the same, since the page's policy cannot stop all that they do. */
+const BEYOND_THE_POLICY = 'meta, link, iframe, object, embed, form, svg, area';
+
+export function showArticle({ content, language }: Article): void {
+  const fragment = 'html' in content ? parseHtml(content.html) : splitLines(content.text);
+  preparePictures(fragment);
+  article.replaceChildren(fragment);
+  article.classList.toggle('plain', 'text' in content);
+  document.documentElement.lang = language ?? '';
+  directParagraphs(article);
+  forgetMarks();
+  mapText();
+}
+
+export function listHeadings(): Heading[] {
+  const headings = [...article.querySelectorAll('h1, h2, h3, h4')].filter((one) => one.textContent.trim());
+  const levels = [...new Set(headings.map(({ tagName }) => tagName))].sort();
+  return headings.map((heading) => ({
+    text: heading.textContent.replace(/\s+/g, ' ').trim(),
+    depth: levels.indexOf(heading.tagName),
+    offset: offsetAt(heading, 0),
+  }));
+}
+
+/** A template's content is inert: nothing in it loads or runs. */
+function parseHtml(html: string): DocumentFragment {
+  const { content } = create('template', { innerHTML: html });
+  for (const element of content.querySelectorAll(BEYOND_THE_POLICY)) element.remove();
+  // Without an href, no long press, preview or middle click can reach the network.
+  for (const link of content.querySelectorAll('a')) {
+    const href = link.getAttribute('href');
+    if (href === null) continue;
+    link.removeAttribute('href');
+    link.dataset.href = href;
+    link.setAttribute('role', 'link');
+    link.tabIndex = 0;
+  }
+  for (const wide of content.querySelectorAll('table, math[display="block"]')) {
+    // Made by the inert document, so that the pictures inside do not start to load.
+    const scroller = content.ownerDocument.createElement('div');
+    scroller.className = 'scroller';
+    wide.replaceWith(scroller);
+    scroller.append(wide);
+  }
+  return content;
+}
+
+function splitLines(text: string): DocumentFragment {
+  const fragment = new DocumentFragment();
+  for (const line of text.split(/(?<=\n)/)) fragment.append(create('p', {}, line));
+  return fragment;
+}

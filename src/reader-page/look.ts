@@ -1,0 +1,30 @@
+import { keepingPlace, setTopInset } from './position';
+import type { FontFile, Look } from './protocol';
+
+export function applyLook({ fontSize, lineHeight, fontFamily, isDark, colors, insets }: Look): void {
+  const variables = {
+    ...colors,
+    size: `${fontSize}px`,
+    leading: String(lineHeight),
+    family: fontFamily,
+    top: `${insets.top}px`,
+    bottom: `${insets.bottom}px`,
+    side: `${insets.side}px`,
+  };
+  setTopInset(insets.top);
+  keepingPlace(() => {
+    const root = document.documentElement;
+    for (const [name, value] of Object.entries(variables)) root.style.setProperty(`--${name}`, value);
+    root.classList.toggle('dark', isDark);
+  });
+}
+
+/** Decodes the files before adding them, so that no text is ever drawn in a stand-in and then set again. */
+export async function addFont(family: string, files: FontFile[]): Promise<void> {
+  const faces = await Promise.all(
+    files.map(({ base64, ...descriptors }) =>
+      new FontFace(family, `url(data:font/woff2;base64,${base64})`, descriptors).load(),
+    ),
+  );
+  keepingPlace(() => faces.forEach((face) => document.fonts.add(face)));
+}

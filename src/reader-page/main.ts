@@ -1,0 +1,59 @@
+import { listenToApp } from '../sandbox-page/connect';
+import { listHeadings, showArticle } from './article';
+import { article, create, footer, header } from './elements';
+import { find, findNext } from './find';
+import { closePicture } from './lightbox';
+import { addFont, applyLook } from './look';
+import { setMarks } from './marks';
+import { showPicture } from './pictures';
+import { follow, goToHeading, goToPassage, keepingPlace, startAt, watchPosition } from './position';
+import { watchPresses } from './presses';
+import type { ToPage } from './protocol';
+import { watchSelection } from './selection';
+import { send } from './send';
+import { showFooter, showHeader } from './surroundings';
+import './page.css';
+import './article.css';
+
+const main = create('main', { hidden: true }, header, article, footer);
+document.body.append(main);
+watchPosition();
+watchSelection();
+watchPresses();
+listenToApp(handle);
+
+function handle(message: ToPage): void | Promise<void> {
+  switch (message.type) {
+    case 'look':
+      return applyLook(message.look);
+    case 'font':
+      return addFont(message.family, message.files);
+    case 'header':
+      return keepingPlace(() => showHeader(message.header));
+    case 'footer':
+      return showFooter(message.sections);
+    case 'article':
+      showArticle(message.article);
+      main.hidden = false;
+      startAt(message.offset);
+      return send({ type: 'shown', headings: listHeadings() });
+    case 'highlights':
+      return keepingPlace(() => setMarks('highlights', message.highlights));
+    case 'picture':
+      return showPicture(message.src, message.dataUrl);
+    case 'go-to':
+      return message.what === 'heading' ? goToHeading(message.offset) : goToPassage(message.offset);
+    case 'find':
+      return find(message.query);
+    case 'find-next':
+      return findNext(message.step);
+    case 'spoken':
+      setMarks('spoken', message.range ? [{ ...message.range, className: 'spoken' }] : []);
+      if (message.range && message.follow) follow(message.range.start, message.range.end);
+      return;
+    case 'clear-selection':
+      return getSelection()?.removeAllRanges();
+    case 'close-picture':
+      return closePicture();
+  }
+}

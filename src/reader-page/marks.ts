@@ -1,0 +1,80 @@
+// Draws highlights, matches and the spoken sentence as <mark> elements. The CSS Custom Highlight API
+// would need iOS 17.2, and gives screen readers and keyboards nothing to reach.
+import type { TextRange } from '../core/search/find-folded';
+import { create } from './elements';
+import type { PageHighlight } from './protocol';
+import { articleText, replaceRun, runsIn, type Run } from './text-map';
+
+type Layer = 'highlights' | 'matches' | 'spoken';
+type Mark = PageHighlight | (TextRange & { className: string });
+
+/** White space directly inside these is not text, and an element in its place would break the layout. */
+const STRUCTURE = 'article, table, thead, tbody, tfoot, tr, ul, ol, dl, figure, ruby, math, math *';
+
+const layers = new Map<Layer, Map<string, Mark>>();
+const marksByRun = new Map<Run, Set<Mark>>();
+
+export function forgetMarks(): void {
+  layers.clear();
+  marksByRun.clear();
+}
+
+/** Replaces a layer's marks, and redraws only the text where they differ. */
+export function setMarks(layer: Layer, marks: Mark[]): void {
+  const before = layers.get(layer) ?? new Map<string, Mark>();
+  const after = new Map<string, Mark>();
+  const changed = new Set<Run>();
+  const update = (mark: Mark, change: 'add' | 'delete'): void => {
+    for (const run of runsIn(mark)) {
+      const inRun = marksByRun.get(run) ?? new Set();
+      inRun[change](mark);
+      marksByRun.set(run, inRun);
+      changed.add(run);
+    }
+  };
+  for (const mark of marks) {
+    const key = JSON.stringify(mark);
+    after.set(key, before.get(key) ?? mark);
+    if (!before.delete(key)) update(mark, 'add');
+  }
+  for (const gone of before.values()) update(gone, 'delete');
+  layers.set(layer, after);
+  changed.forEach(draw);
+}
+
+function draw(run: Run): void {
+  const text = articleText();
+  const isBlank = text.slice(run.start, run.end).trim() === '';
+  if (isBlank && run.nodes[0]?.parentElement?.matches(STRUCTURE)) return;
+  const marks = [...(marksByRun.get(run) ?? [])];
+  const inner = marks
+    .flatMap(({ start, end }) => [start, end])
+    .filter((at) => at > run.start && at < run.end);
+  const ends = [...new Set([...inner, run.end])].sort((a, b) => a - b);
+  const pieces = ends.map((end, index) => {
+    const start = ends[index - 1] ?? run.start;
+    const covering = marks.filter((mark) => mark.start < end && mark.end > start);
+    const words = text.slice(start, end);
+    return covering.length > 0 ? createMark(words, { start, end }, covering) : new Text(words);
+  });
+  replaceRun(run, pieces);
+}
+
+function createMark(words: string, piece: TextRange, covering: Mark[]): HTMLElement {
+  const element = create('mark', {}, words);
+  for (const mark of covering) if ('className' in mark) element.classList.add(mark.className);
+  // The shorter of two highlights lies on top, so that both can be seen and pressed.
+  const highlights = covering
+    .filter((mark) => 'id' in mark)
+    .sort((a, b) => a.end - a.start - (b.end - b.start) || b.id - a.id);
+  const [top, below] = highlights;
+  if (!top) return element;
+  element.dataset.highlight = String(top.id);
+  element.style.setProperty('--fill', `var(--${top.color})`);
+  if (below) element.style.setProperty('--below', `var(--${below.color})`);
+  if (top.start === piece.start) element.tabIndex = 0;
+  if (highlights.some(({ hasComment, end }) => hasComment && end === piece.end)) {
+    element.classList.add('commented');
+  }
+  return element;
+}

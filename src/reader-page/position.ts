@@ -1,0 +1,143 @@
+// Where the owner is in the article: reports it, moves it, and holds it still while the layout changes.
+import { article } from './elements';
+import { send } from './send';
+import { characterAt, offsetBelow } from './text-map';
+
+const REPORT_EVERY_MS = 150;
+const BARS_TURN_PX = 24;
+/** An article that needs no scrolling counts as read once it has been in view this long. */
+const SHORT_ARTICLE_MS = 5000;
+/** How long the spoken sentence leaves the view alone after the owner scrolled. */
+const FOLLOW_PAUSE_MS = 4000;
+
+let topInset = 0;
+/** The character that is held still, and its distance from the top of the view. */
+let anchor = { offset: 0, y: 0 };
+/** Where the page last scrolled itself to. Any other position is the owner's doing. */
+let ownScrollY = 0;
+let isGliding = false;
+let ownerScrolledAt = -Infinity;
+let barsTurnY = 0;
+let areBarsShown = true;
+let reportTimer: number | undefined;
+let shortArticleTimer: number | undefined;
+
+export function watchPosition(): void {
+  addEventListener('scroll', noticeScroll, { passive: true });
+  for (const type of ['wheel', 'touchmove', 'keydown']) {
+    addEventListener(type, () => (isGliding = false), { passive: true });
+  }
+  let width = innerWidth;
+  addEventListener('resize', () => {
+    if (innerWidth !== width) restoreAnchor();
+    width = innerWidth;
+  });
+}
+
+export function setTopInset(pixels: number): void {
+  topInset = pixels;
+}
+
+export function startAt(offset: number): void {
+  if (offset > 0) place(offset, topInset);
+  else jumpTo(0);
+  report(false);
+  clearTimeout(shortArticleTimer);
+  shortArticleTimer = window.setTimeout(() => {
+    if (scrollableHeight() <= 0) report(true);
+  }, SHORT_ARTICLE_MS);
+}
+
+export function goToHeading(offset: number): void {
+  place(offset, topInset + 12);
+  report(true);
+}
+
+export function goToPassage(offset: number): void {
+  // This also scrolls a table or a block of code sideways.
+  characterAt(offset)?.startContainer.parentElement?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  place(offset, passageY());
+  report(false);
+}
+
+export function follow(start: number, end: number): void {
+  if (performance.now() - ownerScrolledAt < FOLLOW_PAUSE_MS) return;
+  const first = characterAt(start)?.getBoundingClientRect();
+  const last = characterAt(end - 1)?.getBoundingClientRect() ?? first;
+  if (!first || !last || (first.top >= topInset && last.bottom <= innerHeight * 0.7)) return;
+  isGliding = true;
+  const behavior = matchMedia('(prefers-reduced-motion: reduce)').matches ? 'auto' : 'smooth';
+  scrollBy({ top: first.top - passageY(), behavior });
+}
+
+/** Runs a change of layout without moving the line that is being read. Safari has no scroll anchoring. */
+export function keepingPlace(change: () => void): void {
+  if (scrollY !== ownScrollY) takeAnchor();
+  change();
+  if (scrollY > 0) restoreAnchor();
+}
+
+function noticeScroll(): void {
+  if (scrollY === ownScrollY) return;
+  ownScrollY = NaN;
+  if (!isGliding) {
+    ownerScrolledAt = performance.now();
+    turnBars();
+  }
+  reportTimer ??= window.setTimeout(() => {
+    takeAnchor();
+    report(!isGliding);
+  }, REPORT_EVERY_MS);
+}
+
+function turnBars(): void {
+  const isAtAnEnd = scrollY <= topInset || scrollY >= document.body.offsetHeight - innerHeight - 2;
+  if (!isAtAnEnd && Math.abs(scrollY - barsTurnY) < BARS_TURN_PX) return;
+  const show = isAtAnEnd || scrollY < barsTurnY;
+  barsTurnY = scrollY;
+  // The first step of a scroll always tells, since a tap may have turned the bars meanwhile.
+  if (show !== areBarsShown || reportTimer === undefined) send({ type: 'bars', show });
+  areBarsShown = show;
+}
+
+function report(isReading: boolean): void {
+  clearTimeout(reportTimer);
+  reportTimer = undefined;
+  const height = scrollableHeight();
+  const progress = height <= 0 ? 1 : Math.min(1, Math.max(0, scrollY / height));
+  send({ type: 'position', offset: anchor.offset, progress, isReading });
+}
+
+/** How far the view must scroll to show the article's last line. */
+function scrollableHeight(): number {
+  return article.offsetTop + article.offsetHeight - innerHeight;
+}
+
+function passageY(): number {
+  return topInset + (innerHeight - topInset) * 0.2;
+}
+
+function takeAnchor(): void {
+  const offset = offsetBelow(topInset);
+  anchor = { offset, y: characterAt(offset)?.getBoundingClientRect().top ?? 0 };
+}
+
+function restoreAnchor(): void {
+  const held = anchor;
+  const y = characterAt(held.offset)?.getBoundingClientRect().top;
+  if (y === undefined || Math.abs(y - held.y) < 1 || scrollY === 0) return;
+  jumpTo(scrollY + y - held.y);
+  // Keeping the same character stops the text from creeping over many changes of size.
+  anchor = held;
+}
+
+function place(offset: number, y: number): void {
+  const box = characterAt(offset)?.getBoundingClientRect();
+  jumpTo(scrollY + (box?.top ?? article.getBoundingClientRect().bottom) - y);
+}
+
+function jumpTo(y: number): void {
+  scrollTo(0, y);
+  ownScrollY = barsTurnY = scrollY;
+  takeAnchor();
+}

@@ -1,0 +1,108 @@
+// All that passes between the app and the reader page. Offsets count UTF-16 units of the article's
+// text, which is the textContent of its HTML.
+import type { TextRange } from '../core/search/find-folded';
+
+export type ToPage =
+  | { type: 'look'; look: Look }
+  | { type: 'font'; family: string; files: FontFile[] }
+  | { type: 'header'; header: Header }
+  | { type: 'footer'; sections: FooterSection[] }
+  /** Replaces the article, and puts `offset` at the top of the view. */
+  | { type: 'article'; article: Article; offset: number }
+  | { type: 'highlights'; highlights: PageHighlight[] }
+  /** Answers `need-picture`. Null when the library does not have it. */
+  | { type: 'picture'; src: string; dataUrl: string | null }
+  /** A heading goes to the top and counts as reading. A passage is only looked at. */
+  | { type: 'go-to'; offset: number; what: 'heading' | 'passage' }
+  | { type: 'find'; query: FindQuery | null }
+  | { type: 'find-next'; step: 1 | -1 }
+  /** Marks what is being read aloud. With `follow`, keeps it in view unless the owner is scrolling. */
+  | { type: 'spoken'; range: TextRange | null; follow: boolean }
+  | { type: 'clear-selection' }
+  | { type: 'close-picture' };
+
+export type FromPage =
+  | { type: 'shown'; headings: Heading[] }
+  /** `offset` is the text at the top of the view. `isReading` is false after a jump to a passage. */
+  | { type: 'position'; offset: number; progress: number; isReading: boolean }
+  | { type: 'bars'; show: boolean | 'toggle' }
+  | { type: 'selection'; selection: Selected | null }
+  | { type: 'highlight-pressed'; id: number }
+  | { type: 'link-pressed'; url: string; text: string }
+  | { type: 'footnote-pressed'; text: string; offset: number }
+  | { type: 'pressed'; target: Target }
+  | { type: 'need-picture'; src: string }
+  | { type: 'picture-enlarged'; isOpen: boolean }
+  | { type: 'found'; count: number; index: number };
+
+export interface Selected extends TextRange {
+  /** The edge of the view that the selection, and so the system's menu, leaves free. */
+  freeEdge: 'top' | 'bottom';
+}
+
+export interface Look {
+  /** In pixels, with the system's text size applied. */
+  fontSize: number;
+  lineHeight: number;
+  /** A CSS list of families. */
+  fontFamily: string;
+  isDark: boolean;
+  /** Each becomes a CSS variable of its name. */
+  colors: Record<string, string>;
+  /** What the app's bars and the device's edges cover. */
+  insets: { top: number; bottom: number; side: number };
+}
+
+export interface FontFile {
+  style: string;
+  weight: string;
+  unicodeRange: string;
+  /** WOFF2. */
+  base64: string;
+}
+
+export interface Article {
+  /** Allow-listed HTML, or plain text that keeps its line breaks. */
+  content: { html: string } | { text: string };
+  language: string | null;
+}
+
+/** What a control in the header or footer stands for. The page only hands it back. */
+export type Target =
+  | { kind: 'tags' }
+  | { kind: 'note'; noteId?: number }
+  | { kind: 'item'; itemId: number }
+  | { kind: 'original' }
+  | { kind: 'archive' }
+  | { kind: 'highlights' };
+
+export interface Header {
+  title: string;
+  source: string | null;
+  byline: string;
+  summary: string | null;
+  tags: { name: string; color: string; background: string }[];
+}
+
+export interface FooterSection {
+  heading?: string;
+  rows?: { text: string; detail?: string; target: Target }[];
+  buttons?: { text: string; target: Target }[];
+}
+
+export interface PageHighlight extends TextRange {
+  id: number;
+  /** A name in `Look.colors`. */
+  color: string;
+  hasComment: boolean;
+}
+
+export interface Heading {
+  text: string;
+  /** From 0, for the article's highest level. */
+  depth: number;
+  offset: number;
+}
+
+/** A phrase, found from the view onwards, or the words of a search, the best of them first. */
+export type FindQuery = { phrase: string } | { words: string[] };

@@ -1,0 +1,50 @@
+// What stands above and below the article, and scrolls with it.
+import { directionOf } from './direction';
+import { create, footer, header } from './elements';
+import type { FooterSection, Header, Target } from './protocol';
+import { send } from './send';
+
+export function showHeader({ title, source, byline, summary, tags }: Header): void {
+  const chips = tags.map(({ name, color, background }) => {
+    const chip = create('span', { className: 'chip', dir: 'auto' }, name);
+    Object.assign(chip.style, { color, background });
+    return chip;
+  });
+  header.dir = directionOf(title);
+  header.replaceChildren(
+    ...(source ? [button('source', { kind: 'original' }, source)] : []),
+    create('h1', {}, title),
+    create('p', { className: 'byline' }, create('bdi', {}, byline)),
+    ...(chips.length > 0 ? [button('tags', { kind: 'tags' }, ...chips)] : []),
+    ...(summary ? [createSummary(summary)] : []),
+  );
+}
+
+export function showFooter(sections: FooterSection[]): void {
+  footer.replaceChildren(...sections.map(createSection));
+}
+
+function createSummary(summary: string): HTMLElement {
+  return create(
+    'section',
+    { className: 'summary' },
+    create('h2', {}, 'Summary'),
+    create('p', { dir: directionOf(summary) }, summary),
+  );
+}
+
+function createSection({ heading, rows = [], buttons = [] }: FooterSection): HTMLElement {
+  return create(
+    'section',
+    {},
+    ...(heading ? [create('h2', {}, heading)] : []),
+    ...rows.map(({ text, detail = '', target }) =>
+      button('row', target, create('span', { dir: directionOf(text) }, text), create('small', {}, detail)),
+    ),
+    ...buttons.map(({ text, target }) => button('action', target, text)),
+  );
+}
+
+function button(className: string, target: Target, ...children: (Node | string)[]): HTMLElement {
+  return create('button', { className, onclick: () => send({ type: 'pressed', target }) }, ...children);
+}
