@@ -15,7 +15,12 @@ export function find(query: FindQuery | null): void {
   const needles = !query ? [] : 'words' in query ? query.words : [query.phrase];
   matches = findFolded(articleText(), needles);
   const from = query && 'words' in query ? firstPlaceOf(query.words[0] ?? '') : offsetBelow(0);
-  showMatch(Math.max(0, matches.findIndex(({ end }) => end > from)));
+  showMatch(
+    Math.max(
+      0,
+      matches.findIndex(({ end }) => end > from),
+    ),
+  );
 }
 
 export function findNext(step: 1 | -1): void {
@@ -34,7 +39,10 @@ function showMatch(index: number): void {
   current = index;
   const match = matches[index];
   const drawn = matches.slice(Math.max(0, index - DRAWN_EACH_SIDE), index + DRAWN_EACH_SIDE);
-  setMarks('matches', drawn.map((one) => ({ ...one, className: one === match ? 'current-match' : 'match' })));
+  setMarks(
+    'matches',
+    drawn.map((one) => ({ ...one, className: one === match ? 'current-match' : 'match' })),
+  );
   if (match) goToPassage(match.start);
   send({ type: 'found', count: matches.length, index });
 }

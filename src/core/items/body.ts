@@ -1,4 +1,5 @@
 import type { Changed, Library, Tx } from '../db/library';
+import { placeHighlights } from '../highlights/place-highlights';
 
 export interface Body {
   text: string;
@@ -30,5 +31,6 @@ export async function writeBody(
     )
     .execute();
   await tx.updateTable('items').set({ wordCount }).where('id', '=', itemId).execute();
+  await placeHighlights(tx, changed, itemId, text);
   changed('items', 'bodies', `body:${itemId}`);
 }

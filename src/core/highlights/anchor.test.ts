@@ -1,0 +1,102 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { contextOf, createLocator } from './anchor';
+
+function quoteOf(text: string, start: number, end: number) {
+  return { text: text.slice(start, end), ...contextOf(text, { start, end }), startOffset: start };
+}
+
+/** The edited text with the place that was found in brackets. */
+function relocate(marked: string, edited: string) {
+  const quote = quoteOf(marked.replace(/[[\]]/g, ''), marked.indexOf('['), marked.indexOf(']') - 1);
+  const range = createLocator(edited)(quote);
+  return (
+    range &&
+    `${edited.slice(0, range.start)}[${edited.slice(range.start, range.end)}]${edited.slice(range.end)}`
+  );
+}
+
+const word = fc.oneof(
+  { weight: 5, arbitrary: fc.stringMatching(/^[a-z]{4,9}$/) },
+  fc.constantFrom('the', 'and', 'Café', 'שלום', 'مرحبا', '読書', '👩‍👩‍👧', '❤️', '“so”'),
+);
+const words = (minLength: number, maxLength: number) => fc.array(word, { minLength, maxLength, size: 'max' });
+const SEEDED = { seed: 4, numRuns: 300 };
+
+test('finds its own place after text is added, removed and respaced around it, among copies of itself', () => {
+  const space = fc.constantFrom(' ', '\n', '  ', '\u00a0');
+  fc.assert(
+    fc.property(
+      words(0, 40),
+      words(8, 8),
+      words(1, 12),
+      words(0, 40),
+      words(5, 30),
+      space,
+      (gone, near, passage, after, added, gap) => {
+        const head = `${[...gone, ...near].join(' ')} `;
+        const old = `${head}${passage.join(' ')} ${after.join(' ')}`;
+        const quote = quoteOf(old, head.length, head.length + passage.join(' ').length);
+        const newHead = [...passage, ...added, ...near, ''].join(gap);
+        const edited = newHead + [...passage, ...added, ...passage].join(gap);
+        expect(createLocator(edited)(quote)).toEqual({
+          start: newHead.length,
+          end: newHead.length + passage.join(gap).length,
+        });
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test('finds a passage in which a word was replaced', () => {
+  fc.assert(
+    fc.property(
+      words(12, 30),
+      words(14, 30),
+      words(12, 30),
+      fc.nat(),
+      word,
+      (before, passage, after, at, other) => {
+        const head = `${before.join(' ')} `;
+        const old = `${head}${passage.join(' ')} ${after.join(' ')}`;
+        const quote = quoteOf(old, head.length, head.length + passage.join(' ').length);
+        const changed = passage.with(at % passage.length, other).join(' ');
+        const range = createLocator(`New. ${head}${changed} ${after.join(' ')}`)(quote);
+        // A changed word at either end may fall on either side of the edge.
+        expect(Math.abs(range!.start - head.length - 5)).toBeLessThanOrEqual(10);
+        expect(Math.abs(range!.end - head.length - 5 - changed.length)).toBeLessThanOrEqual(10);
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test('gives no place to a passage that is gone, though its word stands elsewhere', () => {
+  expect(
+    relocate('Pinch the tops of the [basil] every week or so.', 'Mint is easier than basil, they say.'),
+  ).toBeNull();
+  expect(
+    relocate(
+      'It begins like this. [Water the plants in the morning.] And it ends like that.',
+      'It begins like this. Nobody knows who built the wall. And it ends like that.',
+    ),
+  ).toBeNull();
+});
+
+test('follows a passage that moved, whatever its quotes and case', () => {
+  expect(
+    relocate(
+      'One. [“Don’t water basil after sunset”] Two.',
+      'Other words, "don\'t water basil after sunset" here',
+    ),
+  ).toBe('Other words, ["don\'t water basil after sunset"] here');
+});
+
+test('places an imported passage, which has no context, on whole words', () => {
+  const locate = createLocator('A party for art.\nNext line.');
+  const imported = (text: string) => locate({ text, prefix: '', suffix: '', startOffset: null });
+  expect(imported('art')).toEqual({ start: 12, end: 15 });
+  expect(imported('art.Next line')).toEqual({ start: 12, end: 26 });
+  expect(imported(' ')).toBeNull();
+});

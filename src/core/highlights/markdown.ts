@@ -1,0 +1,55 @@
+import type { Highlight, Item } from '../db/schema';
+import { parseWebAddress } from '../links/address';
+import { cutTo, tidyLine } from '../names';
+import { COLOR_NAMES } from './highlights';
+
+/** CommonMark's markup, and Obsidian's on top: tags, maths, ==marks==, %%comments%% and ^block ids. */
+const MARKUP = /[\\`*_[\]<>#|~$^]|&(?=#?\w+;)|=(?==)|%(?=%)/g;
+/** What makes a list item or underlines a heading at the start of a line. */
+const LINE_OPENER = /^(\d+(?=[.)](?:\s|$))|(?=[-+=]))/;
+/** Leaves room for an ending within the 255 bytes of a file name, at four bytes a character. */
+const NAME_LENGTH = 58;
+
+type Source = Pick<Item, 'title' | 'url' | 'siteName' | 'host'>;
+
+/** A heading with the title and source, then a quote for each highlight with its colour and comment. */
+export function highlightsToMarkdown(
+  item: Source,
+  highlights: readonly Pick<Highlight, 'text' | 'color' | 'comment'>[],
+): string {
+  const blocks = [`# ${escapeInline(item.title)}`, describeSource(item)];
+  for (const { text, color, comment } of highlights) {
+    const label = `**${COLOR_NAMES[color]}**`;
+    blocks.push(
+      escapeLines(text)
+        .map((line) => `> ${line}`)
+        .join('\n>\n'),
+      comment ? `${label}: ${escapeLines(comment).join('\n\n')}` : label,
+    );
+  }
+  return `${blocks.filter(Boolean).join('\n\n')}\n`;
+}
+
+/** The title without what file systems or Obsidian's links refuse. */
+export function fileNameFor(title: string): string {
+  const allowed = tidyLine(title.normalize().replace(/[\\/:*?"<>|#^[\]\u202a-\u202e\u2066-\u2069]/g, ' '));
+  return cutTo(allowed.replace(/^[. ]+/, ''), NAME_LENGTH) || 'Untitled';
+}
+
+function describeSource({ url, siteName, host }: Source): string {
+  const address = url && parseWebAddress(url)?.href.replace(/[\\()]/g, '\\$&');
+  const name = escapeInline(siteName ?? host ?? url ?? '');
+  if (address) return `Source: [${name}](${address})`;
+  return name && `Source: ${name}`;
+}
+
+function escapeInline(text: string): string {
+  return tidyLine(text).replace(MARKUP, '\\$&');
+}
+
+function escapeLines(text: string): string[] {
+  return text
+    .split(/[\r\n]+/)
+    .map((line) => escapeInline(line).replace(LINE_OPENER, '$1\\'))
+    .filter(Boolean);
+}

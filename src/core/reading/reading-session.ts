@@ -1,0 +1,101 @@
+import type { Library } from '../db/library';
+import { markOpened, recordReading, savePosition, type Position } from './save-reading';
+
+const SAVE_EVERY_MS = 2000;
+const EVENT_AFTER_MS = 10_000;
+/** Time counts for this long after the last sign of the owner, which is about a screenful of reading. */
+const IDLE_AFTER_MS = 60_000;
+
+/** One sitting with an item, whether it is read, watched or listened to. */
+export interface ReadingSession {
+  /** The owner is at this place now. It is saved within two seconds. */
+  moveTo(position: Position): void;
+  /** The owner is still there, or back. Time counts from the first call of this or of `moveTo`. */
+  stayActive(): void;
+  /** Saves at once and stops the clock, until the next call of the others. */
+  pause(): Promise<void>;
+}
+
+/** Failed writes go to `onError`, since most of them start from a timer. */
+export function startReading(
+  library: Library,
+  itemId: number,
+  onError: (error: unknown) => void,
+): ReadingSession {
+  const { clock } = library;
+  let position: Position | null = null;
+  let isSaved = true;
+  let activeMs = 0;
+  let countedUntil = 0;
+  let activeUntil = 0;
+  let event: { id: number; seconds: number } | undefined;
+  let cancelSave: (() => void) | undefined;
+  let cancelTick: (() => void) | undefined;
+  let writes = markOpened(library, itemId).catch(onError);
+
+  function write(work: () => Promise<void>): void {
+    writes = writes.then(work).catch(onError);
+  }
+
+  function save(isLeaving: boolean): void {
+    cancelSave?.();
+    cancelSave = undefined;
+    const due = isSaved ? null : position;
+    isSaved = true;
+    if (due) write(() => savePosition(library, itemId, due));
+    // Lists leave progress alone during reading, and catch up now.
+    if (isLeaving && position)
+      write(() => library.write((_tx, changed) => Promise.resolve(changed('items'))));
+    if (isLeaving) position = null;
+  }
+
+  function countTime(): void {
+    activeMs += Math.max(0, Math.min(clock.now(), activeUntil) - countedUntil);
+    countedUntil = clock.now();
+  }
+
+  function record(): void {
+    countTime();
+    const seconds = Math.floor(activeMs / 1000);
+    if (activeMs < EVENT_AFTER_MS) return;
+    write(async () => {
+      if (event?.seconds !== seconds) {
+        event = { id: await recordReading(library, itemId, seconds, event?.id), seconds };
+      }
+    });
+  }
+
+  /** Records as time goes by, since a phone may end the app without notice. */
+  function tick(): void {
+    const waitMs = activeMs < EVENT_AFTER_MS ? EVENT_AFTER_MS - activeMs : IDLE_AFTER_MS;
+    cancelTick = clock.after(waitMs, () => {
+      cancelTick = undefined;
+      record();
+      if (clock.now() < activeUntil) tick();
+    });
+  }
+
+  function stayActive(): void {
+    countTime();
+    activeUntil = clock.now() + IDLE_AFTER_MS;
+    if (!cancelTick) tick();
+  }
+
+  return {
+    stayActive,
+    moveTo(next) {
+      stayActive();
+      position = next;
+      isSaved = false;
+      cancelSave ??= clock.after(SAVE_EVERY_MS, () => save(false));
+    },
+    pause() {
+      save(true);
+      record();
+      activeUntil = 0;
+      cancelTick?.();
+      cancelTick = undefined;
+      return writes;
+    },
+  };
+}
