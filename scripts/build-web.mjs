@@ -11,6 +11,7 @@ import {
 } from 'node:fs';
 import { join, sep } from 'node:path';
 import { build } from 'esbuild';
+import { collectNotices } from './notices.mjs';
 import { run } from './run.mjs';
 
 const WEB = 'dist/web';
@@ -33,8 +34,11 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== version) {
   console.error('Building the browser edition…');
   rmSync(STAMP, { force: true });
   // Standard output is kept for the task: `bench` prints JSON there.
-  run('expo', ['export', '--platform', 'web', '--output-dir', WEB], { stdio: ['ignore', 2, 2] });
+  run('expo', ['export', '--platform', 'web', '--source-maps', '--output-dir', WEB], {
+    stdio: ['ignore', 2, 2],
+  });
   if (existsSync('assets/icon.png')) copyFileSync('assets/icon.png', `${WEB}/icon.png`);
+  writeNotices();
   await buildSqlWorker();
   await buildServer();
   await buildServiceWorker();
@@ -49,6 +53,12 @@ function hashSources() {
   return hash.digest('hex');
 }
 
+function writeNotices() {
+  const [maps, notices] = [builtFiles('.map'), builtFiles('.notice')];
+  writeFileSync(`${WEB}/third-party-notices.txt`, collectNotices(maps, notices));
+  for (const file of [...maps, ...notices]) rmSync(file);
+}
+
 function buildSqlWorker() {
   copyFileSync('node_modules/@journeyapps/wa-sqlite/dist/mc-wa-sqlite.wasm', `${WEB}/mc-wa-sqlite.wasm`);
   return build({ ...BUNDLE, entryPoints: ['src/platform/web/sql-worker.ts'], outdir: WEB, format: 'esm' });
@@ -56,9 +66,9 @@ function buildSqlWorker() {
 
 function buildServer() {
   // The generator of each sandboxed page leaves the hash of its inline script for server/policy.ts.
-  const hashes = filesUnder(WEB)
-    .filter((file) => file.endsWith('.script-hash'))
-    .flatMap((file) => readFileSync(file, 'utf8').match(/sha256-[\w+/=]+/g));
+  const hashes = builtFiles('.script-hash').flatMap((file) =>
+    readFileSync(file, 'utf8').match(/sha256-[\w+/=]+/g),
+  );
   writeFileSync(`${WEB}/script-hashes.json`, JSON.stringify(hashes));
   return build({
     ...BUNDLE,
@@ -80,6 +90,10 @@ function buildServiceWorker() {
     outdir: WEB,
     define: { BUILD: JSON.stringify({ version, paths }) },
   });
+}
+
+function builtFiles(ending) {
+  return filesUnder(WEB).filter((file) => file.endsWith(ending));
 }
 
 function filesUnder(path) {
