@@ -1,0 +1,58 @@
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { fetch } from 'expo/fetch';
+import { AppError } from '../core/errors';
+import type { Connectivity, Network } from '../core/ports';
+import { onForegroundChange } from './app-state';
+
+// Many sites refuse the system's own "okhttp" and "CFNetwork". This one is the same for every owner.
+const USER_AGENT =
+  'Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/140.0.0.0 Mobile Safari/537.36';
+
+export const network: Network = {
+  async get({ url, accept, signal }) {
+    // expo/fetch would also read file: addresses.
+    if (!/^https?:\/\//i.test(url)) throw new AppError('unreachable', 'Only web addresses can be fetched.');
+
+    const response = await fetch(url, {
+      headers: { Accept: accept, 'Cache-Control': 'no-store', 'User-Agent': USER_AGENT },
+      credentials: 'omit',
+      redirect: 'manual',
+      signal,
+    }).catch(explainFailure);
+    const reader = response.body?.getReader();
+
+    return {
+      status: response.status,
+      header: (name) => response.headers.get(name),
+      // A phone does not tell which address a name resolved to.
+      isPrivate: false,
+      read: async () => (await reader?.read().catch(explainFailure))?.value ?? null,
+    };
+  },
+
+  connectivity,
+
+  onChange(listener) {
+    const subscription = addNetworkStateListener(() => listener());
+    const stopWatching = onForegroundChange((inForeground) => {
+      if (inForeground) listener();
+    });
+    return () => {
+      subscription.remove();
+      stopWatching();
+    };
+  },
+};
+
+async function connectivity(): Promise<Connectivity> {
+  // Not isInternetReachable: Android says no on any network that blocks its own probe of Google.
+  const { isConnected, type } = await getNetworkStateAsync();
+  return { online: isConnected !== false, metered: type === NetworkStateType.CELLULAR };
+}
+
+async function explainFailure(cause: unknown): Promise<never> {
+  if ((await connectivity()).online) {
+    throw new AppError('unreachable', 'The site could not be reached.', { cause });
+  }
+  throw new AppError('offline', 'This device is offline.', { cause });
+}

@@ -1,0 +1,70 @@
+import { clearSharedPayloads, getSharedPayloads, type SharePayload } from 'expo-sharing';
+import { Linking } from 'react-native';
+import type { IncomingShare } from '../core/ports';
+import { isInForeground, onForegroundChange } from './app-state';
+import { isWaiting, readShare } from './phone/read-share';
+
+/**
+ * Hands over what other apps share, one share at a time. Its files are readable until `receive` settles.
+ * When `receive` rejects, the share is offered again the next time that the app comes forward.
+ */
+export function watchShares(receive: (share: IncomingShare) => Promise<void>): () => void {
+  // The system has one slot, which each share overwrites, so shares wait their turn here.
+  const queue: SharePayload[][] = [];
+  let received: SharePayload[] | null = null;
+  let stopped = false;
+
+  function look(): void {
+    const payloads = getSharedPayloads();
+    // One share is announced several times: by its deep link, by the foreground, and until it is cleared.
+    const isKnown = [...queue, received].some((known) => known !== null && isWaiting(known, payloads));
+    if (payloads.length > 0 && !isKnown) {
+      if (queue.push(payloads) === 1) void drain();
+    } else if (queue.length === 0) {
+      clearReceived();
+    }
+  }
+
+  async function drain(): Promise<void> {
+    for (let payloads = queue[0]; payloads && !stopped; payloads = queue[0]) {
+      // `receive` tells the owner what failed. Here a failure only means that the share stays in its slot.
+      if (
+        await deliver(payloads).then(
+          () => true,
+          () => false,
+        )
+      )
+        received = payloads;
+      queue.shift();
+    }
+    if (queue.length === 0) clearReceived();
+  }
+
+  async function deliver(payloads: SharePayload[]): Promise<void> {
+    const share = await readShare(payloads);
+    try {
+      await receive(share);
+    } finally {
+      await Promise.all(share.files.map((file) => file.release()));
+    }
+  }
+
+  // Clearing deletes every shared file. In the background, iOS may be copying those of the next share.
+  function clearReceived(): void {
+    if (received === null || !isInForeground()) return;
+    if (isWaiting(received)) clearSharedPayloads();
+    received = null;
+  }
+
+  const deepLinks = Linking.addEventListener('url', look);
+  const stopWatchingForeground = onForegroundChange((inForeground) => {
+    if (inForeground) look();
+  });
+  look();
+
+  return () => {
+    stopped = true;
+    deepLinks.remove();
+    stopWatchingForeground();
+  };
+}
