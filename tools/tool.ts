@@ -3,6 +3,7 @@ type Verb = () => Promise<{ run: (files: string[]) => Promise<void> }>;
 
 const verbs: Record<string, Verb> = {
   extract: () => import('./verbs/extract'),
+  search: () => import('./verbs/search'),
 };
 
 const [name = '', ...files] = process.argv.slice(2);

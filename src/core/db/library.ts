@@ -22,6 +22,7 @@ export type Topic =
   | 'staged-shares'
   | 'requests'
   | 'search-index'
+  | 'recent-searches'
   | 'enrichment'
   | 'backups'
   /** Items are gone for good, and what they left in files and indexes can go too. */

@@ -1,12 +1,13 @@
 import type { Generated, Selectable } from 'kysely';
 import type { FetchFailure } from '../links/failures';
+import type { SearchTables } from '../search/tables';
 import type { AiState, FetchState, ItemOrigin, ItemType, TextSource } from '../items/kinds';
 
 /**
  * The library's tables. Ids are integers that mean nothing outside this library; a `uuid` names the
  * same thing in a backup. Times are milliseconds since 1970.
  */
-export interface Schema {
+export interface Schema extends SearchTables {
   items: ItemsTable;
   bodies: BodiesTable;
   addresses: AddressesTable;

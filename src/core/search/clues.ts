@@ -1,0 +1,71 @@
+import type { Phrase, Term } from './parse-query';
+import { STOP_WORDS } from './stop-words';
+import { isUnspaced } from './tokens';
+import { inflectionsOf, rootOf, withClitics } from './word-forms';
+
+/** Something that an item is ranked by: a word in its forms, or a phrase. */
+export interface Clue {
+  /** An occurrence counts for the sum of the weights of the spellings that it matches. */
+  spellings: (Phrase & { weight: number })[];
+  weight: number;
+}
+
+/** A shorter prefix covers too many unrelated words to rank by. */
+const MIN_ROOT_LENGTH = 4;
+/** Against the word as typed, which counts 1. */
+const OTHER_FORM_WEIGHT = 0.7;
+/** Against a word's own clue. */
+const NEIGHBOURS_WEIGHT = 0.2;
+
+/** The clues of a query: its telling terms, and a little for each two of them that stand together. */
+export function cluesOf(terms: readonly Term[]): Clue[] {
+  const telling = terms.filter(isTelling);
+  if (telling.length === 0) return terms.length === 0 ? [] : [exactly(terms, 1)];
+  const neighbours = terms.flatMap((term, at) => {
+    const next = terms[at + 1];
+    return next && isTelling(term) && isTelling(next) ? [exactly([term, next], NEIGHBOURS_WEIGHT)] : [];
+  });
+  const distinct = new Map(telling.map((term) => [term.tokens.join(' '), term]));
+  return [...[...distinct.values()].map(clueOf), ...neighbours];
+}
+
+/**
+ * The terms taken apart, for items that have only some of them: "x-ray" into its words, and text
+ * without spaces into overlapping pairs of characters.
+ */
+export function loosen(terms: readonly Term[]): Term[] {
+  return terms.flatMap((term) => {
+    if (term.quoted || term.tokens.length === 1) return [term];
+    return term.tokens.flatMap((token, at): Term[] => {
+      if (!isUnspaced(token)) return [{ tokens: [token], open: true, quoted: false }];
+      const next = term.tokens[at + 1];
+      return next && isUnspaced(next) ? [{ tokens: [token, next], open: false, quoted: false }] : [];
+    });
+  });
+}
+
+export function isTelling({ tokens }: Term): boolean {
+  return tokens.length > 1 || !STOP_WORDS.has(tokens[0] ?? '');
+}
+
+function clueOf(term: Term): Clue {
+  const [word = '', ...more] = term.tokens;
+  if (term.quoted || more.length > 0) {
+    const open = term.open && (term.tokens.at(-1) ?? '').length >= MIN_ROOT_LENGTH;
+    return { spellings: [{ tokens: term.tokens, open, weight: 1 }], weight: 1 };
+  }
+  const prefix = [rootOf(word), word].find(({ length }) => length >= MIN_ROOT_LENGTH);
+  const forms = [...inflectionsOf(word), ...withClitics(word)].filter(
+    (form) => !prefix || !form.startsWith(prefix),
+  );
+  const spellings = [
+    { tokens: [word], open: false, weight: prefix ? 1 - OTHER_FORM_WEIGHT : 1 },
+    ...(prefix ? [{ tokens: [prefix], open: true, weight: OTHER_FORM_WEIGHT }] : []),
+    ...forms.map((form) => ({ tokens: [form], open: false, weight: OTHER_FORM_WEIGHT })),
+  ];
+  return { spellings, weight: 1 };
+}
+
+function exactly(terms: readonly Term[], weight: number): Clue {
+  return { spellings: [{ tokens: terms.flatMap(({ tokens }) => tokens), open: false, weight: 1 }], weight };
+}

@@ -1,0 +1,56 @@
+import type { Library, Topic } from '../db/library';
+import { startWorker } from '../db/worker';
+import { createPacer } from '../pace';
+import { indexBatch } from './index-batch';
+import { scrubIndex } from './scrub-index';
+
+/** The changes that can alter what a search finds. */
+export const SEARCHED_TOPICS: readonly Topic[] = [
+  'items',
+  'bodies',
+  'tags',
+  'collections',
+  'highlights',
+  'notes',
+];
+
+/** How long a search waits for the index before it answers from what is there. */
+const CATCH_UP_MS = 300;
+const ANNOUNCE_EVERY_MS = 3000;
+
+/** Keeps the index up to date, and clears the words of purged items out of it. */
+export function startIndexer(library: Library): () => void {
+  const stops = [
+    startWorker(library, [...SEARCHED_TOPICS, 'purged'], async (signal) => {
+      while (await indexFor(library, ANNOUNCE_EVERY_MS, signal));
+    }),
+    startWorker(library, ['search-index'], (signal) => scrubIndex(library, signal)),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Indexes what has just changed, and returns how many items a long backlog leaves waiting. */
+export async function catchUpIndex(library: Library, signal?: AbortSignal): Promise<number> {
+  if (!(await indexFor(library, CATCH_UP_MS, signal))) return 0;
+  const parts = await library.db
+    .selectFrom('searchQueue')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .groupBy('part')
+    .execute();
+  return Math.max(0, ...parts.map(({ count }) => count));
+}
+
+/** Indexes until the queue is empty or the time is up. True when more may be left. */
+export async function indexFor(library: Library, ms: number, signal?: AbortSignal): Promise<boolean> {
+  if (!(await library.db.selectFrom('searchQueue').select('itemId').limit(1).executeTakeFirst()))
+    return false;
+  const pace = createPacer(signal);
+  const end = Date.now() + ms;
+  let more = true;
+  try {
+    while (Date.now() < end && (more = await indexBatch(library))) await pace();
+  } finally {
+    await library.write((_tx, changed) => Promise.resolve(changed('search-index')));
+  }
+  return more;
+}

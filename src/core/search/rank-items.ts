@@ -1,0 +1,106 @@
+import { sql } from 'kysely';
+import type { Library } from '../db/library';
+import { createPacer } from '../pace';
+import { cluesOf, isTelling, loosen } from './clues';
+import { readFilters } from './filters';
+import { toItemSet } from './item-set';
+import { anyPhrase, matching, readIds, readMatches, type SearchRun } from './match';
+import type { Query, Term } from './parse-query';
+import { EXACT_RANKS, scoreItems } from './score';
+import { spellingsOf } from './word-forms';
+
+export interface Ranking {
+  /** Every item that has all the words, best first. */
+  matches: number[];
+  /** Items that have some of the words, best first. Empty when the matches are answer enough. */
+  nearest: number[];
+  /** An item's BM25 score, or 0. Those of matches and of nearest items are not comparable. */
+  scoreOf: (id: number) => number;
+  /** The items that pass the filters, exclusions and quoted phrases, whatever other words they have. */
+  eligible: readonly number[];
+  /** How many items with all the words are archived or, when searching the Archive, are not. */
+  elsewhereCount: number;
+}
+
+/** A query of this many telling words is a question, for which a few chance matches are a poor answer. */
+const QUESTION_WORDS = 4;
+const FEW_MATCHES = 10;
+
+/** The exact ranking by words, in steps that leave the connection free in between. */
+export async function rankItems(
+  library: Library,
+  query: Query,
+  archived: boolean,
+  signal?: AbortSignal,
+): Promise<Ranking> {
+  const pace = createPacer(signal);
+  const readShelf = (flag: boolean): Promise<number[]> =>
+    readIds(
+      { library, pace },
+      sql`SELECT id FROM items WHERE archived = ${flag ? 1 : 0} AND deletedAt IS NULL
+      ORDER BY createdAt DESC, id DESC`,
+    );
+  let here = await readShelf(archived);
+  let elsewhere = await readShelf(!archived);
+  const itemCount = here.length + elsewhere.length;
+  const [lastId = 0] = await readIds({ library, pace }, sql`SELECT coalesce(max(id), 0) AS id FROM items`);
+  const run: SearchRun = { library, lastId, pace };
+
+  function keep(lists: number[][], negated = false): void {
+    const { has } = toItemSet(lastId, lists);
+    const wanted = negated ? 0 : 1;
+    here = here.filter((id) => has[id] === wanted);
+    elsewhere = elsewhere.filter((id) => has[id] === wanted);
+  }
+  async function keepHaving(terms: Term[]): Promise<void> {
+    for (const term of terms) {
+      if (here.length + elsewhere.length > 0) keep(await readMatches(run, spellingsOf(term)));
+    }
+  }
+
+  for (const { ids, negated } of await readFilters(library, query)) keep([await readIds(run, ids)], negated);
+  if (query.excluded.length > 0) keep(await readMatches(run, query.excluded), true);
+  await keepHaving(query.terms.filter(({ quoted }) => quoted));
+  const eligible = here;
+  await keepHaving(query.terms.filter(({ quoted }) => !quoted));
+
+  const scores = await scoreItems(run, cluesOf(query.terms), here, itemCount);
+  if (query.terms.length > 0 && here.length > 1) await favourTitles(run, query.terms, scores);
+  const matches = bestFirst(here, scores);
+
+  const looseTerms = loosen(query.terms);
+  const isQuestion = query.terms.filter(isTelling).length >= QUESTION_WORDS;
+  const wantsNearest = isQuestion ? matches.length < FEW_MATCHES : matches.length + elsewhere.length === 0;
+  let nearest: number[] = [];
+  if (wantsNearest && looseTerms.length > 1) {
+    const others = eligible.filter((id) => !matches.includes(id));
+    const nearScores = await scoreItems(run, cluesOf(looseTerms), others, itemCount);
+    nearest = bestFirst(
+      others.filter((id) => nearScores[id]),
+      nearScores,
+    ).slice(0, EXACT_RANKS);
+    for (const id of nearest) scores[id] = nearScores[id] ?? 0;
+  }
+  return { matches, nearest, scoreOf: (id) => scores[id] ?? 0, eligible, elsewhereCount: elsewhere.length };
+}
+
+/** A title with all the words is what the owner most often has in mind, also when they are unfinished. */
+async function favourTitles(run: SearchRun, terms: Term[], scores: Float64Array): Promise<void> {
+  const expression = `title: (${terms.map((term) => anyPhrase(spellingsOf(term))).join(' AND ')})`;
+  for (const id of await readIds(run, matching('searchDetails', expression))) {
+    scores[id] = 1.25 * (scores[id] ?? 0) + 1 / SCORE_STEPS;
+  }
+}
+
+const SCORE_STEPS = 2 ** 16;
+const PLACES = 2 ** 24;
+
+/** Equal scores keep their order. Score and place share one number, so that the sort is native. */
+function bestFirst(ids: readonly number[], scores: Float64Array): number[] {
+  const keys = new Float64Array(ids.length);
+  for (let at = 0; at < ids.length; at++) {
+    keys[at] = at - Math.ceil((scores[ids[at] ?? 0] ?? 0) * SCORE_STEPS) * PLACES;
+  }
+  keys.sort();
+  return ids.map((_id, rank) => ids[(((keys[rank] ?? 0) % PLACES) + PLACES) % PLACES] ?? 0);
+}

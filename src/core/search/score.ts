@@ -1,0 +1,106 @@
+import { sql } from 'kysely';
+import { anyOf } from '../db/json-rows';
+import type { Clue } from './clues';
+import { type ItemSet, toItemSet } from './item-set';
+import { anyPhrase, matching, readIds, readMatches, type SearchRun } from './match';
+import type { Phrase } from './parse-query';
+
+/** BM25's k1: how slowly further occurrences stop counting. */
+const SATURATION = 1.2;
+/** In occurrences in a text of average length. */
+const TITLE_WEIGHT = 4;
+const DETAILS_WEIGHT = 1;
+/** This many results are in their exact order. Later ones may be ordered by their rarer words only. */
+export const EXACT_RANKS = 200;
+const ITEMS_A_STEP = 12_500;
+
+/**
+ * BM25F scores, by id, for the candidates. FTS5's own bm25() cannot count the forms of a
+ * word as one, nor add two indexes up, so it only supplies the frequencies. Clues go rarest first, and
+ * an item that can no longer reach the top is not read again.
+ */
+export async function scoreItems(
+  run: SearchRun,
+  clues: readonly Clue[],
+  candidates: readonly number[],
+  itemCount: number,
+): Promise<Float64Array> {
+  const scores = new Float64Array(run.lastId + 1);
+  if (candidates.length === 0) return scores;
+  const weighed: { clue: Clue; holders: ItemSet; most: number }[] = [];
+  for (const clue of clues) {
+    const holders = toItemSet(run.lastId, await readMatches(run, clue.spellings));
+    const rarity = Math.log(1 + Math.max(0.5, itemCount - holders.size + 0.5) / (holders.size + 0.5));
+    if (holders.size > 0) weighed.push({ clue, holders, most: clue.weight * rarity });
+  }
+  weighed.sort((a, b) => b.most - a.most);
+
+  let pool: readonly number[] = Array.from(Uint32Array.from(candidates).sort());
+  let stillToGain = weighed.reduce((sum, { most }) => sum + most, 0);
+  let gainedAtMost = 0;
+  for (const { clue, holders, most } of weighed) {
+    if (gainedAtMost > stillToGain) pool = withinReach(pool, scores, stillToGain);
+    const ids = pool.filter((id) => holders.has[id]);
+    const counts = await countOccurrences(run, clue, ids);
+    for (let at = 0; at < ids.length; at++) {
+      const id = ids[at] ?? 0;
+      const count = counts[id] ?? 0;
+      scores[id] = (scores[id] ?? 0) + (most * count) / (count + SATURATION);
+    }
+    stillToGain -= most;
+    gainedAtMost += most;
+  }
+  return scores;
+}
+
+function withinReach(pool: readonly number[], scores: Float64Array, stillToGain: number): readonly number[] {
+  if (pool.length <= EXACT_RANKS) return pool;
+  const bar =
+    Float64Array.from(pool.map((id) => scores[id] ?? 0))
+      .sort()
+      .at(-EXACT_RANKS) ?? 0;
+  return pool.filter((id) => (scores[id] ?? 0) + stillToGain >= bar);
+}
+
+async function countOccurrences(run: SearchRun, { spellings }: Clue, ids: number[]): Promise<Float64Array> {
+  const counts = new Float64Array(run.lastId + 1);
+  if (ids.length === 0) return counts;
+  for (const spelling of spellings) {
+    for (const [columns, weight] of [
+      ['title', TITLE_WEIGHT],
+      ['-title', DETAILS_WEIGHT],
+    ] as const) {
+      const found = await readIds(run, matching('searchDetails', `${columns}: ${anyPhrase([spelling])}`));
+      for (const id of found) counts[id] = (counts[id] ?? 0) + weight * spelling.weight;
+    }
+    for (let start = 0; start < ids.length; start += ITEMS_A_STEP) {
+      const [found, frequencies] = await readFrequencies(
+        run,
+        spelling,
+        ids.slice(start, start + ITEMS_A_STEP),
+      );
+      for (let at = 0; at < found.length; at++) {
+        const id = found[at] ?? 0;
+        counts[id] = (counts[id] ?? 0) + (spelling.weight * (frequencies[at] ?? 0)) / 1000;
+      }
+    }
+  }
+  return counts;
+}
+
+/**
+ * How often each text has the phrase, adjusted for its length, in thousandths. bm25() is
+ * idf * 2.2 * wf / (wf + 1.2 * length), so a tiny weight w over a huge one leaves wf / (1.2 * length).
+ */
+async function readFrequencies(run: SearchRun, phrase: Phrase, ids: number[]): Promise<[number[], number[]]> {
+  await run.pace();
+  const { rows } = await sql<{ lists: string }>`
+    WITH found AS MATERIALIZED (
+      SELECT rowid AS id, CAST(1.2e9 * bm25(searchText, 1e-6) / bm25(searchText, 1e9) AS INTEGER) AS frequency
+      FROM searchText(${anyPhrase([phrase])})
+      WHERE rowid BETWEEN ${ids[0]} AND ${ids.at(-1)} AND +rowid IN ${anyOf(ids)})
+    SELECT '[' || json_group_array(id) || ',' || json_group_array(frequency) || ']' AS lists FROM found`.execute(
+    run.library.db,
+  );
+  return JSON.parse(rows[0]?.lists ?? '[[],[]]') as [number[], number[]];
+}

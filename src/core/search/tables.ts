@@ -1,0 +1,18 @@
+import type { Generated } from 'kysely';
+
+/** An item is indexed in two parts: its body's text, and everything else. */
+export type IndexPart = 'details' | 'text';
+export type IndexTable = 'searchDetails' | 'searchText' | 'searchPrefixes';
+
+export const INDEX_TABLES: Record<IndexPart, readonly IndexTable[]> = {
+  details: ['searchDetails'],
+  text: ['searchText', 'searchPrefixes'],
+};
+
+export interface SearchTables {
+  /** What waits to be indexed. Triggers fill it. */
+  searchQueue: { part: IndexPart; itemId: number };
+  /** The parts of the index that still hold words of purged items. */
+  searchScrubs: { id: Generated<number>; part: IndexPart };
+  recentSearches: { id: Generated<number>; key: string; text: string };
+}
