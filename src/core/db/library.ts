@@ -12,6 +12,8 @@ export type Topic =
   | 'progress'
   | 'bodies'
   | `body:${number}`
+  /** An article's pictures arrive after its text. */
+  | `pictures:${number}`
   /** Tags, and which items have them. */
   | 'tags'
   | 'collections'

@@ -68,7 +68,8 @@ test('sweeps the orphans of an earlier launch, and not a file whose row is still
 test('files stay whole while others are removed and the store shrinks', async () => {
   const { files } = await testLibrary();
   const kept = new Map();
-  for (const size of fc.sample(fc.integer({ min: 0, max: 900_000 }), { seed: 2, numRuns: 90 })) {
+  for (let step = 1; step <= 90; step++) {
+ const size = (step ** 3 * 7919) % 900_001;
     const bytes = randomBytes(size);
     kept.set((await files.put(bytes)).path, bytes);
     if (size % 3 !== 0) continue;

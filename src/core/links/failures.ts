@@ -1,3 +1,5 @@
+import { AppError } from '../errors';
+
 /** Why a link has no readable content, and how that is put to the owner. */
 export const FETCH_FAILURES = {
   timeout: 'The site took more than 15 seconds to answer.',
@@ -25,3 +27,11 @@ export const FETCH_FAILURES = {
 } as const;
 
 export type FetchFailure = keyof typeof FETCH_FAILURES;
+
+export function fetchError(reason: FetchFailure, cause?: unknown): AppError<FetchFailure> {
+  return new AppError(reason, FETCH_FAILURES[reason], { cause });
+}
+
+export function reasonOf(error: unknown): FetchFailure {
+  return error instanceof AppError && error.code in FETCH_FAILURES ? (error.code as FetchFailure) : 'unreadable';
+}

@@ -1,0 +1,48 @@
+import { parseWebAddress } from '../links/address';
+import { tidyLine } from '../names';
+
+const ADDRESS = /https?:\/\/[^\s<>"“”「」，。（）]+/gi;
+const BARE_ADDRESS = /^(?:[\p{L}\d][\p{L}\d-]*\.)+(\p{L}{2,24})(?::\d{1,5})?([/?#]\S*)?$/u;
+/** "notes.txt" and "node.js" are not sites, though some of these endings are also countries. */
+const FILE_ENDING = /^(?:txt|md|pdf|docx?|xlsx?|csv|json|html?|jpe?g|png|gif|zip|mov|js|ts|py|sh|rs|exe)$/i;
+/** More words than these around an address are a text that mentions it, and not its title. */
+const TITLE_MAX_LENGTH = 300;
+
+export interface SharedLink {
+  url: string;
+  title: string | null;
+}
+
+/** The links that a shared or pasted text stands for. None means that it is to be kept as text. */
+export function linksIn(shared: string): SharedLink[] {
+  const text = shared.trim();
+  if (!/\s/.test(text) && parseWebAddress(text)) return [{ url: text, title: null }];
+
+  const [, ending, path] = (text.length < 2000 && BARE_ADDRESS.exec(text)) || [];
+  if (ending && (path || !FILE_ENDING.test(ending)) && parseWebAddress(`https://${text}`)) {
+    return [{ url: `https://${text}`, title: null }];
+  }
+
+  const urls: string[] = [];
+  const rest = text.replace(ADDRESS, (match) => {
+    const url = withoutClosingPunctuation(match);
+    if (!parseWebAddress(url)) return match;
+    urls.push(url);
+    return ' ';
+  });
+  const [first] = urls;
+  if (!first || rest.length > TITLE_MAX_LENGTH + urls.length * 4) return [];
+  const title = tidyLine(rest).replace(/^[\s:|–—-]+|[\s:|–—(<[>-]+$/g, '');
+  const hasWords = /[\p{L}\p{N}]/u.test(title);
+  if (!hasWords) return [...new Set(urls)].map((url) => ({ url, title: null }));
+  return urls.length === 1 && rest.trim().split(/\n+/).length <= 2 ? [{ url: first, title }] : [];
+}
+
+/** A sentence's full stop is not part of the address, nor is a bracket that opened before it. */
+function withoutClosingPunctuation(match: string): string {
+  let url = match;
+  const unmatched = (open: string, close: string): boolean =>
+    url.endsWith(close) && url.split(close).length > url.split(open).length;
+  while (/[.,;:!?'’]/.test(url.slice(-1)) || unmatched('(', ')') || unmatched('[', ']')) url = url.slice(0, -1);
+  return url;
+}

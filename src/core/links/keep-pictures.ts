@@ -1,0 +1,75 @@
+import { anyOf } from '../db/json-rows';
+import { hasCode } from '../errors';
+import { essenceOf } from '../files/file-type';
+import { readPicture } from '../files/pictures';
+import type { MakeThumbnail, Picture } from '../ports';
+import { type Errand, readWithinLimit, request } from './request';
+
+const MAX_PICTURES = 200;
+const MAX_TOTAL_BYTES = 50 * 1024 * 1024;
+const MAX_TOTAL_MS = 120_000;
+const AT_A_TIME = 4;
+
+export interface WantedPictures {
+  /** The article's own, in order. Undefined when the saved text stays as it is. */
+  sources?: readonly string[];
+  coverSrc: string | null;
+  allowPrivate: boolean;
+}
+
+/** Downloads the pictures that the item lacks, and makes its thumbnail. One that fails is left out. */
+export async function keepPictures(errand: Errand, makeThumbnail: MakeThumbnail, wanted: WantedPictures): Promise<void> {
+  const { library, itemId } = errand;
+  const all = [...new Set([...(wanted.coverSrc ? [wanted.coverSrc] : []), ...(wanted.sources ?? [])])];
+  const stored = await library.db.selectFrom('pictures').select('src').where('itemId', '=', itemId).execute();
+  const waiting = all.slice(0, MAX_PICTURES).filter((source) => !stored.some(({ src }) => src === source));
+  const deadline = library.clock.now() + MAX_TOTAL_MS;
+  let totalBytes = 0;
+
+  async function downloadInTurn(): Promise<void> {
+    for (let src = waiting.shift(); src; src = waiting.shift()) {
+      if (totalBytes > MAX_TOTAL_BYTES || library.clock.now() > deadline) return;
+      const picture = await download(errand, src, wanted.allowPrivate);
+      if (!picture) continue;
+      totalBytes += picture.bytes.length;
+      const { path } = await library.files.put(picture.bytes);
+      await library.write(async (tx, changed) => {
+        await tx.insertInto('pictures').values({ itemId, src, filePath: path, mimeType: picture.mimeType }).onConflict((conflict) => conflict.doNothing()).execute();
+        changed(`pictures:${itemId}`);
+      });
+    }
+  }
+  const turns = await Promise.allSettled(Array.from({ length: AT_A_TIME }, downloadInTurn));
+  for (const turn of turns) if (turn.status === 'rejected') throw turn.reason;
+
+  const cover = await makeCover(errand, makeThumbnail, all);
+  await library.write(async (tx, changed) => {
+    if (wanted.sources) await tx.deleteFrom('pictures').where('itemId', '=', itemId).where('src', 'not in', anyOf(all)).execute();
+    if (cover) await tx.updateTable('items').set(cover).where('id', '=', itemId).execute();
+    changed('items');
+  });
+}
+
+async function download(errand: Errand, url: string, allowPrivate: boolean, triesLeft = 1): Promise<Picture | null> {
+  try {
+    return await request(errand, { url, purpose: 'picture', allowPrivate }, async (answer) => {
+      const mimeType = essenceOf(answer.header('content-type')) || 'application/octet-stream';
+      const bytes = /^image\/|\/octet-stream$/.test(mimeType) ? await readWithinLimit(answer) : null;
+      return bytes && bytes.length > 0 ? { bytes, mimeType } : null;
+    });
+  } catch (error) {
+    // These say nothing about the picture, so the link stays pending and it is asked for again.
+    if (hasCode(error, 'cancelled', 'offline', 'storage-full') || !(await errand.network.connectivity()).online) throw error;
+    const mayPass = hasCode(error, 'unreachable', 'server-error') && triesLeft > 0;
+    return mayPass ? download(errand, url, allowPrivate, triesLeft - 1) : null;
+  }
+}
+
+async function makeCover({ library, itemId }: Errand, makeThumbnail: MakeThumbnail, sources: readonly string[]): Promise<{ coverSrc: string; thumbnailPath: string } | null> {
+  for (const coverSrc of sources.slice(0, 3)) {
+    const picture = await readPicture(library, itemId, coverSrc);
+    const thumbnail = picture && (await makeThumbnail(picture));
+    if (thumbnail) return { coverSrc, thumbnailPath: (await library.files.put(thumbnail.bytes)).path };
+  }
+  return null;
+}

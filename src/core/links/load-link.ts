@@ -1,0 +1,72 @@
+import { hasCode } from '../errors';
+import { type ExtractedPage, extractPage } from '../extract/extract-page';
+import { joinPages } from '../extract/join-pages';
+import { essenceOf } from '../files/file-type';
+import { fetchError } from './failures';
+import { type Answer, type Errand, readWithinLimit, request } from './request';
+
+const MAX_PAGE_REDIRECTS = 3;
+const MAX_PAGES = 10;
+const PAGE_TYPES = ['text/html', 'application/xhtml+xml', ''];
+const PDF_START = '%PDF-';
+
+export interface LoadedPage {
+  kind: 'page';
+  url: URL;
+  isPrivate: boolean;
+  page: ExtractedPage;
+}
+
+export interface LoadedFile {
+  kind: 'file';
+  answer: Answer;
+  mimeType: string;
+  /** Null when the file is over the limit. */
+  bytes: Uint8Array | null;
+}
+
+/** What a link leads to, past wrapper pages, and with an article's further pages joined on. */
+export async function loadLink(errand: Errand, url: string, allowPrivate: boolean): Promise<LoadedPage | LoadedFile> {
+  let loaded = await loadOne(errand, url, allowPrivate);
+  for (let hops = 0; loaded.kind === 'page' && loaded.page.redirectTo; hops++) {
+    if (hops === MAX_PAGE_REDIRECTS) throw fetchError('redirect-loop');
+    loaded = await loadOne(errand, loaded.page.redirectTo, loaded.isPrivate);
+  }
+  return loaded.kind === 'page' && !loaded.page.wall ? withFurtherPages(errand, loaded) : loaded;
+}
+
+/** Many servers send a PDF as a stream of unknown bytes. */
+export function mimeTypeOf(answer: Answer, firstBytes: Uint8Array | null): string {
+  const isPdf = firstBytes && String.fromCharCode(...firstBytes.subarray(0, PDF_START.length)) === PDF_START;
+  return isPdf ? 'application/pdf' : essenceOf(answer.header('content-type'));
+}
+
+async function loadOne(errand: Errand, url: string, allowPrivate: boolean): Promise<LoadedPage | LoadedFile> {
+  const { answer, bytes } = await request(errand, { url, purpose: 'page', allowPrivate }, async (answer) => ({
+    answer,
+    bytes: await readWithinLimit(answer),
+  }));
+  const mimeType = mimeTypeOf(answer, bytes);
+  if (!PAGE_TYPES.includes(mimeType)) return { kind: 'file', answer, mimeType, bytes };
+  if (!bytes) throw fetchError('page-too-large');
+
+  const page = await extractPage({ bytes, url: answer.url.href, contentType: answer.header('content-type'), signal: errand.signal });
+  return { kind: 'page', url: answer.url, isPrivate: answer.isPrivate, page };
+}
+
+async function withFurtherPages(errand: Errand, first: LoadedPage): Promise<LoadedPage> {
+  const pages = [first.page];
+  const seen = new Set([first.url.href]);
+  for (let next = first.page.nextPageUrl; next && !seen.has(next) && pages.length < MAX_PAGES; ) {
+    seen.add(next);
+    // A page that is gone for good ends the article. Any other failure is worth another try.
+    const loaded = await loadOne(errand, next, first.isPrivate).catch((error: unknown) => {
+      if (hasCode(error, 'not-found', 'refused', 'private-address', 'redirect-loop', 'page-too-large', 'not-web')) return null;
+      throw error;
+    });
+    if (loaded?.kind !== 'page') break;
+    pages.push(loaded.page);
+    next = loaded.page.nextPageUrl;
+  }
+  return pages.length === 1 ? first : { ...first, page: joinPages(pages) };
+}

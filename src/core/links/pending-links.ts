@@ -1,0 +1,52 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { anyOf } from '../db/json-rows';
+import type { Library } from '../db/library';
+import type { Item, Schema } from '../db/schema';
+
+export type QueuedLink = Pick<Item, 'id' | 'url' | 'host' | 'allowPrivate' | 'fetchTries' | 'fetchUrgent'>;
+
+export interface FetchBacklog {
+  /** Imported links that are still to be fetched. */
+  waiting: number;
+  /** Imported links on a private network, which wait for `allowPrivateAddresses`. */
+  needingPermission: number;
+}
+
+const NEEDS_PERMISSION = sql<boolean>`failureReason IS 'needs-permission'`;
+
+export function readFetchBacklog(library: Library): Promise<FetchBacklog> {
+  return pending(library)
+    .where('fetchUrgent', '=', 0)
+    .select([sql<number>`count(*) FILTER (WHERE NOT ${NEEDS_PERMISSION})`.as('waiting'), sql<number>`count(*) FILTER (WHERE ${NEEDS_PERMISSION})`.as('needingPermission')])
+    .executeTakeFirstOrThrow();
+}
+
+/** The newest link that is due, of the owner's own saves or of the imported ones. */
+export function readNextLink(library: Library, urgent: boolean, skip: { ids: number[]; hosts?: string[] }): Promise<QueuedLink | undefined> {
+  return pending(library)
+    .select(['id', 'url', 'host', 'allowPrivate', 'fetchTries', 'fetchUrgent'])
+    .where('fetchUrgent', '=', urgent ? 1 : 0)
+    .where('fetchAfter', '<=', library.clock.now())
+    .where(sql<boolean>`NOT ${NEEDS_PERMISSION}`)
+    .where('id', 'not in', anyOf(skip.ids))
+    .where(sql<string>`coalesce(host, '')`, 'not in', anyOf(skip.hosts ?? []))
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** When the first wait that ends after `time` does, or null. */
+export async function readNextDueTime(library: Library, time: number): Promise<number | null> {
+  const { due } = await pending(library).select(sql<number | null>`min(fetchAfter)`.as('due')).where('fetchAfter', '>', time).executeTakeFirstOrThrow();
+  return due;
+}
+
+export async function readStillPending(library: Library, ids: number[]): Promise<number[]> {
+  const rows = await pending(library).select('id').where('id', 'in', anyOf(ids)).execute();
+  return rows.map(({ id }) => id);
+}
+
+/** The literal lets SQLite see that the partial index applies. */
+function pending(library: Library): SelectQueryBuilder<Schema, 'items', object> {
+  return library.db.selectFrom('items').where('fetchState', '=', sql.lit('pending')).where('deletedAt', 'is', null);
+}

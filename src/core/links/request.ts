@@ -1,0 +1,145 @@
+import type { Library } from '../db/library';
+import type { Schema } from '../db/schema';
+import { AppError, hasCode, throwIfCancelled } from '../errors';
+import { joinBytes } from '../files/bytes';
+import type { Network, NetworkResponse } from '../ports';
+import { parseWebAddress } from './address';
+import { fetchError, type FetchFailure } from './failures';
+import { isPrivateHost } from './private-address';
+
+export const FETCH_TIMEOUT_MS = 15_000;
+export const FETCH_LIMIT_BYTES = 5 * 1024 * 1024;
+const MAX_REDIRECTS = 10;
+const REDIRECTS = [301, 302, 303, 307, 308];
+
+type Purpose = Schema['requests']['purpose'];
+
+const ACCEPT: Record<Purpose, string> = {
+  page: 'text/html,application/xhtml+xml,*/*;q=0.8',
+  picture: 'image/webp,image/jpeg,image/png,image/*;q=0.8',
+  file: '*/*',
+};
+
+/** On whose behalf requests are made. There is no request without an item. */
+export interface Errand {
+  library: Library;
+  network: Network;
+  itemId: number;
+  signal?: AbortSignal;
+}
+
+export interface Target {
+  url: string;
+  purpose: Purpose;
+  allowPrivate: boolean;
+}
+
+export interface Answer extends NetworkResponse {
+  /** The address after redirects. */
+  url: URL;
+  /** Starts the 15 seconds anew, for a download that may take longer as long as it moves. */
+  extendDeadline(): void;
+}
+
+/**
+ * The app's one way to the network. Follows redirects to a successful answer and gives that to
+ * `use`, all within 15 seconds. Every hop is logged, and a public hop never leads to a private one.
+ */
+export async function request<Result>(errand: Errand, target: Target, use: (answer: Answer) => Promise<Result>): Promise<Result> {
+  const { library, signal } = errand;
+  let hop = new AbortController();
+  let timedOut = false;
+  let cancelDeadline = (): void => {};
+  const abortHop = (): void => hop.abort();
+
+  function extendDeadline(): void {
+    cancelDeadline();
+    cancelDeadline = library.clock.after(FETCH_TIMEOUT_MS, () => {
+      timedOut = true;
+      abortHop();
+    });
+  }
+
+  signal?.addEventListener('abort', abortHop);
+  extendDeadline();
+  try {
+    let url = parseWebAddress(target.url);
+    let { allowPrivate } = target;
+    for (let redirects = 0; redirects <= MAX_REDIRECTS && !timedOut; redirects++) {
+      throwIfCancelled(signal);
+      if (!url) throw fetchError('not-web');
+      const response = await getLogged(errand, url, { ...target, allowPrivate }, hop.signal);
+      const location = REDIRECTS.includes(response.status) ? response.header('location') : null;
+      if (location === null) {
+        if (response.status < 200 || response.status > 299) throw fetchError(failureOf(response.status));
+        return await use({ ...response, url, extendDeadline });
+      }
+      url = parseWebAddress(location, url);
+      allowPrivate &&= response.isPrivate;
+      abortHop();
+      hop = new AbortController();
+    }
+    throw fetchError('redirect-loop');
+  } catch (error) {
+    throwIfCancelled(signal);
+    throw timedOut ? fetchError('timeout', error) : error;
+  } finally {
+    cancelDeadline();
+    signal?.removeEventListener('abort', abortHop);
+    abortHop();
+  }
+}
+
+/** The whole body, or null as soon as it is known to be over 5 MB. */
+export async function readWithinLimit(answer: Answer): Promise<Uint8Array | null> {
+  if (Number(answer.header('content-length')) > FETCH_LIMIT_BYTES) return null;
+  const pieces: Uint8Array[] = [];
+  let sizeBytes = 0;
+  for (let piece = await answer.read(); piece; piece = await answer.read()) {
+    sizeBytes += piece.length;
+    if (sizeBytes > FETCH_LIMIT_BYTES) return null;
+    pieces.push(piece);
+  }
+  return joinBytes(pieces);
+}
+
+async function getLogged({ library, network, itemId }: Errand, url: URL, { purpose, allowPrivate }: Target, signal: AbortSignal): Promise<NetworkResponse> {
+  const looksPrivate = isPrivateHost(url.hostname);
+  if (looksPrivate && !allowPrivate) throw fetchError('private-address');
+
+  // Logged first, so that not even a crash hides a request.
+  const { id } = await library.write((tx, changed) => {
+    changed('requests');
+    return tx.insertInto('requests').values({ itemId, purpose, url: url.href, at: library.clock.now() }).returning('id').executeTakeFirstOrThrow();
+  });
+  try {
+    const response = await network.get({ url: url.href, accept: ACCEPT[purpose], allowPrivate, signal });
+    await library.write((tx, changed) => {
+      changed('requests');
+      return tx.updateTable('requests').set({ status: response.status }).where('id', '=', id).execute();
+    });
+    return {
+      status: response.status,
+      isPrivate: response.isPrivate || looksPrivate,
+      header: (name) => response.header(name),
+      read: () =>
+        response.read().catch((error: unknown) => {
+          throw error instanceof AppError ? error : fetchError('unreachable', error);
+        }),
+    };
+  } catch (error) {
+    if (hasCode(error, 'offline', 'private-address')) {
+      await library.write((tx, changed) => {
+        changed('requests');
+        return tx.deleteFrom('requests').where('id', '=', id).execute();
+      });
+    }
+    throw error;
+  }
+}
+
+function failureOf(status: number): FetchFailure {
+  if (status === 429) return 'rate-limited';
+  if (status === 404 || status === 410) return 'not-found';
+  return status >= 500 ? 'server-error' : 'refused';
+}

@@ -1,0 +1,55 @@
+import type { Changed, Library, Tx } from '../db/library';
+import { AppError } from '../errors';
+import { type Filing, insertItem } from '../items/insert-item';
+import type { ItemOrigin } from '../items/kinds';
+import { linkTags } from '../tags/item-tags';
+import { addressKey, hostOf, parseWebAddress } from './address';
+
+export interface NewLink extends Filing {
+  url: string;
+  title?: string | null;
+  origin: ItemOrigin;
+}
+
+export type SaveOutcome = { kind: 'saved'; itemId: number } | { kind: 'duplicate'; itemId: number; archived: boolean };
+
+/** Saves a link for the fetch queue, or finds the item that has it. Throws `not-web`. */
+export function saveLink(library: Library, link: NewLink): Promise<SaveOutcome> {
+  return library.write((tx, changed) => insertLink(tx, changed, link, library.clock.now()));
+}
+
+export async function insertLink(tx: Tx, changed: Changed, link: NewLink, now: number): Promise<SaveOutcome> {
+  const url = link.url.trim();
+  const address = parseWebAddress(url);
+  if (!address) throw new AppError('not-web', 'Enter a web address that starts with http:// or https://.');
+  const key = addressKey(address);
+
+  const saved = await tx.selectFrom('addresses').innerJoin('items', 'items.id', 'itemId').select(['id', 'archived', 'collectionId']).where('key', '=', key).executeTakeFirst();
+  if (saved) {
+    // What the owner chose for it now still counts, and saving it again takes back a deletion.
+    await tx.updateTable('items').set({ deletedAt: null, collectionId: link.collectionId ?? saved.collectionId }).where('id', '=', saved.id).execute();
+    await linkTags(tx, [saved.id], link.tagIds ?? []);
+    changed('items', 'tags');
+    return { kind: 'duplicate', itemId: saved.id, archived: saved.archived === 1 };
+  }
+
+  const itemId = await insertItem(
+    tx,
+    changed,
+    {
+      type: 'link',
+      origin: link.origin,
+      url,
+      host: hostOf(address),
+      title: link.title || url,
+      titleSource: link.title ? 'share' : 'placeholder',
+      fetchState: 'pending',
+      fetchUrgent: 1,
+      allowPrivate: 1,
+      createdAt: now,
+    },
+    link,
+  );
+  await tx.insertInto('addresses').values({ key, itemId }).execute();
+  return { kind: 'saved', itemId };
+}
