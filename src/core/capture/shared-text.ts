@@ -43,6 +43,7 @@ function withoutClosingPunctuation(match: string): string {
   let url = match;
   const unmatched = (open: string, close: string): boolean =>
     url.endsWith(close) && url.split(close).length > url.split(open).length;
-  while (/[.,;:!?'’]/.test(url.slice(-1)) || unmatched('(', ')') || unmatched('[', ']')) url = url.slice(0, -1);
+  while (/[.,;:!?'’]/.test(url.slice(-1)) || unmatched('(', ')') || unmatched('[', ']'))
+    url = url.slice(0, -1);
   return url;
 }

@@ -16,7 +16,12 @@ export async function stageShare(library: Library, share: IncomingShare): Promis
   try {
     for (const file of share.files) {
       const { path, sizeBytes } = await storeSource(library, file);
-      await stage(library, { filePath: path, fileName: file.name, mimeType: essenceOf(file.mimeType) || null, sizeBytes });
+      await stage(library, {
+        filePath: path,
+        fileName: file.name,
+        mimeType: essenceOf(file.mimeType) || null,
+        sizeBytes,
+      });
     }
   } finally {
     await Promise.all(share.files.map((file) => file.release()));
@@ -36,7 +41,9 @@ export function discardStagedShares(library: Library, ids: readonly number[]): P
 
 function describeText({ title: sharedTitle = '', text = '', url = '' }: IncomingShare): Staged[] {
   const title = tidyLine(sharedTitle) || null;
-  const whole = [text.trim(), text.includes(url.trim()) ? '' : url.trim()].filter(Boolean).join('\n') || sharedTitle.trim();
+  const whole =
+    [text.trim(), text.includes(url.trim()) ? '' : url.trim()].filter(Boolean).join('\n') ||
+    sharedTitle.trim();
   if (whole === '') return [];
 
   const links = linksIn(whole);
@@ -47,7 +54,9 @@ function describeText({ title: sharedTitle = '', text = '', url = '' }: Incoming
   if (only) return links;
   // A long quotation sent with its page's address: both are worth keeping.
   const [page] = linksIn(url);
-  return page ? [{ url: page.url, title }, { text }] : [{ text: whole, title: title === tidyLine(whole) ? null : title }];
+  return page
+    ? [{ url: page.url, title }, { text }]
+    : [{ text: whole, title: title === tidyLine(whole) ? null : title }];
 }
 
 function stage(library: Library, staged: Staged): Promise<void> {

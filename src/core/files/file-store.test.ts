@@ -69,7 +69,7 @@ test('files stay whole while others are removed and the store shrinks', async ()
   const { files } = await testLibrary();
   const kept = new Map();
   for (let step = 1; step <= 90; step++) {
- const size = (step ** 3 * 7919) % 900_001;
+    const size = (step ** 3 * 7919) % 900_001;
     const bytes = randomBytes(size);
     kept.set((await files.put(bytes)).path, bytes);
     if (size % 3 !== 0) continue;

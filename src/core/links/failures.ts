@@ -33,5 +33,7 @@ export function fetchError(reason: FetchFailure, cause?: unknown): AppError<Fetc
 }
 
 export function reasonOf(error: unknown): FetchFailure {
-  return error instanceof AppError && error.code in FETCH_FAILURES ? (error.code as FetchFailure) : 'unreadable';
+  return error instanceof AppError && error.code in FETCH_FAILURES
+    ? (error.code as FetchFailure)
+    : 'unreadable';
 }

@@ -17,7 +17,11 @@ interface Job {
 }
 
 /** Fetches pending links: the owner's own saves first, then imported ones. Returns its stop. */
-export function startFetchQueue(library: Library, network: Network, makeThumbnail: MakeThumbnail): () => void {
+export function startFetchQueue(
+  library: Library,
+  network: Network,
+  makeThumbnail: MakeThumbnail,
+): () => void {
   const { clock } = library;
   const jobs = new Set<Job>();
   const hostsRestingUntil = new Map<string, number>();
@@ -26,14 +30,21 @@ export function startFetchQueue(library: Library, network: Network, makeThumbnai
 
   const worker = startWorker(library, ['items', 'preferences'], async (signal) => {
     const now = clock.now();
-    const [{ online, metered }, preferences] = await Promise.all([network.connectivity(), readPreferences(library)]);
+    const [{ online, metered }, preferences] = await Promise.all([
+      network.connectivity(),
+      readPreferences(library),
+    ]);
     const importsMayRun = !preferences.fetchPaused && !(preferences.fetchOnWifiOnly && metered);
     await stopUnwantedJobs(importsMayRun);
     for (const [host, until] of hostsRestingUntil) if (until <= now) hostsRestingUntil.delete(host);
     if (online && now >= stalledUntil) await fillSlots(importsMayRun, signal);
 
     const dueTime = online && jobs.size < AT_A_TIME ? await readNextDueTime(library, now) : null;
-    const next = Math.min(dueTime ?? Infinity, stalledUntil > now ? stalledUntil : Infinity, ...hostsRestingUntil.values());
+    const next = Math.min(
+      dueTime ?? Infinity,
+      stalledUntil > now ? stalledUntil : Infinity,
+      ...hostsRestingUntil.values(),
+    );
     cancelTimer();
     if (next !== Infinity && !signal.aborted) cancelTimer = clock.after(next - clock.now(), worker.wake);
   });
@@ -41,7 +52,10 @@ export function startFetchQueue(library: Library, network: Network, makeThumbnai
   async function stopUnwantedJobs(importsMayRun: boolean): Promise<void> {
     const running = [...jobs];
     if (running.length === 0) return;
-    const wanted = await readStillPending(library, running.map(({ link }) => link.id));
+    const wanted = await readStillPending(
+      library,
+      running.map(({ link }) => link.id),
+    );
     for (const { link, stopper } of running) {
       if (!wanted.includes(link.id) || !(link.fetchUrgent || importsMayRun)) stopper.abort();
     }
@@ -73,7 +87,10 @@ export function startFetchQueue(library: Library, network: Network, makeThumbnai
     const outcome = await tryLink(errand, makeThumbnail, link).catch(() => 'unrecorded');
     if (outcome === 'offline' || outcome === 'unrecorded') stalledUntil = clock.now() + STALL_MS;
     else if (outcome !== 'needs-permission') {
-      hostsRestingUntil.set(link.host ?? '', clock.now() + (outcome === 'rate-limited' ? RATE_LIMIT_WAIT_MS : HOST_PAUSE_MS));
+      hostsRestingUntil.set(
+        link.host ?? '',
+        clock.now() + (outcome === 'rate-limited' ? RATE_LIMIT_WAIT_MS : HOST_PAUSE_MS),
+      );
     }
     jobs.delete(job);
     worker.wake();

@@ -18,7 +18,11 @@ export interface WantedPictures {
 }
 
 /** Downloads the pictures that the item lacks, and makes its thumbnail. One that fails is left out. */
-export async function keepPictures(errand: Errand, makeThumbnail: MakeThumbnail, wanted: WantedPictures): Promise<void> {
+export async function keepPictures(
+  errand: Errand,
+  makeThumbnail: MakeThumbnail,
+  wanted: WantedPictures,
+): Promise<void> {
   const { library, itemId } = errand;
   const all = [...new Set([...(wanted.coverSrc ? [wanted.coverSrc] : []), ...(wanted.sources ?? [])])];
   const stored = await library.db.selectFrom('pictures').select('src').where('itemId', '=', itemId).execute();
@@ -34,7 +38,11 @@ export async function keepPictures(errand: Errand, makeThumbnail: MakeThumbnail,
       totalBytes += picture.bytes.length;
       const { path } = await library.files.put(picture.bytes);
       await library.write(async (tx, changed) => {
-        await tx.insertInto('pictures').values({ itemId, src, filePath: path, mimeType: picture.mimeType }).onConflict((conflict) => conflict.doNothing()).execute();
+        await tx
+          .insertInto('pictures')
+          .values({ itemId, src, filePath: path, mimeType: picture.mimeType })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
         changed(`pictures:${itemId}`);
       });
     }
@@ -44,13 +52,23 @@ export async function keepPictures(errand: Errand, makeThumbnail: MakeThumbnail,
 
   const cover = await makeCover(errand, makeThumbnail, all);
   await library.write(async (tx, changed) => {
-    if (wanted.sources) await tx.deleteFrom('pictures').where('itemId', '=', itemId).where('src', 'not in', anyOf(all)).execute();
+    if (wanted.sources)
+      await tx
+        .deleteFrom('pictures')
+        .where('itemId', '=', itemId)
+        .where('src', 'not in', anyOf(all))
+        .execute();
     if (cover) await tx.updateTable('items').set(cover).where('id', '=', itemId).execute();
     changed('items');
   });
 }
 
-async function download(errand: Errand, url: string, allowPrivate: boolean, triesLeft = 1): Promise<Picture | null> {
+async function download(
+  errand: Errand,
+  url: string,
+  allowPrivate: boolean,
+  triesLeft = 1,
+): Promise<Picture | null> {
   try {
     return await request(errand, { url, purpose: 'picture', allowPrivate }, async (answer) => {
       const mimeType = essenceOf(answer.header('content-type')) || 'application/octet-stream';
@@ -59,13 +77,21 @@ async function download(errand: Errand, url: string, allowPrivate: boolean, trie
     });
   } catch (error) {
     // These say nothing about the picture, so the link stays pending and it is asked for again.
-    if (hasCode(error, 'cancelled', 'offline', 'storage-full') || !(await errand.network.connectivity()).online) throw error;
+    if (
+      hasCode(error, 'cancelled', 'offline', 'storage-full') ||
+      !(await errand.network.connectivity()).online
+    )
+      throw error;
     const mayPass = hasCode(error, 'unreachable', 'server-error') && triesLeft > 0;
     return mayPass ? download(errand, url, allowPrivate, triesLeft - 1) : null;
   }
 }
 
-async function makeCover({ library, itemId }: Errand, makeThumbnail: MakeThumbnail, sources: readonly string[]): Promise<{ coverSrc: string; thumbnailPath: string } | null> {
+async function makeCover(
+  { library, itemId }: Errand,
+  makeThumbnail: MakeThumbnail,
+  sources: readonly string[],
+): Promise<{ coverSrc: string; thumbnailPath: string } | null> {
   for (const coverSrc of sources.slice(0, 3)) {
     const picture = await readPicture(library, itemId, coverSrc);
     const thumbnail = picture && (await makeThumbnail(picture));

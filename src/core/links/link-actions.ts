@@ -49,13 +49,22 @@ export async function pasteArticleText(library: Library, itemId: number, text: s
   const body = bodyOfText(text);
   if (body.wordCount === 0) throw new AppError('no-text', 'Paste the article’s text first.');
   await library.write(async (tx, changed) => {
-    await tx.updateTable('items').set({ type: 'article', fetchState: 'done', failureReason: null, updatedAt: library.clock.now() }).where('id', '=', itemId).execute();
+    await tx
+      .updateTable('items')
+      .set({ type: 'article', fetchState: 'done', failureReason: null, updatedAt: library.clock.now() })
+      .where('id', '=', itemId)
+      .execute();
     await writeBody(tx, changed, itemId, body);
   });
 }
 
 /** Streams a linked file of any size into the library. It gives up after 15 seconds without a byte. */
-export async function downloadLinkedFile(library: Library, network: Network, itemId: number, { signal, onProgress }: TransferOptions = {}): Promise<void> {
+export async function downloadLinkedFile(
+  library: Library,
+  network: Network,
+  itemId: number,
+  { signal, onProgress }: TransferOptions = {},
+): Promise<void> {
   const item = await readItem(library, itemId);
   const target = { url: item?.url ?? '', purpose: 'file', allowPrivate: item?.allowPrivate === 1 } as const;
   await request({ library, network, itemId, signal }, target, async (answer) => {

@@ -26,7 +26,11 @@ export interface LoadedFile {
 }
 
 /** What a link leads to, past wrapper pages, and with an article's further pages joined on. */
-export async function loadLink(errand: Errand, url: string, allowPrivate: boolean): Promise<LoadedPage | LoadedFile> {
+export async function loadLink(
+  errand: Errand,
+  url: string,
+  allowPrivate: boolean,
+): Promise<LoadedPage | LoadedFile> {
   let loaded = await loadOne(errand, url, allowPrivate);
   for (let hops = 0; loaded.kind === 'page' && loaded.page.redirectTo; hops++) {
     if (hops === MAX_PAGE_REDIRECTS) throw fetchError('redirect-loop');
@@ -50,18 +54,34 @@ async function loadOne(errand: Errand, url: string, allowPrivate: boolean): Prom
   if (!PAGE_TYPES.includes(mimeType)) return { kind: 'file', answer, mimeType, bytes };
   if (!bytes) throw fetchError('page-too-large');
 
-  const page = await extractPage({ bytes, url: answer.url.href, contentType: answer.header('content-type'), signal: errand.signal });
+  const page = await extractPage({
+    bytes,
+    url: answer.url.href,
+    contentType: answer.header('content-type'),
+    signal: errand.signal,
+  });
   return { kind: 'page', url: answer.url, isPrivate: answer.isPrivate, page };
 }
 
 async function withFurtherPages(errand: Errand, first: LoadedPage): Promise<LoadedPage> {
   const pages = [first.page];
   const seen = new Set([first.url.href]);
-  for (let next = first.page.nextPageUrl; next && !seen.has(next) && pages.length < MAX_PAGES; ) {
+  for (let next = first.page.nextPageUrl; next && !seen.has(next) && pages.length < MAX_PAGES;) {
     seen.add(next);
     // A page that is gone for good ends the article. Any other failure is worth another try.
     const loaded = await loadOne(errand, next, first.isPrivate).catch((error: unknown) => {
-      if (hasCode(error, 'not-found', 'refused', 'private-address', 'redirect-loop', 'page-too-large', 'not-web')) return null;
+      if (
+        hasCode(
+          error,
+          'not-found',
+          'refused',
+          'private-address',
+          'redirect-loop',
+          'page-too-large',
+          'not-web',
+        )
+      )
+        return null;
       throw error;
     });
     if (loaded?.kind !== 'page') break;

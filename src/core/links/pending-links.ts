@@ -17,12 +17,19 @@ const NEEDS_PERMISSION = sql<boolean>`failureReason IS 'needs-permission'`;
 export function readFetchBacklog(library: Library): Promise<FetchBacklog> {
   return pending(library)
     .where('fetchUrgent', '=', 0)
-    .select([sql<number>`count(*) FILTER (WHERE NOT ${NEEDS_PERMISSION})`.as('waiting'), sql<number>`count(*) FILTER (WHERE ${NEEDS_PERMISSION})`.as('needingPermission')])
+    .select([
+      sql<number>`count(*) FILTER (WHERE NOT ${NEEDS_PERMISSION})`.as('waiting'),
+      sql<number>`count(*) FILTER (WHERE ${NEEDS_PERMISSION})`.as('needingPermission'),
+    ])
     .executeTakeFirstOrThrow();
 }
 
 /** The newest link that is due, of the owner's own saves or of the imported ones. */
-export function readNextLink(library: Library, urgent: boolean, skip: { ids: number[]; hosts?: string[] }): Promise<QueuedLink | undefined> {
+export function readNextLink(
+  library: Library,
+  urgent: boolean,
+  skip: { ids: number[]; hosts?: string[] },
+): Promise<QueuedLink | undefined> {
   return pending(library)
     .select(['id', 'url', 'host', 'allowPrivate', 'fetchTries', 'fetchUrgent'])
     .where('fetchUrgent', '=', urgent ? 1 : 0)
@@ -37,7 +44,10 @@ export function readNextLink(library: Library, urgent: boolean, skip: { ids: num
 
 /** When the first wait that ends after `time` does, or null. */
 export async function readNextDueTime(library: Library, time: number): Promise<number | null> {
-  const { due } = await pending(library).select(sql<number | null>`min(fetchAfter)`.as('due')).where('fetchAfter', '>', time).executeTakeFirstOrThrow();
+  const { due } = await pending(library)
+    .select(sql<number | null>`min(fetchAfter)`.as('due'))
+    .where('fetchAfter', '>', time)
+    .executeTakeFirstOrThrow();
   return due;
 }
 
@@ -48,5 +58,8 @@ export async function readStillPending(library: Library, ids: number[]): Promise
 
 /** The literal lets SQLite see that the partial index applies. */
 function pending(library: Library): SelectQueryBuilder<Schema, 'items', object> {
-  return library.db.selectFrom('items').where('fetchState', '=', sql.lit('pending')).where('deletedAt', 'is', null);
+  return library.db
+    .selectFrom('items')
+    .where('fetchState', '=', sql.lit('pending'))
+    .where('deletedAt', 'is', null);
 }

@@ -45,7 +45,11 @@ export interface Answer extends NetworkResponse {
  * The app's one way to the network. Follows redirects to a successful answer and gives that to
  * `use`, all within 15 seconds. Every hop is logged, and a public hop never leads to a private one.
  */
-export async function request<Result>(errand: Errand, target: Target, use: (answer: Answer) => Promise<Result>): Promise<Result> {
+export async function request<Result>(
+  errand: Errand,
+  target: Target,
+  use: (answer: Answer) => Promise<Result>,
+): Promise<Result> {
   const { library, signal } = errand;
   let hop = new AbortController();
   let timedOut = false;
@@ -103,14 +107,23 @@ export async function readWithinLimit(answer: Answer): Promise<Uint8Array | null
   return joinBytes(pieces);
 }
 
-async function getLogged({ library, network, itemId }: Errand, url: URL, { purpose, allowPrivate }: Target, signal: AbortSignal): Promise<NetworkResponse> {
+async function getLogged(
+  { library, network, itemId }: Errand,
+  url: URL,
+  { purpose, allowPrivate }: Target,
+  signal: AbortSignal,
+): Promise<NetworkResponse> {
   const looksPrivate = isPrivateHost(url.hostname);
   if (looksPrivate && !allowPrivate) throw fetchError('private-address');
 
   // Logged first, so that not even a crash hides a request.
   const { id } = await library.write((tx, changed) => {
     changed('requests');
-    return tx.insertInto('requests').values({ itemId, purpose, url: url.href, at: library.clock.now() }).returning('id').executeTakeFirstOrThrow();
+    return tx
+      .insertInto('requests')
+      .values({ itemId, purpose, url: url.href, at: library.clock.now() })
+      .returning('id')
+      .executeTakeFirstOrThrow();
   });
   try {
     const response = await network.get({ url: url.href, accept: ACCEPT[purpose], allowPrivate, signal });

@@ -11,7 +11,8 @@ export interface NewLink extends Filing {
   origin: ItemOrigin;
 }
 
-export type SaveOutcome = { kind: 'saved'; itemId: number } | { kind: 'duplicate'; itemId: number; archived: boolean };
+export type SaveOutcome =
+  { kind: 'saved'; itemId: number } | { kind: 'duplicate'; itemId: number; archived: boolean };
 
 /** Saves a link for the fetch queue, or finds the item that has it. Throws `not-web`. */
 export function saveLink(library: Library, link: NewLink): Promise<SaveOutcome> {
@@ -24,10 +25,19 @@ export async function insertLink(tx: Tx, changed: Changed, link: NewLink, now: n
   if (!address) throw new AppError('not-web', 'Enter a web address that starts with http:// or https://.');
   const key = addressKey(address);
 
-  const saved = await tx.selectFrom('addresses').innerJoin('items', 'items.id', 'itemId').select(['id', 'archived', 'collectionId']).where('key', '=', key).executeTakeFirst();
+  const saved = await tx
+    .selectFrom('addresses')
+    .innerJoin('items', 'items.id', 'itemId')
+    .select(['id', 'archived', 'collectionId'])
+    .where('key', '=', key)
+    .executeTakeFirst();
   if (saved) {
     // What the owner chose for it now still counts, and saving it again takes back a deletion.
-    await tx.updateTable('items').set({ deletedAt: null, collectionId: link.collectionId ?? saved.collectionId }).where('id', '=', saved.id).execute();
+    await tx
+      .updateTable('items')
+      .set({ deletedAt: null, collectionId: link.collectionId ?? saved.collectionId })
+      .where('id', '=', saved.id)
+      .execute();
     await linkTags(tx, [saved.id], link.tagIds ?? []);
     changed('items', 'tags');
     return { kind: 'duplicate', itemId: saved.id, archived: saved.archived === 1 };
