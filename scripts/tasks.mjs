@@ -1,5 +1,4 @@
 // What each npm script does. launch.mjs has already chosen Node and installed the packages.
-import { bundleForNode } from './bundle-for-node.mjs';
 import { generate } from './generate.mjs';
 import { run } from './run.mjs';
 
@@ -42,7 +41,7 @@ const tasks = {
 
   'check:phones': (args) => node('scripts/check-phones.mjs', ...args),
 
-  tool: async (args) => node(await bundleForNode('tools/tool.ts'), ...args),
+  tool: (args) => node('scripts/tool.mjs', ...args),
 
   bench: (args) => node('scripts/bench.mjs', ...args),
 

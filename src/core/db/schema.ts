@@ -1,4 +1,6 @@
 import type { Generated, Selectable } from 'kysely';
+import type { BackupTables } from '../backup/tables';
+import type { EnrichmentTables } from '../enrich/tables';
 import type { FetchFailure } from '../links/failures';
 import type { SearchTables } from '../search/tables';
 import type { AiState, FetchState, ItemOrigin, ItemType, TextSource } from '../items/kinds';
@@ -7,7 +9,7 @@ import type { AiState, FetchState, ItemOrigin, ItemType, TextSource } from '../i
  * The library's tables. Ids are integers that mean nothing outside this library; a `uuid` names the
  * same thing in a backup. Times are milliseconds since 1970.
  */
-export interface Schema extends SearchTables {
+export interface Schema extends SearchTables, EnrichmentTables, BackupTables {
   items: ItemsTable;
   bodies: BodiesTable;
   addresses: AddressesTable;

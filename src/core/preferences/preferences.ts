@@ -27,6 +27,7 @@ export const Preferences = z.object({
   /** These two hold back imported links only. */
   fetchPaused: z.boolean().catch(false),
   fetchOnWifiOnly: z.boolean().catch(false),
+  appLock: z.boolean().catch(false),
 });
 export type Preferences = z.infer<typeof Preferences>;
 

@@ -1,6 +1,15 @@
 import type { Migration } from '../migrate';
 import { libraryTables } from './001-library';
 import { searchTables } from './002-search';
+import { listIndexes } from './003-lists';
+import { enrichmentTables } from './004-enrichment';
+import { backupTables } from './005-backups';
 
 /** In order. A released migration is never edited: add another. */
-export const LIBRARY_MIGRATIONS: Migration[] = [libraryTables, searchTables];
+export const LIBRARY_MIGRATIONS: Migration[] = [
+  libraryTables,
+  searchTables,
+  listIndexes,
+  enrichmentTables,
+  backupTables,
+];

@@ -1,0 +1,1 @@
+export type EnrichmentTables = Record<never, never>;
