@@ -2,6 +2,7 @@ import { webAddress } from './addresses';
 import { decodePage } from './parse/decode-page';
 import { parseHtml } from './parse/parse-html';
 import { elementsNamed, labelOf, squash } from './parse/tree';
+import { selectArticle } from './select/select-article';
 import { type Steps, runPaced } from './steps';
 import { type Article, writeArticle } from './write/write-article';
 
@@ -42,8 +43,7 @@ function* extract({ bytes, url, contentType }: FetchedPage): Steps<ExtractedPage
     elementsNamed(tree, 'meta').find(({ attributes }) => (attributes.property ?? attributes.name) === name)
       ?.attributes.content;
   const [title] = elementsNamed(tree, 'title');
-  for (const element of tree.elements)
-    element.dropped = /^(nav|header|footer|aside|button|h1)$/.test(element.tag);
+  yield* selectArticle(tree);
   const article = yield* writeArticle(tree, url);
   return {
     ...article,

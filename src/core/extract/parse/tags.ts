@@ -15,6 +15,8 @@ export const UNREAD_TAGS = tagSet('title rp input option canvas map annotation a
 
 export const EMBED_TAGS = tagSet('iframe video audio embed object lite-youtube amp-youtube amp-iframe');
 
+export const MEDIA_TAGS: ReadonlySet<string> = new Set([...EMBED_TAGS, 'img', 'amp-img']);
+
 export function isHeading(tag: string): boolean {
   return tag.length === 2 && tag >= 'h1' && tag <= 'h6';
 }
