@@ -9,11 +9,6 @@ article :is(p, ul, ol, dl, details) {
   margin-block: 0 var(--gap);
 }
 
-article.plain p {
-  margin: 0;
-  white-space: pre-wrap;
-}
-
 article :is(h1, h2, h3, h4, h5, h6) {
   margin-block: calc(var(--line) * 1.3) calc(var(--line) * 0.35);
   font-size: 1rem;
@@ -166,6 +161,12 @@ figure .picture {
   vertical-align: middle;
 }
 
+/* The size that it would have had stays on the element, in case the picture still comes. */
+.picture.missing {
+  width: auto !important;
+  aspect-ratio: auto !important;
+}
+
 .picture.missing::before {
   content: 'Picture not saved';
   display: block;
@@ -218,8 +219,10 @@ pre code {
   font-size: 1em;
 }
 
+/* It runs into the margins, so that a wide table is seen to go on. */
 .scroller {
-  margin: var(--line) 0;
+  margin: var(--line) -20px;
+  padding-inline: 20px;
   overflow: auto hidden;
 }
 
@@ -232,12 +235,19 @@ table {
 
 td,
 th {
-  min-width: 4.5em;
   padding: 8px 0;
   padding-inline-end: 16px;
   border-bottom: 1px solid var(--hairline);
   text-align: start;
   vertical-align: top;
+}
+
+:is(td, th):last-child {
+  padding-inline-end: 0;
+}
+
+.prose {
+  min-width: 11.5em;
 }
 
 th {
@@ -258,42 +268,4 @@ math[display='block'] {
 rt {
   color: var(--muted);
   font-size: 0.52em;
-}
-
-mark {
-  background: var(--surface);
-  color: var(--text);
-}
-
-mark[data-highlight] {
-  background: var(--fill);
-  box-shadow: 0 3px var(--below, transparent);
-  cursor: pointer;
-}
-
-mark.commented::after {
-  content: '';
-  position: absolute;
-  width: 7px;
-  height: 7px;
-  margin-inline-start: -3px;
-  border-radius: 50%;
-  background: var(--accent);
-}
-
-mark.spoken {
-  text-decoration: underline 2px var(--accent);
-  text-underline-offset: 0.22em;
-}
-
-mark.match {
-  border-radius: 2px;
-  outline: 1.5px solid var(--accent);
-}
-
-mark.current-match {
-  border-radius: 2px;
-  outline: 1.5px solid var(--accent);
-  background: var(--accent);
-  color: var(--background);
 }

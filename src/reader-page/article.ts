@@ -1,22 +1,23 @@
 import { directParagraphs } from './direction';
 import { article, create } from './elements';
-import { forgetMarks } from './marks';
+import { markNewArticle } from './marks';
 import { preparePictures } from './pictures';
 import type { Article, Heading } from './protocol';
 import { mapText, offsetAt } from './text-map';
 
 /** Never in allow-listed HTML. They go all the same, since the page's policy cannot stop all that they do. */
 const BEYOND_THE_POLICY = 'meta, link, iframe, object, embed, form, svg, area';
+/** A cell with more letters than this holds prose, and needs a column wide enough to read. */
+const PROSE_CELL_LENGTH = 30;
 
-export function showArticle({ content, language }: Article): void {
-  const fragment = 'html' in content ? parseHtml(content.html) : splitLines(content.text);
+export function showArticle({ html, language }: Article): void {
+  const fragment = parseHtml(html);
   preparePictures(fragment);
   article.replaceChildren(fragment);
-  article.classList.toggle('plain', 'text' in content);
   document.documentElement.lang = language ?? '';
   directParagraphs(article);
-  forgetMarks();
   mapText();
+  markNewArticle();
 }
 
 export function listHeadings(): Heading[] {
@@ -49,11 +50,9 @@ function parseHtml(html: string): DocumentFragment {
     wide.replaceWith(scroller);
     scroller.append(wide);
   }
+  for (const scroller of content.querySelectorAll<HTMLElement>('.scroller, pre')) scroller.tabIndex = 0;
+  for (const cell of content.querySelectorAll('td, th')) {
+    if (cell.textContent.length > PROSE_CELL_LENGTH) cell.className = 'prose';
+  }
   return content;
-}
-
-function splitLines(text: string): DocumentFragment {
-  const fragment = new DocumentFragment();
-  for (const line of text.split(/(?<=\n)/)) fragment.append(create('p', {}, line));
-  return fragment;
 }

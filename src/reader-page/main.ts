@@ -14,6 +14,7 @@ import { send } from './send';
 import { showFooter, showHeader } from './surroundings';
 import './page.css';
 import './article.css';
+import './marks.css';
 
 const main = create('main', { hidden: true }, header, article, footer);
 document.body.append(main);

@@ -3,20 +3,22 @@
 import type { TextRange } from '../core/search/find-folded';
 import { create } from './elements';
 import type { PageHighlight } from './protocol';
-import { articleText, replaceRun, runsIn, type Run } from './text-map';
+import { articleText, offsetAt, replaceRun, runsIn, type Run } from './text-map';
 
 type Layer = 'highlights' | 'matches' | 'spoken';
 type Mark = PageHighlight | (TextRange & { className: string });
 
 /** White space directly inside these is not text, and an element in its place would break the layout. */
-const STRUCTURE = 'article, table, thead, tbody, tfoot, tr, ul, ol, dl, figure, ruby, math, math *';
+const STRUCTURE = 'article, table, thead, tbody, tfoot, tr, ul, ol, dl, figure, blockquote, ruby';
 
 const layers = new Map<Layer, Map<string, Mark>>();
 const marksByRun = new Map<Run, Set<Mark>>();
 
-export function forgetMarks(): void {
+export function markNewArticle(): void {
+  const highlights = [...(layers.get('highlights')?.values() ?? [])];
   layers.clear();
   marksByRun.clear();
+  setMarks('highlights', highlights);
 }
 
 /** Replaces a layer's marks, and redraws only the text where they differ. */
@@ -44,9 +46,12 @@ export function setMarks(layer: Layer, marks: Mark[]): void {
 
 function draw(run: Run): void {
   const text = articleText();
-  const isBlank = text.slice(run.start, run.end).trim() === '';
-  if (isBlank && run.nodes[0]?.parentElement?.matches(STRUCTURE)) return;
+  const parent = run.nodes[0]?.parentElement;
   const marks = [...(marksByRun.get(run) ?? [])];
+  // An element inside a formula would stop its signs from stretching, so it is marked as a whole.
+  const formula = parent?.closest('math');
+  if (formula) return drawFormula(formula);
+  if (text.slice(run.start, run.end).trim() === '' && parent?.matches(STRUCTURE)) return;
   const inner = marks
     .flatMap(({ start, end }) => [start, end])
     .filter((at) => at > run.start && at < run.end);
@@ -55,20 +60,30 @@ function draw(run: Run): void {
     const start = ends[index - 1] ?? run.start;
     const covering = marks.filter((mark) => mark.start < end && mark.end > start);
     const words = text.slice(start, end);
-    return covering.length > 0 ? createMark(words, { start, end }, covering) : new Text(words);
+    if (covering.length === 0) return new Text(words);
+    const element = create('mark', {}, words);
+    paint(element, { start, end }, covering);
+    return element;
   });
   replaceRun(run, pieces);
 }
 
-function createMark(words: string, piece: TextRange, covering: Mark[]): HTMLElement {
-  const element = create('mark', {}, words);
+function drawFormula(formula: MathMLElement): void {
+  const start = offsetAt(formula, 0);
+  const whole = { start, end: start + formula.textContent.length };
+  const covering = new Set(runsIn(whole).flatMap((run) => [...(marksByRun.get(run) ?? [])]));
+  for (const name of ['class', 'style', 'tabindex', 'data-highlight']) formula.removeAttribute(name);
+  paint(formula, whole, [...covering]);
+}
+
+function paint(element: HTMLElement | MathMLElement, piece: TextRange, covering: Mark[]): void {
   for (const mark of covering) if ('className' in mark) element.classList.add(mark.className);
   // The shorter of two highlights lies on top, so that both can be seen and pressed.
   const highlights = covering
     .filter((mark) => 'id' in mark)
     .sort((a, b) => a.end - a.start - (b.end - b.start) || b.id - a.id);
   const [top, below] = highlights;
-  if (!top) return element;
+  if (!top) return;
   element.dataset.highlight = String(top.id);
   element.style.setProperty('--fill', `var(--${top.color})`);
   if (below) element.style.setProperty('--below', `var(--${below.color})`);
@@ -76,5 +91,4 @@ function createMark(words: string, piece: TextRange, covering: Mark[]): HTMLElem
   if (highlights.some(({ hasComment, end }) => hasComment && end === piece.end)) {
     element.classList.add('commented');
   }
-  return element;
 }

@@ -25,13 +25,13 @@ export function preparePictures(fragment: DocumentFragment): void {
 
 export async function showPicture(src: string, dataUrl: string | null): Promise<void> {
   const holders = waiting.get(src) ?? [];
-  waiting.delete(src);
+  if (dataUrl !== null) waiting.delete(src);
   for (const holder of holders) {
     const image = dataUrl === null ? null : await load(dataUrl, holder.dataset.alt ?? '');
     keepingPlace(() => {
       holder.classList.remove('waiting');
       holder.classList.toggle('missing', !image);
-      if (!image) return holder.removeAttribute('style');
+      if (!image) return;
       const width = Number.parseFloat(holder.style.width) || image.naturalWidth;
       setSize(holder, width, (width * image.naturalHeight) / image.naturalWidth);
       if (!holder.matches('.inline')) image.tabIndex = 0;
@@ -45,10 +45,10 @@ function askForPictures(entries: IntersectionObserverEntry[]): void {
     if (!isIntersecting || !(target instanceof HTMLElement)) continue;
     observer.unobserve(target);
     const src = target.dataset.src ?? '';
-    const others = waiting.get(src);
-    waiting.set(src, [...(others ?? []), target]);
+    const others = waiting.get(src) ?? [];
+    waiting.set(src, [...others, target]);
     if (src.startsWith('data:')) void showPicture(src, src);
-    else if (!others) send({ type: 'need-picture', src });
+    else if (!others.some((other) => other.matches('.waiting'))) send({ type: 'need-picture', src });
   }
 }
 

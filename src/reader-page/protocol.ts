@@ -9,8 +9,9 @@ export type ToPage =
   | { type: 'footer'; sections: FooterSection[] }
   /** Replaces the article, and puts `offset` at the top of the view. */
   | { type: 'article'; article: Article; offset: number }
+  /** They outlast the article. Sent before it, they cost no second layout. */
   | { type: 'highlights'; highlights: PageHighlight[] }
-  /** Answers `need-picture`. Null when the library does not have it. */
+  /** Answers `need-picture`. Null when the library does not have it, though it may follow later. */
   | { type: 'picture'; src: string; dataUrl: string | null }
   /** A heading goes to the top and counts as reading. A passage is only looked at. */
   | { type: 'go-to'; offset: number; what: 'heading' | 'passage' }
@@ -62,8 +63,8 @@ export interface FontFile {
 }
 
 export interface Article {
-  /** Allow-listed HTML, or plain text that keeps its line breaks. */
-  content: { html: string } | { text: string };
+  /** Output of core/extract. */
+  html: string;
   language: string | null;
 }
 
