@@ -11,7 +11,7 @@ const TARGETS = ['safari16.4', 'chrome100'];
  * that script and no request. Writes generated/page.ts, which exports PAGE_HTML, and
  * the script's hash for the browser edition's own policy, which an iframe's srcdoc inherits.
  */
-export async function buildSandboxedPage(folder, esbuildOptions = {}) {
+export async function buildSandboxedPage(folder, { allowWasm = false, ...esbuildOptions } = {}) {
   const { outputFiles } = await build({
     entryPoints: [join(folder, 'main.ts')],
     outdir: 'page',
@@ -26,7 +26,7 @@ export async function buildSandboxedPage(folder, esbuildOptions = {}) {
   const hash = `sha256-${createHash('sha256').update(script).digest('base64')}`;
   const policy = [
     "default-src 'none'",
-    `script-src '${hash}'`,
+    `script-src '${hash}'${allowWasm ? " 'wasm-unsafe-eval'" : ''}`,
     "style-src 'unsafe-inline'",
     'img-src blob: data:',
     'font-src blob: data:',
