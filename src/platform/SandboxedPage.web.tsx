@@ -14,9 +14,11 @@ export function SandboxedPage<ToPage, FromPage>({
   const receive = useEffectEvent(({ source, data }: MessageEvent<string>): void => {
     const page = frame.current?.contentWindow;
     if (!page || source !== page) return;
+    if (data !== READY) return onMessage(JSON.parse(data) as FromPage);
+    // So that the space bar and the arrows scroll it.
+    page.focus();
     // A sandboxed page has no origin that could be named.
-    if (data === READY) onReady({ send: (message) => page.postMessage(JSON.stringify(message), '*') });
-    else onMessage(JSON.parse(data) as FromPage);
+    onReady({ send: (message) => page.postMessage(JSON.stringify(message), '*') });
   });
 
   useLayoutEffect(() => {

@@ -1,6 +1,6 @@
 import { findFolded, type TextRange } from '../core/search/find-folded';
 import { setMarks } from './marks';
-import { goToPassage } from './position';
+import { lookAt } from './position';
 import type { FindQuery } from './protocol';
 import { send } from './send';
 import { articleText, offsetBelow } from './text-map';
@@ -43,6 +43,6 @@ function showMatch(index: number): void {
     'matches',
     drawn.map((one) => ({ ...one, className: one === match ? 'current-match' : 'match' })),
   );
-  if (match) goToPassage(match.start);
+  if (match) lookAt(match.start);
   send({ type: 'found', count: matches.length, index });
 }

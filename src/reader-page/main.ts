@@ -6,7 +6,7 @@ import { closePicture } from './lightbox';
 import { addFont, applyLook } from './look';
 import { setMarks } from './marks';
 import { showPicture } from './pictures';
-import { follow, goToHeading, goToPassage, keepingPlace, startAt, watchPosition } from './position';
+import { follow, keepingPlace, lookAt, readFrom, startAt, watchPosition } from './position';
 import { watchPresses } from './presses';
 import type { ToPage } from './protocol';
 import { watchSelection } from './selection';
@@ -42,8 +42,10 @@ function handle(message: ToPage): void | Promise<void> {
       return keepingPlace(() => setMarks('highlights', message.highlights));
     case 'picture':
       return showPicture(message.src, message.dataUrl);
-    case 'go-to':
-      return message.what === 'heading' ? goToHeading(message.offset) : goToPassage(message.offset);
+    case 'read-from':
+      return readFrom(message.offset);
+    case 'look-at':
+      return lookAt(message.offset);
     case 'find':
       return find(message.query);
     case 'find-next':

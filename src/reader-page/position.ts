@@ -15,6 +15,8 @@ let topInset = 0;
 let anchor = { offset: 0, y: 0 };
 /** Where the page last scrolled itself to. Any other position is the owner's doing. */
 let ownScrollY = 0;
+/** A look at a passage, such as a match or a footnote. It neither moves progress nor marks the item read. */
+let detour: { from: number; to: number } | null = null;
 let isGliding = false;
 let ownerScrolledAt = -Infinity;
 let barsTurnY = 0;
@@ -39,6 +41,7 @@ export function setTopInset(pixels: number): void {
 }
 
 export function startAt(offset: number): void {
+  detour = null;
   if (offset > 0) place(offset, topInset);
   else jumpTo(0);
   report(false);
@@ -48,12 +51,14 @@ export function startAt(offset: number): void {
   }, SHORT_ARTICLE_MS);
 }
 
-export function goToHeading(offset: number): void {
+export function readFrom(offset: number): void {
+  detour = null;
   place(offset, topInset + 12);
   report(true);
 }
 
-export function goToPassage(offset: number): void {
+export function lookAt(offset: number): void {
+  detour = { from: detour?.from ?? offsetBelow(topInset), to: offset };
   // This also scrolls a table or a block of code sideways.
   characterAt(offset)?.startContainer.parentElement?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
   place(offset, passageY());
@@ -100,12 +105,26 @@ function turnBars(): void {
   areBarsShown = show;
 }
 
-function report(isReading: boolean): void {
+function report(isOwnersDoing: boolean): void {
   clearTimeout(reportTimer);
   reportTimer = undefined;
+  // The owner has come back, or is reading on from the passage.
+  if (detour && (isNear(detour.from) || !isNear(detour.to))) detour = null;
   const height = scrollableHeight();
   const progress = height <= 0 ? 1 : Math.min(1, Math.max(0, scrollY / height));
-  send({ type: 'position', offset: anchor.offset, progress, isReading });
+  const isReading = isOwnersDoing && !detour;
+  send({
+    type: 'position',
+    position: { offset: anchor.offset, progress, isReading, returnTo: detour?.from ?? null },
+  });
+}
+
+function isNear(offset: number): boolean {
+  return Math.abs(topOf(offset)) < innerHeight;
+}
+
+function topOf(offset: number): number {
+  return characterAt(offset)?.getBoundingClientRect().top ?? article.getBoundingClientRect().bottom;
 }
 
 /** How far the view must scroll to show the article's last line. */
@@ -119,21 +138,20 @@ function passageY(): number {
 
 function takeAnchor(): void {
   const offset = offsetBelow(topInset);
-  anchor = { offset, y: characterAt(offset)?.getBoundingClientRect().top ?? 0 };
+  anchor = { offset, y: topOf(offset) };
 }
 
 function restoreAnchor(): void {
   const held = anchor;
-  const y = characterAt(held.offset)?.getBoundingClientRect().top;
-  if (y === undefined || Math.abs(y - held.y) < 1 || scrollY === 0) return;
+  const y = topOf(held.offset);
+  if (Math.abs(y - held.y) < 1 || scrollY === 0) return;
   jumpTo(scrollY + y - held.y);
   // Keeping the same character stops the text from creeping over many changes of size.
   anchor = held;
 }
 
 function place(offset: number, y: number): void {
-  const box = characterAt(offset)?.getBoundingClientRect();
-  jumpTo(scrollY + (box?.top ?? article.getBoundingClientRect().bottom) - y);
+  jumpTo(scrollY + topOf(offset) - y);
 }
 
 function jumpTo(y: number): void {

@@ -1,6 +1,6 @@
 import { article } from './elements';
 import { enlargePicture } from './lightbox';
-import { goToHeading } from './position';
+import { lookAt } from './position';
 import { hasSelection } from './selection';
 import { send } from './send';
 import { offsetAt } from './text-map';
@@ -43,7 +43,7 @@ function followLink(link: HTMLElement): void {
   if (!target) return;
   const offset = offsetAt(target, 0);
   const isForward = offset > offsetAt(link, 0);
-  if (!isForward || !FOOTNOTE_MARK.test(text)) return goToHeading(offset);
+  if (!isForward || !FOOTNOTE_MARK.test(text)) return lookAt(offset);
   const note = (target.closest(BLOCK) ?? target).textContent.replace(/[↩↑]\ufe0e?|^\s*\^/g, '');
   send({ type: 'footnote-pressed', text: note.replace(/\s+/g, ' ').trim(), offset });
 }

@@ -13,8 +13,9 @@ export type ToPage =
   | { type: 'highlights'; highlights: PageHighlight[] }
   /** Answers `need-picture`. Null when the library does not have it, though it may follow later. */
   | { type: 'picture'; src: string; dataUrl: string | null }
-  /** A heading goes to the top and counts as reading. A passage is only looked at. */
-  | { type: 'go-to'; offset: number; what: 'heading' | 'passage' }
+  | { type: 'read-from'; offset: number }
+  /** Shows a passage without giving up the place where reading stopped. */
+  | { type: 'look-at'; offset: number }
   | { type: 'find'; query: FindQuery | null }
   | { type: 'find-next'; step: 1 | -1 }
   /** Marks what is being read aloud. With `follow`, keeps it in view unless the owner is scrolling. */
@@ -24,8 +25,7 @@ export type ToPage =
 
 export type FromPage =
   | { type: 'shown'; headings: Heading[] }
-  /** `offset` is the text at the top of the view. `isReading` is false after a jump to a passage. */
-  | { type: 'position'; offset: number; progress: number; isReading: boolean }
+  | { type: 'position'; position: PagePosition }
   | { type: 'bars'; show: boolean | 'toggle' }
   | { type: 'selection'; selection: Selected | null }
   | { type: 'highlight-pressed'; id: number }
@@ -35,6 +35,16 @@ export type FromPage =
   | { type: 'need-picture'; src: string }
   | { type: 'picture-enlarged'; isOpen: boolean }
   | { type: 'found'; count: number; index: number };
+
+export interface PagePosition {
+  /** The text at the top of the view. */
+  offset: number;
+  progress: number;
+  /** False when the page moved itself, or the owner is only looking at a passage. */
+  isReading: boolean;
+  /** Where reading stopped, while the owner looks at a passage far from there. */
+  returnTo: number | null;
+}
 
 export interface Selected extends TextRange {
   /** The edge of the view that the selection, and so the system's menu, leaves free. */
