@@ -9,6 +9,14 @@ article :is(p, ul, ol, dl, details) {
   margin-block: 0 var(--gap);
 }
 
+/* Only long words, which would leave holes in a narrow column. */
+article :is(p, li, dd) {
+  hyphens: auto;
+  hyphenate-limit-chars: 12 5 5;
+  -webkit-hyphenate-limit-before: 5;
+  -webkit-hyphenate-limit-after: 5;
+}
+
 article :is(h1, h2, h3, h4, h5, h6) {
   margin-block: calc(var(--line) * 1.3) calc(var(--line) * 0.35);
   font-size: 1rem;
@@ -193,6 +201,7 @@ samp,
 pre {
   font-family: ui-monospace, Menlo, Consolas, 'DejaVu Sans Mono', monospace;
   font-size: 0.82em;
+  hyphens: none;
 }
 
 :not(pre) > code,

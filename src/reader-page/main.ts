@@ -41,7 +41,8 @@ function handle(message: ToPage): void | Promise<void> {
     case 'highlights':
       return keepingPlace(() => setMarks('highlights', message.highlights));
     case 'picture':
-      return showPicture(message.src, message.dataUrl);
+      // Later messages need not wait for it to be decoded.
+      return void showPicture(message.src, message.dataUrl);
     case 'read-from':
       return readFrom(message.offset);
     case 'look-at':
