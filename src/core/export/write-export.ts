@@ -1,0 +1,44 @@
+import type { Library } from '../db/library';
+import { createPacer } from '../pace';
+import type { FileSink } from '../ports';
+import { type ExportedItem, readExportedItems } from './exported-items';
+
+export interface ExportOptions {
+  signal?: AbortSignal;
+  /** From 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+interface Layout {
+  only?: 'links';
+  start: string;
+  item: (item: ExportedItem) => string;
+  end?: () => string;
+}
+
+/** Streams the items into the sink as UTF-8. Returns their number, or null when the owner cancelled the dialog. */
+export async function writeExport(
+  library: Library,
+  sink: FileSink,
+  layout: Layout,
+  { signal, onProgress }: ExportOptions,
+): Promise<number | null> {
+  const pace = createPacer(signal);
+  const encoder = new TextEncoder();
+  let written = 0;
+  try {
+    const { count, pages } = await readExportedItems(library, layout.only);
+    await sink.write(encoder.encode(layout.start));
+    for await (const items of pages) {
+      await sink.write(encoder.encode(items.map(layout.item).join('')));
+      written += items.length;
+      onProgress?.(written / count);
+      await pace();
+    }
+    if (layout.end) await sink.write(encoder.encode(layout.end()));
+    return (await sink.finish()) ? written : null;
+  } catch (error) {
+    await sink.abort();
+    throw error;
+  }
+}

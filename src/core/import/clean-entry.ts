@@ -1,0 +1,112 @@
+import { COLLECTION_NAME_MAX } from '../collections/collections';
+import type { HighlightColor } from '../highlights/highlights';
+import { hostOf } from '../links/address';
+import { cutTo, tidyLine } from '../names';
+import { TAG_NAME_MAX } from '../tags/tag-name';
+import { parseDate } from './dates';
+import type { Entry, Passage } from './entry';
+import { refuseTooDeep } from './limits';
+import { withLineFeeds } from './read/lines';
+
+/** An entry as the library will hold it. */
+export interface ImportedLink {
+  key: string;
+  url: string;
+  host: string;
+  /** Null when the export has none beyond the address. */
+  title: string | null;
+  tags: string[];
+  folders: string[];
+  createdAt: number | null;
+  archived: boolean;
+  favorite: boolean;
+  note: string | null;
+  highlights: ImportedHighlight[];
+  excerpt: string | null;
+  author: string | null;
+  publishedAt: number | null;
+  progress: number;
+  saved: Entry['saved'];
+}
+
+interface ImportedHighlight {
+  text: string;
+  comment: string | null;
+  color: HighlightColor;
+  createdAt: number | null;
+}
+
+const EXCERPT_MAX_LENGTH = 500;
+/** Raindrop has twelve colours; each of the others goes to the nearest of ours, or else to yellow. */
+const COLORS: [HighlightColor, RegExp][] = [
+  ['green', /green|teal/i],
+  ['blue', /blue|cyan/i],
+  ['pink', /pink|red/i],
+  ['purple', /purple|indigo/i],
+];
+
+export function createCleaner(): (entry: Entry, address: URL, key: string) => ImportedLink {
+  const cleanTags = createNameCleaner(TAG_NAME_MAX);
+  const cleanFolders = createNameCleaner(COLLECTION_NAME_MAX);
+  return (entry, address, key) => {
+    const url = entry.url.trim();
+    const title = lineOf(entry.title);
+    const folders = cleanFolders(entry.folders);
+    refuseTooDeep(folders.length);
+    return {
+      key,
+      url,
+      host: hostOf(address),
+      title: title === url ? null : title,
+      tags: cleanTags(entry.tags),
+      folders,
+      createdAt: parseDate(entry.savedAt),
+      archived: entry.archived ?? false,
+      favorite: entry.favorite ?? false,
+      note: paragraphsOf(entry.note),
+      highlights: entry.highlights?.flatMap(cleanPassage) ?? [],
+      excerpt: lineOf(entry.excerpt && cutTo(entry.excerpt, EXCERPT_MAX_LENGTH)),
+      author: lineOf(entry.author),
+      publishedAt: parseDate(entry.publishedAt),
+      progress: Math.min(1, Math.max(0, entry.progress || 0)),
+      saved: entry.saved,
+    };
+  };
+}
+
+/** The same few names come on thousands of rows, so each is cleaned once. */
+function createNameCleaner(maxLength: number): (names?: readonly string[]) => string[] {
+  const cleaned = new Map<string, string>();
+  const clean = (written: string): string => {
+    let name = cleaned.get(written);
+    if (name === undefined) cleaned.set(written, (name = cutTo(lineOf(written) ?? '', maxLength)));
+    return name;
+  };
+  return (names) => names?.map(clean).filter(Boolean) ?? [];
+}
+
+function cleanPassage({ text, comment, color = '', madeAt }: Passage): ImportedHighlight[] {
+  const passage = paragraphsOf(text);
+  if (!passage) return [];
+  return [
+    {
+      text: passage,
+      comment: paragraphsOf(comment),
+      color: COLORS.find(([, names]) => names.test(color))?.[0] ?? 'yellow',
+      createdAt: parseDate(madeAt),
+    },
+  ];
+}
+
+function lineOf(text?: string): string | null {
+  return (text && tidyLine(withoutBroken(text))) || null;
+}
+
+function paragraphsOf(text?: string): string | null {
+  return (text && withLineFeeds(withoutBroken(text)).trim()) || null;
+}
+
+/** A service that cuts a title may leave half of an emoji, which SQLite would store as invalid UTF-8. */
+function withoutBroken(text: string): string {
+  return text.replace(/\p{Cs}/gu, '');
+}

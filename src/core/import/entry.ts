@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import type { Zip } from './read/zip';
+
+/** One row, bookmark or record of an export, as it is written there. */
+export interface Entry {
+  url: string;
+  title?: string;
+  tags?: readonly string[];
+  /** From the top. */
+  folders?: readonly string[];
+  /** In any form that `parseDate` reads, as is `publishedAt`. */
+  savedAt?: string;
+  archived?: boolean;
+  favorite?: boolean;
+  note?: string;
+  highlights?: readonly Passage[];
+  excerpt?: string;
+  author?: string;
+  publishedAt?: string;
+  /** From 0 to 1. */
+  progress?: number;
+  /** The article as the service saved it: its HTML, or the name of its HTML or PDF file in the zip. */
+  saved?: { html: string } | { zipPath: string };
+  /** Set when the format itself says that this is not a saved link. */
+  skip?: SkipReason;
+}
+
+export interface Passage {
+  text: string;
+  comment?: string;
+  color?: string;
+  madeAt?: string;
+}
+
+export type SkipReason = 'no-address' | 'not-web' | 'unreadable' | 'feed';
+
+/** An entry with the words that help the owner find it in the file, such as "line 12". */
+export type Placed = [place: string, entry: Entry];
+
+export interface Format {
+  id: string;
+  label: string;
+}
+
+export interface ExportFile {
+  format: Format;
+  /** Read as they are asked for, so that a large file can be read in slices. */
+  entries: Iterable<Placed>;
+  zip?: Zip;
+}
+
+export function parseEntry(Row: z.ZodType<Entry>, row: unknown): Entry {
+  return Row.safeParse(row).data ?? { url: '', skip: 'unreadable' };
+}
+
+export function* within(fileName: string, entries: Iterable<Placed>): Generator<Placed> {
+  for (const [place, entry] of entries) yield [`${fileName}, ${place}`, entry];
+}
+
+// The fields of a row. One that is missing or of the wrong kind reads as empty: it never costs the link.
+
+export const Text = z
+  .union([z.string(), z.number().transform(String)])
+  .default('')
+  .catch('');
+
+export const Flag = z
+  .unknown()
+  .optional()
+  .transform((value) => value === true || value === 1 || (typeof value === 'string' && isTrue(value)));
+
+export function isTrue(text = ''): boolean {
+  return /^\s*(?:true|1|yes)\s*$/i.test(text);
+}
+
+/** The members of an array that fit. */
+export function listOf<Member>(Member: z.ZodType<Member>): z.ZodType<Member[]> {
+  return z
+    .array(Member.nullable().catch(null))
+    .default([])
+    .catch([])
+    .transform((members) => members.filter((member) => member !== null));
+}
+
+/** Tags as an array, or as one text with this separator. */
+export function tagList(separator: string | RegExp): z.ZodType<string[]> {
+  return z.union([z.string().transform((text) => text.split(separator)), listOf(Text)]).default([]);
+}

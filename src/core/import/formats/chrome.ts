@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { Text } from '../entry';
+import { type JsonFormat, treeEntries, type TreeNode } from '../read/json';
+
+const Profile = z.object({ roots: z.record(z.string(), z.unknown()) });
+const Root = z.object({ children: z.array(z.unknown()) }).catch({ children: [] });
+const Node = z
+  .object({ type: Text, name: Text, url: Text, date_added: Text, children: z.array(z.unknown()).nullish() })
+  .transform(({ type, name, url, date_added, children }): TreeNode => {
+    return type === 'folder' || children
+      ? { name, children: children ?? [] }
+      : { url, title: name, savedAt: date_added };
+  });
+
+/** The `Bookmarks` file of a profile, which Edge, Brave and Vivaldi keep too. */
+export const chromeJson: JsonFormat = {
+  id: 'chrome-json',
+  label: 'Chrome bookmarks',
+  matches: (json) => Profile.safeParse(json).success,
+  entries(json) {
+    const children = Object.values(Profile.parse(json).roots).flatMap((root) => Root.parse(root).children);
+    return treeEntries({ children }, Node);
+  },
+};

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { listOf, tagList, Text } from '../entry';
+import { type JsonFormat, treeEntries, type TreeNode } from '../read/json';
+
+const Backup = z.object({ type: z.string().startsWith('text/x-moz-place') });
+const Node = z
+  .object({
+    type: Text,
+    root: Text,
+    title: Text,
+    uri: Text,
+    dateAdded: Text,
+    tags: tagList(','),
+    annos: listOf(z.object({ name: Text, value: Text })),
+    children: z.array(z.unknown()).nullish(),
+  })
+  .transform(({ type, root, title, uri, dateAdded, tags, annos, children }): TreeNode => {
+    if (/container|separator/.test(type)) return { name: root ? '' : title, children: children ?? [] };
+    const note = annos.find(({ name }) => name === 'bookmarkProperties/description')?.value;
+    return { url: uri, title, savedAt: dateAdded, tags, note };
+  });
+
+export const firefoxJson: JsonFormat = {
+  id: 'firefox-json',
+  label: 'Firefox bookmarks',
+  matches: (json) => Backup.safeParse(json).success,
+  entries: (json) => treeEntries(json, Node),
+};

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { type Entry, listOf, Text } from '../entry';
+import type { CsvFormat } from '../read/csv';
+import type { PageFormat } from '../read/link-page';
+
+const Tags = listOf(Text);
+
+export const instapaperCsv: CsvFormat = {
+  id: 'instapaper-csv',
+  label: 'Instapaper',
+  signs: ['selection'],
+  Row: z
+    .object({ url: Text, title: Text, selection: Text, folder: Text, timestamp: Text, tags: Text })
+    .transform(({ url, title, selection, folder, timestamp, tags }) => ({
+      url,
+      title,
+      note: selection,
+      savedAt: timestamp,
+      tags: parseTags(tags),
+      ...filingOf(folder),
+    })),
+};
+
+export const instapaperHtml: PageFormat = {
+  id: 'instapaper-html',
+  label: 'Instapaper',
+  sign: /<title>\s*Instapaper: Export\s*</i,
+  toEntry: ({ attributes, text, heading }) => ({
+    url: attributes.href ?? '',
+    title: text,
+    ...filingOf(heading),
+  }),
+};
+
+/** Three of the folders are states. */
+function filingOf(folder: string): Partial<Entry> {
+  const name = folder.trim().toLowerCase();
+  if (name === 'archive') return { archived: true };
+  if (name === 'starred') return { favorite: true };
+  return name === 'unread' ? {} : { folders: [folder] };
+}
+
+function parseTags(json: string): string[] {
+  try {
+    return Tags.parse(JSON.parse(json || '[]'));
+  } catch {
+    // Broken tags do not cost the link.
+    return [];
+  }
+}

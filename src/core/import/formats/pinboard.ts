@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { type ExportFile, Flag, parseEntry, type Placed, tagList, Text } from '../entry';
+import { arrayFormat } from '../read/json';
+import { readMarkup } from '../read/markup';
+
+/** `toread: no` is the ordinary state of a bookmark, so it does not archive. */
+const Post = z
+  .object({ href: Text, description: Text, extended: Text, time: Text, toread: Flag, tags: tagList(/\s/) })
+  .transform(({ href, description, extended, time, toread, tags }) => ({
+    url: href,
+    title: description,
+    note: extended,
+    savedAt: time,
+    tags: toread ? [...tags, 'toread'] : tags,
+  }));
+
+export const pinboardJson = arrayFormat({ id: 'pinboard-json', label: 'Pinboard' }, ['href'], Post);
+
+export function readPinboardXml(xml: string): ExportFile | null {
+  const firstElement = /<([a-z]+)[\s/>]/i.exec(xml)?.[1];
+  if (firstElement?.toLowerCase() !== 'posts') return null;
+  return { format: { id: 'pinboard-xml', label: 'Pinboard' }, entries: posts(xml) };
+}
+
+function* posts(xml: string): Generator<Placed> {
+  for (const token of readMarkup(xml)) {
+    if (token.kind !== 'open' || token.name !== 'post') continue;
+    yield [`line ${token.line}`, parseEntry(Post, { ...token.attributes, tags: token.attributes.tag })];
+  }
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { BOOKMARKS_TITLE, CSV_COLUMNS, splitNames, unguardFormula } from '../../export/notation';
+import { Flag, isTrue, Text } from '../entry';
+import type { CsvFormat } from '../read/csv';
+import type { PageFormat } from '../read/link-page';
+import { plainBookmark } from './netscape';
+
+const Cell = Text.transform(unguardFormula);
+
+export const readLaterCsv: CsvFormat = {
+  id: 'generic-csv',
+  label: 'Read Later CSV',
+  signs: CSV_COLUMNS.map((column) => column.toLowerCase()),
+  Row: z
+    .object({ url: Cell, title: Cell, tags: Cell, collection: Cell, createdat: Text, archived: Flag })
+    .transform((row) => ({
+      ...row,
+      tags: splitNames(row.tags, ','),
+      folders: splitNames(row.collection, '/'),
+      savedAt: row.createdat,
+    })),
+};
+
+/** Other services' conventions do not apply here: a collection that is named Unsorted stays one. */
+export const readLaterHtml: PageFormat = {
+  id: 'netscape-html',
+  label: 'Read Later bookmarks',
+  sign: new RegExp(`<title>${BOOKMARKS_TITLE}<`, 'i'),
+  toEntry: (link) => ({
+    ...plainBookmark(link),
+    tags: splitNames(link.attributes.tags ?? '', ','),
+    archived: isTrue(link.attributes['data-archived']),
+  }),
+};

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { type Entry, Text } from '../entry';
+import type { CsvFormat } from '../read/csv';
+
+const PYTHON_STRING = /'((?:[^'\\]|\\.)*)'|"((?:[^"\\]|\\.)*)"/gs;
+const PYTHON_ESCAPE = /\\(x[\da-fA-F]{2}|u[\da-fA-F]{4}|U00(?:0[\da-fA-F]|10)[\da-fA-F]{4}|.)/gs;
+
+export const readwiseCsv: CsvFormat = {
+  id: 'readwise-csv',
+  label: 'Readwise Reader',
+  signs: ['document tags'],
+  Row: z
+    .object({
+      url: Text,
+      title: Text,
+      'document tags': Text.transform(parsePythonList),
+      'saved date': Text,
+      'reading progress': Text.transform(parseProgress),
+      location: Text.transform((location) => location.trim().toLowerCase()),
+    })
+    .transform((row): Entry => {
+      const tags = row['document tags'].filter((tag) => tag.trim().toLowerCase() !== 'favorite');
+      return {
+        url: row.url,
+        title: row.title,
+        tags,
+        favorite: tags.length < row['document tags'].length,
+        savedAt: row['saved date'],
+        progress: row['reading progress'],
+        archived: row.location === 'archive',
+        skip: row.location === 'feed' ? 'feed' : undefined,
+      };
+    }),
+};
+
+function parsePythonList(list: string): string[] {
+  return [...list.matchAll(PYTHON_STRING)].map(([, single, double]) =>
+    (single ?? double ?? '').replace(PYTHON_ESCAPE, (_, escape: string) => {
+      if (escape.length > 1) return String.fromCodePoint(parseInt(escape.slice(1), 16));
+      return 'nrt'.includes(escape) ? ' ' : escape;
+    }),
+  );
+}
+
+/** Exports have been seen with a share and with a percentage. */
+function parseProgress(cell: string): number {
+  const value = parseFloat(cell.replace(',', '.'));
+  return value > 1 || cell.includes('%') ? value / 100 : value;
+}

@@ -1,0 +1,23 @@
+import { AppError } from '../errors';
+import { formatBytes } from '../files/bytes';
+
+// An export is read in memory, so these are set by what a modest phone can hold.
+export const MAX_ZIP_BYTES = 300_000_000;
+/** A file that is not a zip, and each file that is read from a zip. */
+export const MAX_FILE_BYTES = 100_000_000;
+export const MAX_UNPACKED_BYTES = 2_000_000_000;
+export const MAX_ENTRIES = 250_000;
+const MAX_FOLDER_DEPTH = 100;
+
+export function refuseOversized(what: string, bytes: number, maxBytes: number): void {
+  if (bytes <= maxBytes) return;
+  throw new AppError(
+    'too-large',
+    `${what} is ${formatBytes(bytes)}, and the limit is ${formatBytes(maxBytes)}. Export it in parts.`,
+  );
+}
+
+export function refuseTooDeep(depth: number): void {
+  if (depth <= MAX_FOLDER_DEPTH) return;
+  throw new AppError('too-deep', `This file’s folders are nested more than ${MAX_FOLDER_DEPTH} deep.`);
+}

@@ -1,0 +1,116 @@
+import { AppError } from '../errors';
+import type { FileSource } from '../ports';
+import { type ExportFile, within } from './entry';
+import { chromeJson } from './formats/chrome';
+import { firefoxJson } from './formats/firefox';
+import { genericCsv } from './formats/generic-csv';
+import { goodlinksJson } from './formats/goodlinks';
+import { instapaperCsv, instapaperHtml } from './formats/instapaper';
+import { karakeepJson } from './formats/karakeep';
+import { netscapeHtml } from './formats/netscape';
+import { omnivoreJson, readOmnivoreZip } from './formats/omnivore';
+import { pinboardJson, readPinboardXml } from './formats/pinboard';
+import { pocketCsv, pocketHtml } from './formats/pocket';
+import { readPocketZip } from './formats/pocket-zip';
+import { raindropCsv } from './formats/raindrop';
+import { readLaterCsv, readLaterHtml } from './formats/read-later';
+import { readwiseCsv } from './formats/readwise';
+import { readUrlList } from './formats/url-list';
+import { wallabagCsv, wallabagJson } from './formats/wallabag';
+import { MAX_FILE_BYTES, MAX_ZIP_BYTES, refuseOversized } from './limits';
+import { csvEntries } from './read/csv';
+import { decodeText } from './read/decode-text';
+import { findTable } from './read/find-table';
+import { parseJson } from './read/json';
+import { pageEntries } from './read/link-page';
+import { isZip, openZip, type Zip } from './read/zip';
+
+// In each list, the first that matches wins.
+const JSON_FORMATS = [
+  chromeJson,
+  firefoxJson,
+  karakeepJson,
+  pinboardJson,
+  omnivoreJson,
+  goodlinksJson,
+  wallabagJson,
+];
+const CSV_FORMATS = [readLaterCsv, pocketCsv, instapaperCsv, readwiseCsv, wallabagCsv, raindropCsv];
+const TITLED_PAGE_FORMATS = [pocketHtml, instapaperHtml, readLaterHtml];
+
+const BYTES_A_READ = 4_000_000;
+
+/** Tells an export's format from its content, never from its name. Throws an error that names the cause. */
+export async function openExport(source: FileSource, pace: () => Promise<void>): Promise<ExportFile> {
+  const isZipped = isZip(await source.read(0, 4));
+  refuseOversized('This file', source.sizeBytes, isZipped ? MAX_ZIP_BYTES : MAX_FILE_BYTES);
+  // In pieces, since on Android each read passes through the small Java heap.
+  const bytes = new Uint8Array(source.sizeBytes);
+  for (let offset = 0; offset < bytes.length; offset += BYTES_A_READ) {
+    bytes.set(await source.read(offset, Math.min(BYTES_A_READ, bytes.length - offset)), offset);
+    await pace();
+  }
+  return isZipped ? readZip(openZip(bytes)) : readText(decodeText(bytes));
+}
+
+function readZip(zip: Zip): ExportFile {
+  const file = readPocketZip(zip) ?? readOmnivoreZip(zip);
+  if (file) return file;
+  // Safari's zip also holds passwords, cards and history, so no CSV or JSON in it is ever unpacked.
+  for (const [path, bytes] of zip.read(zip.find(/\.html?$/i))) {
+    const page = readPage(decodeText(bytes));
+    if (page) return { ...page, entries: within(path, page.entries) };
+  }
+  return refuse(
+    'This zip holds no export from Pocket, Omnivore or Safari. Unpack it, and choose a file from it.',
+  );
+}
+
+function readText(text: string): ExportFile {
+  switch (/\S/.exec(text)?.[0]) {
+    case undefined:
+      return refuse('This file is empty.');
+    case '[':
+    case '{':
+      return readJson(parseJson(text)) ?? refuse('This JSON file is not an export that Read Later knows.');
+    case '<':
+      return (
+        readPinboardXml(text) ??
+        readPage(text) ??
+        refuse('This is a web page or XML file, not a bookmarks export.')
+      );
+    default:
+      return (
+        readCsv(text) ??
+        readUrlList(text) ??
+        refuse(
+          'No links were found. A CSV needs a “url” column, and a list needs one web address on each line.',
+        )
+      );
+  }
+}
+
+function readJson(json: unknown): ExportFile | null {
+  const format = JSON_FORMATS.find((format) => format.matches(json));
+  return format ? { format, entries: format.entries(json) } : null;
+}
+
+function readPage(html: string): ExportFile | null {
+  // A bookmark's own unescaped text must not pass for the page's title.
+  const head = html.slice(0, /<a\s/i.exec(html)?.index);
+  const format =
+    TITLED_PAGE_FORMATS.find(({ sign }) => sign.test(head)) ?? (netscapeHtml.sign.test(html) && netscapeHtml);
+  return format ? { format, entries: pageEntries(format, html) } : null;
+}
+
+function readCsv(text: string): ExportFile | null {
+  const table = findTable(text);
+  if (!table) return null;
+  const format =
+    CSV_FORMATS.find(({ signs }) => signs.every((sign) => table.columns.includes(sign))) ?? genericCsv;
+  return { format, entries: csvEntries(format, table) };
+}
+
+function refuse(message: string): never {
+  throw new AppError('unknown-format', message);
+}

@@ -1,0 +1,100 @@
+import type { Library } from '../db/library';
+import { AppError } from '../errors';
+import { addressKey, parseWebAddress } from '../links/address';
+import { cutTo, tidyLine } from '../names';
+import { createPacer } from '../pace';
+import type { FileSource } from '../ports';
+import { createCleaner, type ImportedLink } from './clean-entry';
+import type { Entry, Format, SkipReason } from './entry';
+import { MAX_ENTRIES } from './limits';
+import { openExport } from './open-export';
+import type { Zip } from './read/zip';
+import { withoutSaved } from './without-saved';
+
+/** What importing a file would do. Each of its entries is a link, a duplicate or skipped. */
+export interface ImportPlan {
+  format: Format;
+  links: ImportedLink[];
+  /** Entries that the library has already, or that came earlier in the file. */
+  duplicates: number;
+  skipped: SkippedEntry[];
+  /** Dates that are written in a form that could mean several days, or none. Their links get today's. */
+  unreadDates: Quoted[];
+  zip?: Zip;
+}
+
+interface Quoted {
+  place: string;
+  text: string;
+}
+
+export interface SkippedEntry extends Quoted {
+  reason: SkipReason;
+}
+
+export interface ImportOptions {
+  signal?: AbortSignal;
+  /** The number of entries that are done. */
+  onProgress?: (count: number) => void;
+}
+
+const ENTRIES_A_STEP = 50;
+const LINKS_A_LOOKUP = 2000;
+const QUOTE_MAX_LENGTH = 120;
+/** How exporters write that they have no date. */
+const NO_DATE = /^\s*(?:0|-\d+)?\s*$/;
+
+/** Reads an export, and changes nothing. The source may be released afterwards. */
+export async function planImport(
+  library: Library,
+  source: FileSource,
+  { signal, onProgress }: ImportOptions = {},
+): Promise<ImportPlan> {
+  const pace = createPacer(signal);
+  const { format, entries, zip } = await openExport(source, pace);
+  const plan: ImportPlan = { format, links: [], duplicates: 0, skipped: [], unreadDates: [], zip };
+  const clean = createCleaner();
+  const distinct = new Map<string, ImportedLink>();
+  let count = 0;
+
+  for (const [place, entry] of entries) {
+    if (++count > MAX_ENTRIES) {
+      throw new AppError(
+        'too-large',
+        `This file has more than ${MAX_ENTRIES.toLocaleString('en')} entries. Export it in parts.`,
+      );
+    }
+    if (count % ENTRIES_A_STEP === 0) {
+      onProgress?.(count);
+      await pace();
+    }
+    const address = entry.skip ? null : parseWebAddress(entry.url);
+    if (!address) {
+      plan.skipped.push(skippedEntry(place, entry));
+      continue;
+    }
+    const key = addressKey(address);
+    if (distinct.has(key)) continue;
+    const link = clean(entry, address, key);
+    distinct.set(key, link);
+    if (link.createdAt === null && entry.savedAt && !NO_DATE.test(entry.savedAt)) {
+      plan.unreadDates.push({ place, text: quote(entry.savedAt) });
+    }
+  }
+
+  const links = [...distinct.values()];
+  for (let start = 0; start < links.length; start += LINKS_A_LOOKUP) {
+    plan.links.push(...(await withoutSaved(library.db, links.slice(start, start + LINKS_A_LOOKUP))));
+    await pace();
+  }
+  return { ...plan, duplicates: count - plan.links.length - plan.skipped.length };
+}
+
+function skippedEntry(place: string, { url, title = '', skip }: Entry): SkippedEntry {
+  const reason = skip ?? (url.trim() === '' ? 'no-address' : 'not-web');
+  return { place, reason, text: [quote(title), quote(url)].filter(Boolean).join(' · ') };
+}
+
+function quote(text: string): string {
+  return tidyLine(cutTo(text.trim(), QUOTE_MAX_LENGTH));
+}

@@ -1,0 +1,67 @@
+import type { z } from 'zod';
+import { type Entry, type Format, parseEntry, type Placed } from '../entry';
+import { countLineBreaks } from './lines';
+
+export interface CsvFormat extends Format {
+  /** The columns that, beside the address, tell this format from the others. */
+  signs: string[];
+  /** Reads an object of cells by lower-case column name. */
+  Row: z.ZodType<Entry>;
+}
+
+export interface Table {
+  columns: string[];
+  delimiter: string;
+  /** What follows the header, and the number of the line on which that starts. */
+  body: string;
+  firstLine: number;
+}
+
+export function* csvEntries({ Row }: CsvFormat, table: Table): Generator<Placed> {
+  const { columns } = table;
+  for (const { cells, linesAbove } of readRows(table.body, table.delimiter)) {
+    if (cells.every((cell) => cell.trim() === '')) continue;
+    const row: Record<string, string> = {};
+    // Backwards, so that the first of two columns with one name wins.
+    for (let index = columns.length - 1; index >= 0; index--) row[columns[index] ?? ''] = cells[index] ?? '';
+    yield [`line ${table.firstLine + linesAbove}`, parseEntry(Row, row)];
+  }
+}
+
+/**
+ * RFC 4180, except that a cell whose quote is not closed at the cell's end is plain text. csv-parse lets
+ * such a cell swallow the rows below it, and took 1.1 s for 10,000 rows without a JIT.
+ */
+export function* readRows(
+  text: string,
+  delimiter: string,
+): Generator<{ cells: string[]; linesAbove: number }, undefined> {
+  const plainCell = new RegExp(`[^${delimiter}\\r\\n]*`, 'y');
+  const cellEnds = `${delimiter}\r\n`;
+  let lineCount = 0;
+  for (let at = 0; at < text.length;) {
+    const cells: string[] = [];
+    const linesAbove = lineCount++;
+    do {
+      const close = text[at] === '"' ? closingQuote(text, at) : -1;
+      if (close >= 0 && cellEnds.includes(text.charAt(close + 1))) {
+        const cell = text.slice(at + 1, close);
+        cells.push(cell.replaceAll('""', '"'));
+        lineCount += countLineBreaks(cell);
+        at = close + 1;
+      } else {
+        plainCell.lastIndex = at;
+        cells.push(plainCell.exec(text)?.[0] ?? '');
+        at = plainCell.lastIndex;
+      }
+    } while (text[at++] === delimiter);
+    if (text[at] === '\n' && text[at - 1] === '\r') at++;
+    yield { cells, linesAbove };
+  }
+}
+
+function closingQuote(text: string, opening: number): number {
+  let at = text.indexOf('"', opening + 1);
+  while (at >= 0 && text[at + 1] === '"') at = text.indexOf('"', at + 2);
+  return at;
+}

@@ -1,0 +1,49 @@
+import { AppError } from '../../errors';
+import { parseWebAddress } from '../../links/address';
+import { readRows, type Table } from './csv';
+import { filledLines } from './lines';
+
+const DELIMITERS = [',', ';', '\t'];
+/** A spreadsheet may put a title or a `sep=` row above the header. */
+const HEADER_LINES = 5;
+/** These may as well head a column of streets, so they count only above a web address. */
+const OTHER_ADDRESS_COLUMN = /^(?:link|href|uri|address|web ?site|web address|(?:link|page|article) url)$/;
+const ADDRESS_ROWS = 5;
+const PASSWORD_COLUMN =
+  /^(?:login[_ ])?(?:password|passwort|kennwort|mot de passe|contraseña|senha|wachtwoord)$/;
+
+/** Finds the header that has an address column, which it names `url`. Throws `passwords`. */
+export function findTable(text: string): Table | null {
+  let linesTried = 0;
+  for (const line of filledLines(text)) {
+    if (/^[\s,;"]*$/.test(line.text)) continue;
+    if (linesTried++ === HEADER_LINES) break;
+    for (const delimiter of DELIMITERS) {
+      const cells = readRows(line.text, delimiter).next().value?.cells ?? [];
+      const columns = cells.map((cell) => cell.replaceAll('"', '').trim().toLowerCase());
+      refusePasswords(columns);
+      const table = { columns, delimiter, body: text.slice(line.end), firstLine: line.number + 1 };
+      if (columns.includes('url')) return table;
+      const index = columns.findIndex((name, at) => OTHER_ADDRESS_COLUMN.test(name) && hasAddress(table, at));
+      if (index >= 0) return { ...table, columns: columns.map((name, at) => (at === index ? 'url' : name)) };
+    }
+  }
+  return null;
+}
+
+function hasAddress({ body, delimiter }: Table, column: number): boolean {
+  for (const { cells, linesAbove } of readRows(body, delimiter)) {
+    if (linesAbove >= ADDRESS_ROWS) break;
+    if (parseWebAddress(cells[column] ?? '')) return true;
+  }
+  return false;
+}
+
+function refusePasswords(columns: string[]): void {
+  if (columns.length > 1 && columns.some((name) => PASSWORD_COLUMN.test(name))) {
+    throw new AppError(
+      'passwords',
+      'This file holds passwords, so it was not read. Export bookmarks instead.',
+    );
+  }
+}

@@ -1,0 +1,64 @@
+import type { z } from 'zod';
+import { AppError } from '../../errors';
+import { type Entry, type Format, parseEntry, type Placed } from '../entry';
+import { refuseTooDeep } from '../limits';
+import type { Zip } from './zip';
+
+export interface JsonFormat extends Format {
+  matches(json: unknown): boolean;
+  entries(json: unknown): Iterable<Placed>;
+}
+
+export function parseJson(text: string, fileName = 'This file'): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    // The engine's own error is not passed on, since it quotes the file.
+    throw new AppError(
+      'damaged',
+      `${fileName} is cut off or damaged: it is not valid JSON. Export it again.`,
+    );
+  }
+}
+
+/** A format that is an array of rows, known by any of the keys in `signs`. */
+export function arrayFormat(format: Format, signs: string[], Row: z.ZodType<Entry>): JsonFormat {
+  const hasSign = (row: unknown): boolean =>
+    typeof row === 'object' && row !== null && signs.some((sign) => sign in row);
+  return {
+    ...format,
+    matches: (json) => Array.isArray(json) && json.some(hasSign),
+    entries: (json) => arrayEntries(json, Row),
+  };
+}
+
+export function* arrayEntries(rows: unknown, Row: z.ZodType<Entry>): Generator<Placed> {
+  let count = 0;
+  for (const row of Array.isArray(rows) ? rows : [rows]) yield [`entry ${++count}`, parseEntry(Row, row)];
+}
+
+/** A link, or a folder. A separator is a folder without children. */
+export type TreeNode = Entry | { name: string; children: unknown[] };
+
+/** A browser's bookmarks, depth first. */
+export function* treeEntries(root: unknown, Node: z.ZodType<TreeNode>): Generator<Placed> {
+  const waiting: { node: unknown; folders: string[] }[] = [{ node: root, folders: [] }];
+  let count = 0;
+  for (let next = waiting.pop(); next; next = waiting.pop()) {
+    const node: TreeNode = Node.safeParse(next.node).data ?? { url: '', skip: 'unreadable' };
+    if ('url' in node) {
+      yield [`bookmark ${++count}`, { ...node, folders: next.folders }];
+      continue;
+    }
+    const folders = node.name ? [...next.folders, node.name] : next.folders;
+    refuseTooDeep(folders.length);
+    for (const child of [...node.children].reverse()) waiting.push({ node: child, folders });
+  }
+}
+
+export function* readJsonFiles(zip: Zip, paths: string[]): Generator<[path: string, json: unknown]> {
+  const decoder = new TextDecoder();
+  for (const [path, bytes] of zip.read(paths)) {
+    yield [path, parseJson(decoder.decode(bytes), `${path} in this zip`)];
+  }
+}

@@ -1,0 +1,70 @@
+import type { Library } from '../db/library';
+import { hasCode } from '../errors';
+import { createPacer } from '../pace';
+import type { ImportedLink } from './clean-entry';
+import type { ImportOptions, ImportPlan } from './plan-import';
+import { prepareContents, sizeOfSaved, writeContents } from './saved-content';
+import { withoutSaved } from './without-saved';
+import { writeLinks } from './write-links';
+
+export interface ImportReport {
+  imported: number;
+  duplicates: number;
+  /** Links that the import did not get to, because it was cancelled or failed. */
+  remaining: number;
+  /** What stopped the import, unless the owner did. */
+  failure?: unknown;
+}
+
+const LINKS_A_BATCH = 1000;
+const SAVED_BYTES_A_BATCH = 4_000_000;
+
+/**
+ * Writes a plan's links in batches, each of which is whole or absent. What was written before an
+ * interruption stays, and importing the file again adds only the rest.
+ */
+export async function runImport(
+  library: Library,
+  plan: ImportPlan,
+  { signal, onProgress }: ImportOptions = {},
+): Promise<ImportReport> {
+  const pace = createPacer(signal);
+  const now = library.clock.now();
+  const report: ImportReport = { imported: 0, duplicates: plan.duplicates, remaining: plan.links.length };
+  try {
+    for (const batch of batchesOf(plan)) {
+      await pace();
+      const contents = await prepareContents(library, batch, plan.zip, pace);
+      const written = await library.write(async (tx, changed) => {
+        // A link may have been saved since the preview.
+        const links = await withoutSaved(tx, batch);
+        const firstId = await writeLinks(tx, changed, links, now);
+        await writeContents(tx, changed, links, firstId, contents);
+        return links.length;
+      });
+      report.imported += written;
+      report.duplicates += batch.length - written;
+      report.remaining -= batch.length;
+      onProgress?.(plan.links.length - report.remaining);
+    }
+  } catch (error) {
+    if (!hasCode(error, 'cancelled')) report.failure = error;
+  }
+  return report;
+}
+
+function* batchesOf({ links, zip }: ImportPlan): Generator<ImportedLink[]> {
+  let batch: ImportedLink[] = [];
+  let savedBytes = 0;
+  for (const link of links) {
+    const bytes = link.saved ? sizeOfSaved(link.saved, zip) : 0;
+    if (batch.length === LINKS_A_BATCH || (savedBytes > 0 && savedBytes + bytes > SAVED_BYTES_A_BATCH)) {
+      yield batch;
+      batch = [];
+      savedBytes = 0;
+    }
+    batch.push(link);
+    savedBytes += bytes;
+  }
+  if (batch.length > 0) yield batch;
+}

@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { jsonRows } from '../db/json-rows';
+import type { Changed, Library, Tx } from '../db/library';
+import { cleanHtml } from '../extract/clean-html';
+import type { Article } from '../extract/write/write-article';
+import type { StoredFile } from '../files/file-store';
+import { writeBody } from '../items/body';
+import type { ImportedLink } from './clean-entry';
+import type { Zip } from './read/zip';
+
+type Saved = NonNullable<ImportedLink['saved']>;
+type Content = { article: Article } | { pdf: StoredFile; fileName: string };
+
+export function sizeOfSaved(saved: Saved, zip: Zip | undefined): number {
+  return 'html' in saved ? saved.html.length : (zip?.sizeOf(saved.zipPath) ?? 0);
+}
+
+/** The slow work that comes before a transaction: articles are rebuilt from the allow-list, PDFs stored. */
+export async function prepareContents(
+  library: Library,
+  links: ImportedLink[],
+  zip: Zip | undefined,
+  pace: () => Promise<void>,
+): Promise<Map<ImportedLink, Content>> {
+  const files = zip?.read(links.flatMap(({ saved }) => (saved && 'zipPath' in saved ? saved.zipPath : [])));
+  const decoder = new TextDecoder();
+  const contents = new Map<ImportedLink, Content>();
+
+  async function prepare(saved: Saved, url: string): Promise<Content> {
+    if ('html' in saved) return { article: cleanHtml(saved.html, url) };
+    const bytes = files?.get(saved.zipPath) ?? new Uint8Array();
+    if (!saved.zipPath.endsWith('.pdf')) return { article: cleanHtml(decoder.decode(bytes), url) };
+    return { pdf: await library.files.put(bytes), fileName: saved.zipPath.replace(/.*\//, '') };
+  }
+
+  for (const link of links) {
+    if (!link.saved) continue;
+    const content = await prepare(link.saved, link.url);
+    if ('pdf' in content || content.article.wordCount > 0) contents.set(link, content);
+    await pace();
+  }
+  return contents;
+}
+
+/** An article can be read at once, and stays pending for its pictures. A PDF needs no fetch. */
+export async function writeContents(
+  tx: Tx,
+  changed: Changed,
+  links: ImportedLink[],
+  firstId: number,
+  contents: Map<ImportedLink, Content>,
+): Promise<void> {
+  if (contents.size === 0) return;
+  const anchors: [itemId: number, anchor: number | null][] = [];
+  for (const [index, link] of links.entries()) {
+    const id = firstId + index;
+    const content = contents.get(link);
+    if (!content) continue;
+    if ('article' in content) {
+      await writeBody(tx, changed, id, content.article);
+      const isUnderWay = link.progress > 0 && link.progress < 1;
+      anchors.push([id, isUnderWay ? Math.floor(link.progress * content.article.text.length) : null]);
+    } else {
+      const { pdf, fileName } = content;
+      await tx
+        .updateTable('items')
+        .set({ type: 'pdf', mimeType: 'application/pdf', fetchState: 'done' })
+        .set({ filePath: pdf.path, sizeBytes: pdf.sizeBytes, fileName })
+        .where('id', '=', id)
+        .execute();
+    }
+  }
+  await sql`UPDATE items SET type = 'article', anchor = value ->> 1
+            FROM ${jsonRows(anchors)} WHERE items.id = value ->> 0`.execute(tx);
+}

@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+import { jsonRows } from '../db/json-rows';
+import type { Changed, Tx } from '../db/library';
+import { tagKey } from '../tags/tag-name';
+import { ensureTags } from '../tags/tags';
+import type { ImportedLink } from './clean-entry';
+import { ensureCollections } from './ensure-collections';
+
+const READ_FROM = 0.9;
+
+/** Writes new links with a few statements in all. They get consecutive ids, of which it returns the first. */
+export async function writeLinks(
+  tx: Tx,
+  changed: Changed,
+  links: ImportedLink[],
+  now: number,
+): Promise<number> {
+  const firstId = await insertItems(tx, links, await ensureCollections(tx, changed, links, now), now);
+  await sql`INSERT INTO addresses (key, itemId)
+            SELECT value, ${firstId} + key FROM ${jsonRows(links.map(({ key }) => key))}`.execute(tx);
+  await insertTags(tx, links, firstId, now);
+  await insertNotes(tx, links, firstId, now);
+  await insertHighlights(tx, links, firstId, now);
+  changed('items', 'tags', 'notes', 'highlights');
+  return firstId;
+}
+
+async function insertItems(
+  tx: Tx,
+  links: ImportedLink[],
+  collectionIds: (number | null)[],
+  now: number,
+): Promise<number> {
+  const last = await sql<{ seq: number }>`SELECT seq FROM sqlite_sequence WHERE name = 'items'`.execute(tx);
+  const firstId = (last.rows[0]?.seq ?? 0) + 1;
+  const rows = links.map((link, index) => [
+    link.createdAt ?? now,
+    link.url,
+    link.host,
+    link.title ?? link.url,
+    link.title ? 'import' : 'placeholder',
+    collectionIds[index],
+    link.archived,
+    link.favorite,
+    link.progress,
+    // Dated with the save, so that an import does not count as this week's reading.
+    link.progress >= READ_FROM ? (link.createdAt ?? 0) : null,
+    link.excerpt,
+    link.author,
+    link.publishedAt,
+  ]);
+  await sql`INSERT INTO items (id, type, origin, fetchState, updatedAt, createdAt, url, host, title, titleSource,
+              collectionId, archived, archivedAt, favorite, progress, readAt, excerpt, author, publishedAt)
+            SELECT ${firstId} + key, 'link', 'import', 'pending', ${now}, value ->> 0, value ->> 1, value ->> 2,
+              value ->> 3, value ->> 4, value ->> 5, value ->> 6, iif(value ->> 6, ${now}, NULL), value ->> 7,
+              value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 12
+            FROM ${jsonRows(rows)}`.execute(tx);
+  return firstId;
+}
+
+async function insertTags(tx: Tx, links: ImportedLink[], firstId: number, now: number): Promise<void> {
+  const itemIds = new Map<string, number[]>();
+  links.forEach(({ tags }, index) => {
+    for (const name of tags) {
+      if (!itemIds.get(name)?.push(firstId + index)) itemIds.set(name, [firstId + index]);
+    }
+  });
+  if (itemIds.size === 0) return;
+  const tagIds = await ensureTags(tx, [...itemIds.keys()], now);
+  const rows = [...itemIds].map(([name, ids]) => [tagIds.get(tagKey(name)), ids]);
+  await sql`INSERT INTO itemTags (itemId, tagId, source)
+            SELECT item.value, tag.value ->> 0, 'user' FROM ${jsonRows(rows)} tag, json_each(tag.value, '$[1]') item
+            WHERE true ON CONFLICT DO NOTHING`.execute(tx);
+}
+
+async function insertNotes(tx: Tx, links: ImportedLink[], firstId: number, now: number): Promise<void> {
+  if (!links.some(({ note }) => note)) return;
+  const rows = links.map(({ note, createdAt }) => note && [note, createdAt ?? now]);
+  await sql`INSERT INTO notes (itemId, body, createdAt, updatedAt)
+            SELECT ${firstId} + key, value ->> 0, value ->> 1, value ->> 1 FROM ${jsonRows(rows)}
+            WHERE value IS NOT NULL`.execute(tx);
+}
+
+/** They have no offsets yet: each finds its place when its item gets a text. */
+async function insertHighlights(tx: Tx, links: ImportedLink[], firstId: number, now: number): Promise<void> {
+  if (!links.some(({ highlights }) => highlights.length > 0)) return;
+  const rows = links.flatMap((link, index) =>
+    link.highlights.map(({ text, comment, color, createdAt }) => [
+      firstId + index,
+      text,
+      comment,
+      color,
+      createdAt ?? link.createdAt ?? now,
+    ]),
+  );
+  await sql`INSERT INTO highlights (itemId, text, comment, color, createdAt)
+            SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM ${jsonRows(rows)}`.execute(
+    tx,
+  );
+}
