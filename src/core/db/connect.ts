@@ -74,5 +74,8 @@ function explain(error: unknown): unknown {
   if (/disk I\/O error/.test(String(error))) {
     return new AppError('storage-failed', 'The storage could not be used. It may be full.', { cause: error });
   }
+  if (/disk image is malformed/.test(String(error))) {
+    return new AppError('damaged', 'The library’s file is damaged.', { cause: error });
+  }
   return error;
 }

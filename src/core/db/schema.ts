@@ -1,5 +1,6 @@
 import type { Generated, Selectable } from 'kysely';
 import type { BackupTables } from '../backup/tables';
+import type { CaptureTables } from '../capture/tables';
 import type { EnrichmentTables } from '../enrich/tables';
 import type { FetchFailure } from '../links/failures';
 import type { SearchTables } from '../search/tables';
@@ -9,7 +10,7 @@ import type { AiState, FetchState, ItemOrigin, ItemType, TextSource } from '../i
  * The library's tables. Ids are integers that mean nothing outside this library; a `uuid` names the
  * same thing in a backup. Times are milliseconds since 1970.
  */
-export interface Schema extends SearchTables, EnrichmentTables, BackupTables {
+export interface Schema extends SearchTables, EnrichmentTables, BackupTables, CaptureTables {
   items: ItemsTable;
   bodies: BodiesTable;
   addresses: AddressesTable;

@@ -21,6 +21,8 @@ export const Preferences = z.object({
   lineHeight: z.number().min(1.2).max(2.2).catch(1.55),
   fontFamily: z.enum(['serif', 'sans', 'hyperlegible']).catch('serif'),
   ttsRate: z.number().min(0.5).max(2).catch(1),
+  /** The voice that the owner chose for each language. */
+  ttsVoices: z.record(z.string(), z.string()).catch({}),
   aiDefaults: z
     .object({ tags: z.boolean(), title: z.boolean(), summary: z.boolean() })
     .catch({ tags: true, title: true, summary: true }),

@@ -39,8 +39,7 @@ export const libraryTables: string[] = [
      titleSource TEXT NOT NULL, title TEXT NOT NULL, host TEXT, siteName TEXT, author TEXT, url TEXT,
      fileName TEXT, coverSrc TEXT, codeFormat TEXT, codeValue TEXT,
      excerpt TEXT, summarySource TEXT, summary TEXT)`,
-  `CREATE INDEX items_newest ON items (archived, createdAt, id) WHERE deletedAt IS NULL`,
-  'CREATE INDEX items_collection ON items (collectionId) WHERE collectionId IS NOT NULL',
+  'CREATE INDEX items_collection ON items (collectionId, archived, deletedAt) WHERE collectionId IS NOT NULL',
   'CREATE INDEX items_deleted ON items (deletedAt) WHERE deletedAt IS NOT NULL',
   `CREATE INDEX items_pending ON items (fetchUrgent, createdAt, fetchAfter, host, failureReason)
      WHERE fetchState = 'pending' AND deletedAt IS NULL`,

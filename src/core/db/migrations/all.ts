@@ -4,6 +4,7 @@ import { searchTables } from './002-search';
 import { listIndexes } from './003-lists';
 import { enrichmentTables } from './004-enrichment';
 import { backupTables } from './005-backups';
+import { captureTables } from './006-capture';
 
 /** In order. A released migration is never edited: add another. */
 export const LIBRARY_MIGRATIONS: Migration[] = [
@@ -12,4 +13,5 @@ export const LIBRARY_MIGRATIONS: Migration[] = [
   listIndexes,
   enrichmentTables,
   backupTables,
+  captureTables,
 ];

@@ -1,0 +1,119 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import BookCheck from 'lucide-react-native/icons/book-check';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Folder from 'lucide-react-native/icons/folder';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Star from 'lucide-react-native/icons/star';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import type { Item } from '../core/db/schema';
+import { moveItems, retitleItem, setFavorite, setRead } from '../core/items/change-items';
+import { fetchAgain } from '../core/links/link-actions';
+import { openLink } from '../platform/open-link';
+import { useLibrary } from '../state/library';
+import { useCollectionTree } from '../state/queries';
+import { useNavigator } from '../state/routes';
+import { shareOut } from '../state/send-text';
+import { useAction } from '../state/use-action';
+import { useItemActions } from '../state/use-item-actions';
+import { Menu, type MenuEntries } from '../ui/Menu';
+import { showToast } from '../ui/toast';
+import { CollectionPicker } from './CollectionPicker';
+import { ItemTagPicker } from './ItemTagPicker';
+import { TextSheet } from './TextSheet';
+
+interface Props {
+  item: Item;
+  onClose: () => void;
+  /** The screen's own entries, which come first. */
+  extra?: MenuEntries;
+}
+
+/** All that can be done with the item that is open. Archiving or deleting it leaves its screen. */
+export function ItemMenu({ item, onClose, extra = [] }: Props): ReactNode {
+  const [step, setStep] = useState<'menu' | 'title' | 'tags' | 'collection'>('menu');
+  const library = useLibrary();
+  const act = useAction();
+  const { archive, restore, remove } = useItemActions();
+  const navigator = useNavigator();
+  const collection = useCollectionTree().data?.find(({ id }) => id === item.collectionId);
+  const { id: itemId, url } = item;
+  const ids = [itemId];
+
+  if (step === 'tags') return <ItemTagPicker itemIds={ids} onClose={onClose} />;
+  if (step === 'collection') {
+    return (
+      <CollectionPicker
+        chosen={item.collectionId}
+        onChoose={(id) => moveItems(library, ids, id)}
+        onClose={onClose}
+      />
+    );
+  }
+  if (step === 'title') {
+    return (
+      <TextSheet
+        title="Edit title"
+        label="Title"
+        initial={item.title}
+        save={(_, title) => retitleItem(library, itemId, title)}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const andLeave = (action: (ids: number[]) => void) => (): void => {
+    navigator.goBack();
+    action(ids);
+  };
+  const refetch = async (): Promise<void> => {
+    await fetchAgain(library, ids);
+    showToast('Fetching the page again');
+  };
+  const entries: MenuEntries = [
+    ...extra,
+    { icon: Pencil, label: 'Edit title', keepsOpen: true, onPress: () => setStep('title') },
+    { icon: Tag, label: 'Tags', keepsOpen: true, onPress: () => setStep('tags') },
+    {
+      icon: Folder,
+      label: 'Collection',
+      value: collection?.name,
+      keepsOpen: true,
+      onPress: () => setStep('collection'),
+    },
+    item.type !== 'note' && {
+      icon: NotebookPen,
+      label: 'Notes',
+      onPress: () => navigator.navigate('ItemNotes', { itemId }),
+    },
+    { icon: Sparkles, label: 'AI suggestions', onPress: () => navigator.navigate('ItemAi', { itemId }) },
+    url !== null && { icon: ExternalLink, label: 'Open original', onPress: () => act(() => openLink(url)) },
+    url !== null && { icon: Share, label: 'Share link', onPress: () => shareOut(url, item.title) },
+    url !== null &&
+      item.filePath === null && { icon: RotateCw, label: 'Refetch', onPress: () => act(refetch) },
+  ];
+  const shortcuts = [
+    {
+      icon: Star,
+      filled: item.favorite === 1,
+      label: item.favorite ? 'Unfavourite' : 'Favourite',
+      onPress: () => act(() => setFavorite(library, ids, !item.favorite)),
+    },
+    {
+      icon: BookCheck,
+      label: item.readAt === null ? 'Mark read' : 'Mark unread',
+      onPress: () => act(() => setRead(library, ids, item.readAt === null)),
+    },
+    item.archived
+      ? { icon: ArchiveRestore, label: 'Restore', onPress: () => restore(ids) }
+      : { icon: Archive, label: 'Archive', onPress: andLeave(archive) },
+    { icon: Trash, label: 'Delete', danger: true, onPress: andLeave(remove) },
+  ];
+  return <Menu title={item.title} shortcuts={shortcuts} entries={entries} onClose={onClose} />;
+}

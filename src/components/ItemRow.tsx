@@ -1,0 +1,129 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Star from 'lucide-react-native/icons/star';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ListedItem } from '../core/items/item-rows';
+import { fetchAgain } from '../core/links/link-actions';
+import { useAction } from '../state/use-action';
+import { useItemActions } from '../state/use-item-actions';
+import { Chip } from '../ui/Chip';
+import { Hairline } from '../ui/Hairline';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { LAYOUT, MARGIN } from '../ui/tokens';
+import { Touch } from '../ui/Touch';
+import { useTheme } from '../ui/use-theme';
+import { factsOf, sourceOf } from './item-words';
+import { TagChip } from './TagChip';
+import { Thumbnail } from './Thumbnail';
+
+interface Props {
+  item: ListedItem;
+  onPress: (item: ListedItem) => void;
+  onLongPress?: (item: ListedItem) => void;
+  /** Set while items are being selected, which makes the row a checkbox. */
+  selected?: boolean;
+  /** The title and a passage with a search's matches marked. Each is put inside a Text. */
+  markedTitle?: ReactNode;
+  snippet?: ReactNode;
+}
+
+const TAGS_SHOWN = 4;
+
+export const ItemRow = memo(function ItemRow({
+  item,
+  onPress,
+  onLongPress,
+  selected,
+  markedTitle,
+  snippet,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const isSelecting = selected !== undefined;
+  const facts = factsOf(item);
+  return (
+    <View style={{ backgroundColor: selected ? colors.surface : colors.background }}>
+      <Touch
+        feedback="shade"
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={selected}
+        onPress={() => onPress(item)}
+        onLongPress={onLongPress && (() => onLongPress(item))}
+        style={styles.row}
+      >
+        {isSelecting && <Icon icon={selected ? CircleCheck : Circle} tone={selected ? 'accent' : 'muted'} />}
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {markedTitle ?? item.title}
+          </Text>
+          <Text variant="quiet" tone="muted" numberOfLines={1}>
+            {sourceOf(item)}
+          </Text>
+          {snippet ? (
+            <Text variant="quiet" numberOfLines={3}>
+              {snippet}
+            </Text>
+          ) : null}
+          <View style={styles.facts}>
+            {item.favorite === 1 && (
+              <View role="img" aria-label="Favourite">
+                <Icon icon={Star} size={13} tone="accent" filled />
+              </View>
+            )}
+            {facts ? (
+              <Text
+                variant="quiet"
+                tone={item.fetchState === 'failed' ? 'danger' : 'muted'}
+                style={LAYOUT.shrink}
+              >
+                {facts}
+              </Text>
+            ) : null}
+          </View>
+          {item.tags.length > 0 && (
+            <View style={[LAYOUT.wrap, styles.tags]}>
+              {item.tags.slice(0, TAGS_SHOWN).map((tag) => (
+                <TagChip key={tag.id} tag={tag} />
+              ))}
+              {item.tags.length > TAGS_SHOWN && (
+                <Text variant="tiny" tone="muted">{`+${item.tags.length - TAGS_SHOWN}`}</Text>
+              )}
+            </View>
+          )}
+        </View>
+        {item.thumbnailPath ? <Thumbnail path={item.thumbnailPath} /> : null}
+      </Touch>
+      {!isSelecting && (item.fetchState === 'failed' || item.archived === 1) && <Remedies item={item} />}
+      <Hairline />
+    </View>
+  );
+});
+
+function Remedies({ item }: { item: ListedItem }): ReactNode {
+  const act = useAction();
+  const { restore } = useItemActions();
+  return (
+    <View style={[LAYOUT.line, styles.remedies]}>
+      {item.fetchState === 'failed' && (
+        <Chip
+          role="button"
+          label="Retry"
+          selected={false}
+          onPress={() => act((library) => fetchAgain(library, [item.id]))}
+        />
+      )}
+      {item.archived === 1 && (
+        <Chip role="button" label="Restore" selected={false} onPress={() => restore([item.id])} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 14, paddingHorizontal: MARGIN, paddingVertical: 14, userSelect: 'none' },
+  words: { flex: 1, gap: 2 },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  tags: { columnGap: 4, rowGap: 4, marginTop: 4 },
+  remedies: { paddingHorizontal: MARGIN, marginTop: -10, paddingBottom: 8, alignSelf: 'flex-start' },
+});

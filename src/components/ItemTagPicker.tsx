@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { tagItems, untagItems } from '../core/tags/item-tags';
+import { readTagsInUse } from '../core/tags/read-tags';
+import { useAction } from '../state/use-action';
+import { useLibraryQuery } from '../state/use-library-query';
+import { Sheet } from '../ui/Sheet';
+import { Loaded } from './Loaded';
+import { TagPicker } from './TagPicker';
+
+/** Changes the tags of saved items, each tap at once. */
+export function ItemTagPicker({
+  itemIds,
+  onClose,
+}: {
+  itemIds: readonly number[];
+  onClose: () => void;
+}): ReactNode {
+  const act = useAction();
+  const inUse = useLibraryQuery(
+    ['tags-in-use', itemIds.join()],
+    (library) => readTagsInUse(library, itemIds),
+    ['tags'],
+  );
+  if (inUse.error) {
+    return (
+      <Sheet title="Tags" onClose={onClose}>
+        <Loaded query={inUse}>{() => null}</Loaded>
+      </Sheet>
+    );
+  }
+  return (
+    inUse.data && (
+      <TagPicker
+        chosen={inUse.data.byAll}
+        partly={inUse.data.bySome}
+        onChange={(tagId, isChosen) =>
+          act((library) =>
+            isChosen ? tagItems(library, itemIds, [tagId]) : untagItems(library, itemIds, tagId),
+          )
+        }
+        onClose={onClose}
+      />
+    )
+  );
+}

@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { describeFailure } from '../state/failure';
+import { EmptyState } from '../ui/EmptyState';
+import { Spinner } from '../ui/Spinner';
+
+interface Props<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a read's result, or that it is loading, or that it failed. */
+export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
+  if (query.error) {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title="This could not be loaded"
+        detail={describeFailure(query.error)}
+        action={{ label: 'Try again', onPress: () => void query.refetch() }}
+      />
+    );
+  }
+  return query.data === undefined ? <Spinner /> : children(query.data);
+}

@@ -1,0 +1,52 @@
+import { formatBytes } from '../core/files/bytes';
+import type { ListedItem } from '../core/items/item-rows';
+import type { ItemType } from '../core/items/kinds';
+import { lengthSecOf } from '../core/items/length';
+import { FETCH_FAILURES } from '../core/links/failures';
+import { countOf, formatClock, formatDate, formatMinutes } from '../ui/format';
+
+export const TYPE_NAMES: Record<ItemType, string> = {
+  link: 'Link',
+  article: 'Article',
+  image: 'Image',
+  video: 'Video',
+  audio: 'Audio',
+  pdf: 'PDF',
+  text: 'Text',
+  code: 'Code',
+  memo: 'Memo',
+  note: 'Note',
+  file: 'File',
+};
+
+/** Where an item is from. A link that has no text yet shows its whole address. */
+export function sourceOf({ type, title, url, siteName, host, createdAt }: ListedItem): string {
+  if (type === 'link' && url && url !== title) return url;
+  const site = siteName ?? host;
+  if (site && (type === 'article' || type === 'link')) return site;
+  return `${TYPE_NAMES[type]} · ${site ?? formatDate(createdAt)}`;
+}
+
+/** A row's quiet line, such as "10 min · 40% · 3 highlights". */
+export function factsOf(item: ListedItem): string {
+  const percent = Math.round(item.progress * 100);
+  const facts = [
+    item.type === 'link' ? fetchStateOf(item) : sizeOf(item),
+    item.readAt === null ? percent > 0 && `${percent}%` : 'Read',
+    item.highlightCount > 0 && countOf(item.highlightCount, 'highlight'),
+  ];
+  return facts.filter(Boolean).join(' · ');
+}
+
+function fetchStateOf({ fetchState, failureReason }: ListedItem): string | null {
+  const reason = failureReason && FETCH_FAILURES[failureReason];
+  if (fetchState === 'pending') return reason ? `Pending · ${reason}` : 'Pending';
+  return fetchState === 'failed' ? `Failed · ${reason ?? FETCH_FAILURES.unreadable}` : reason;
+}
+
+function sizeOf(item: ListedItem): string | null {
+  if (item.durationSec) return formatClock(Math.round(item.durationSec));
+  const seconds = lengthSecOf(item);
+  if (seconds !== null) return formatMinutes(seconds);
+  return item.sizeBytes === null ? null : formatBytes(item.sizeBytes);
+}

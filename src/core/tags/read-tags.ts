@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import { anyOf } from '../db/json-rows';
+import type { Library } from '../db/library';
+import type { Tag } from '../db/schema';
+import { fold } from '../search/fold';
+
+export type TagLabel = Pick<Tag, 'id' | 'name' | 'color'>;
+
+export interface ItemTag extends TagLabel {
+  source: 'user' | 'ai';
+}
+
+export interface ListedTag extends TagLabel {
+  itemCount: number;
+  /** Its only use is one suggestion that the owner has not kept. */
+  isStray: boolean;
+}
+
+/** All tags, by name. */
+export async function readTags(library: Library): Promise<ListedTag[]> {
+  const { rows } = await sql<{ tags: string }>`
+    SELECT json_group_array(json_array(id, name, color, itemCount,
+      itemCount = 1 AND EXISTS (SELECT 1 FROM itemTags WHERE tagId = id AND source = 'ai'))) AS tags
+    FROM (SELECT id, name, color, (SELECT count(*) FROM itemTags WHERE tagId = id) AS itemCount
+          FROM tags ORDER BY key LIMIT -1)`.execute(library.db);
+  const tags = JSON.parse(rows[0]?.tags ?? '[]') as [number, string, string | null, number, number][];
+  return tags.map((tag) => ({
+    id: tag[0],
+    name: tag[1],
+    color: tag[2],
+    itemCount: tag[3],
+    isStray: tag[4] === 1,
+  }));
+}
+
+/** The tags that all of these items have, and those that only some of them have. */
+export async function readTagsInUse(
+  library: Library,
+  itemIds: readonly number[],
+): Promise<{ byAll: number[]; bySome: number[] }> {
+  const uses = await library.db
+    .selectFrom('itemTags')
+    .select(['tagId', sql<number>`count(*)`.as('count')])
+    .where('itemId', 'in', anyOf(itemIds))
+    .groupBy('tagId')
+    .execute();
+  return {
+    byAll: uses.filter(({ count }) => count === itemIds.length).map(({ tagId }) => tagId),
+    bySome: uses.filter(({ count }) => count < itemIds.length).map(({ tagId }) => tagId),
+  };
+}
+
+/** Those whose name holds the typed text, whatever its case and accents. Names that start with it come first. */
+export function narrowByName<Named extends { name: string }>(
+  all: readonly Named[],
+  typed: string,
+): readonly Named[] {
+  const wanted = fold(typed.trim());
+  if (wanted === '') return all;
+  const found = all.map((one) => ({ one, at: fold(one.name).indexOf(wanted) })).filter(({ at }) => at >= 0);
+  return found.sort((a, b) => Math.sign(a.at) - Math.sign(b.at)).map(({ one }) => one);
+}

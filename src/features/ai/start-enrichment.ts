@@ -1,0 +1,3 @@
+import type { Library } from '../../core/db/library';
+
+export const startEnrichment: (library: Library) => () => void = () => () => {};

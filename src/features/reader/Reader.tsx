@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import type { Item } from '../../core/db/schema';
+import type { ItemTarget } from '../../state/routes';
+import { Screen } from '../../ui/Screen';
+
+export function Reader({ item }: { item: Item; target: ItemTarget }): ReactNode {
+  return <Screen title={item.title} />;
+}

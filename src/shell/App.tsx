@@ -1,0 +1,62 @@
+import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { Provider, useAtomValue } from 'jotai';
+import { type ReactNode, useMemo } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppLock } from '../features/privacy/AppLock';
+import { LibraryContext } from '../state/library';
+import { themeChoiceAtom } from '../state/preferences';
+import { Spinner } from '../ui/Spinner';
+import { Toasts } from '../ui/Toasts';
+import { SERIF } from '../ui/tokens';
+import { ClosedScreen } from './ClosedScreen';
+import { CrashGuard } from './CrashGuard';
+import { Navigation } from './Navigation';
+import type { Session } from './session';
+import { Themed } from './Themed';
+import { useSession } from './use-session';
+
+export function App(): ReactNode {
+  const [hasFont, fontError] = useFonts({ [SERIF]: Literata_600SemiBold });
+  const [state, reopen] = useSession();
+  const isWaiting = state.kind === 'opening' || !(hasFont || fontError);
+
+  return (
+    <SafeAreaProvider>
+      {!isWaiting && state.kind === 'open' ? (
+        <OpenApp session={state.session} startsAtImport={state.startsAtImport} wipe={reopen.wiped} />
+      ) : (
+        <Themed choice="system">
+          {isWaiting || state.kind === 'open' ? <Spinner /> : <ClosedScreen state={state} reopen={reopen} />}
+        </Themed>
+      )}
+    </SafeAreaProvider>
+  );
+}
+
+interface OpenAppProps {
+  session: Session;
+  startsAtImport: boolean;
+  wipe: () => void;
+}
+
+function OpenApp({ session: { library, store, queries }, startsAtImport, wipe }: OpenAppProps): ReactNode {
+  const open = useMemo(() => ({ library, wipe }), [library, wipe]);
+  return (
+    <Themed choice={useAtomValue(themeChoiceAtom, { store })}>
+      <LibraryContext value={open}>
+        <Provider store={store}>
+          <QueryClientProvider client={queries}>
+            <CrashGuard>
+              <AppLock>
+                <Navigation startsAtImport={startsAtImport} />
+                <Toasts />
+              </AppLock>
+            </CrashGuard>
+          </QueryClientProvider>
+        </Provider>
+      </LibraryContext>
+    </Themed>
+  );
+}

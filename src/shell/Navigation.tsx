@@ -1,0 +1,82 @@
+import {
+  DefaultTheme,
+  type InitialState,
+  type LinkingOptions,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useMemo } from 'react';
+import { Platform } from 'react-native';
+import { ItemAiScreen } from '../features/ai/ItemAiScreen';
+import { ItemNotesScreen } from '../features/notes/ItemNotesScreen';
+import { NoteEditor } from '../features/notes/NoteEditor';
+import { MemoRecovery } from '../features/recorder/MemoRecovery';
+import { RecorderScreen } from '../features/recorder/RecorderScreen';
+import { ScannerScreen } from '../features/scanner/ScannerScreen';
+import { ShareIntake } from '../features/share/ShareIntake';
+import { FileInspector } from '../features/viewer/FileInspector';
+import { LAYOUT_DIRECTION } from '../platform/display';
+import type { Routes } from '../state/routes';
+import { Overlays } from '../ui/Overlays';
+import { useTheme } from '../ui/use-theme';
+import { guardScreen } from './guard-screen';
+import { ItemScreen } from './ItemScreen';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** A browser's Back button works, while its address and history say nothing of the library. */
+const LINKING: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
+const AT_IMPORT: InitialState = {
+  routes: [
+    {
+      name: 'Tabs',
+      state: {
+        routes: [{ name: 'DashboardTab', state: { routes: [{ name: 'Dashboard' }, { name: 'Import' }] } }],
+      },
+    },
+  ],
+};
+
+export function Navigation({ startsAtImport }: { startsAtImport: boolean }): ReactNode {
+  const { isDark, colors } = useTheme();
+  const theme = useMemo(() => {
+    const { accent, background, text, hairline, danger } = colors;
+    return {
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { primary: accent, background, card: background, text, border: hairline, notification: danger },
+    };
+  }, [isDark, colors]);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      direction={LAYOUT_DIRECTION}
+      linking={LINKING}
+      documentTitle={{ enabled: false }}
+      initialState={startsAtImport ? AT_IMPORT : undefined}
+    >
+      <Overlays>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Item" component={ItemScreen} />
+          <Stack.Screen name="Note">{({ route }) => <NoteEditor {...route.params} />}</Stack.Screen>
+          <Stack.Screen name="ItemNotes" component={ItemNotesScreen} />
+          <Stack.Screen name="ItemAi" component={ItemAiScreen} />
+          <Stack.Screen name="Scanner" component={ScannerScreen} />
+          <Stack.Screen name="Recorder" component={RecorderScreen} />
+        </Stack.Navigator>
+        <ShareIntake />
+        <MemoRecovery />
+        <FileInspector />
+      </Overlays>
+    </NavigationContainer>
+  );
+}

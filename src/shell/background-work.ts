@@ -1,0 +1,30 @@
+import type { Library } from '../core/db/library';
+import { startWorker } from '../core/db/worker';
+import { startSweeper } from '../core/files/sweep';
+import { purgeDeletedItems } from '../core/items/delete-items';
+import { startFetchQueue } from '../core/links/fetch-queue';
+import { startIndexer } from '../core/search/indexer';
+import { startEnrichment } from '../features/ai/start-enrichment';
+import { startBackups } from '../features/backup/start-backups';
+import { network } from '../platform/network';
+import { makeThumbnail } from '../platform/thumbnail';
+
+/** The first screen's reads go first. */
+const HEAD_START_MS = 300;
+
+/** Starts all that the app does by itself while a library is open. Returns its stop. */
+export function startBackgroundWork(library: Library): () => void {
+  const stops = [library.clock.after(HEAD_START_MS, start)];
+
+  function start(): void {
+    stops.push(
+      startWorker(library, [], (signal) => purgeDeletedItems(library, signal)),
+      startFetchQueue(library, network, makeThumbnail),
+      startIndexer(library),
+      startSweeper(library),
+      startEnrichment(library),
+      startBackups(library),
+    );
+  }
+  return () => stops.forEach((stop) => stop());
+}

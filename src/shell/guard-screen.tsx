@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { CrashGuard } from './CrashGuard';
+
+interface Layout {
+  navigation: { canGoBack(): boolean; goBack(): void };
+  children: ReactElement;
+}
+
+/** A navigator's `screenLayout`. */
+export function guardScreen({ navigation, children }: Layout): ReactElement {
+  return (
+    <CrashGuard onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+      {children}
+    </CrashGuard>
+  );
+}

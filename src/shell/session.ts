@@ -1,0 +1,47 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'jotai';
+import { systemClock } from '../core/clock';
+import type { Library } from '../core/db/library';
+import { type Device, openLibrary } from '../core/db/open-library';
+import { keyStore } from '../platform/key-store';
+import { sqlStore } from '../platform/sql';
+import { clearTemporaryFiles } from '../platform/temporary-file';
+import { followPreferences } from '../state/preferences';
+import { createQueryClient } from '../state/query-client';
+import { startBackgroundWork } from './background-work';
+
+export const device: Device = { sqlStore, keyStore, clock: systemClock };
+
+/** An open library, with everything that lives only as long as it is open. */
+export interface Session {
+  library: Library;
+  store: ReturnType<typeof createStore>;
+  queries: QueryClient;
+  close(): Promise<void>;
+}
+
+export async function openSession(): Promise<Session> {
+  // Leftovers that cannot be removed now must not keep the owner out; the next launch tries again.
+  const [library] = await Promise.all([
+    openLibrary(device),
+    Promise.allSettled([Promise.resolve().then(clearTemporaryFiles)]),
+  ]);
+  const store = createStore();
+  const stopFollowing = await followPreferences(library, store).catch(async (error: unknown) => {
+    await library.close();
+    throw error;
+  });
+  const stopWork = startBackgroundWork(library);
+  const queries = createQueryClient(library);
+  return {
+    library,
+    store,
+    queries,
+    async close() {
+      stopFollowing();
+      stopWork();
+      await library.close();
+      queries.clear();
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { useEffect, useState } from 'react';
+import { eraseLibrary, setLibraryAside } from '../core/db/open-library';
+import { claimLibrary } from '../platform/instance';
+import { device, openSession, type Session } from './session';
+
+export type ClosedState = { kind: 'elsewhere' } | { kind: 'failed'; error: unknown };
+type SessionState =
+  ClosedState | { kind: 'opening' } | { kind: 'open'; session: Session; startsAtImport: boolean };
+
+/** The ways to open the library again. */
+export interface Reopen {
+  asItIs: () => void;
+  wiped: () => void;
+  /** Beside a library that cannot be opened, which is kept. */
+  afresh: (startsAtImport: boolean) => void;
+}
+
+export function useSession(): [SessionState, Reopen] {
+  const [state, setState] = useState<SessionState>({ kind: 'opening' });
+  const [{ reopen, close }] = useState(() => manageSession(setState));
+  useEffect(() => {
+    reopen.asItIs();
+    return () => void close();
+  }, [reopen, close]);
+  return [state, reopen];
+}
+
+function manageSession(show: (state: SessionState) => void): { reopen: Reopen; close: () => Promise<void> } {
+  let session: Session | undefined;
+  let lastStep = Promise.resolve();
+
+  /** Opening and closing never overlap, and each starts from a closed library. */
+  function step(shown: SessionState, work?: () => Promise<void>): Promise<void> {
+    lastStep = lastStep
+      .then(async () => {
+        show(shown);
+        const closing = session;
+        session = undefined;
+        await closing?.close();
+        await work?.();
+      })
+      .catch((error: unknown) => show({ kind: 'failed', error }));
+    return lastStep;
+  }
+
+  const close = (): Promise<void> => step({ kind: 'elsewhere' });
+
+  function open(prepare?: typeof eraseLibrary, startsAtImport = false): void {
+    claimLibrary(close).then(
+      () =>
+        step({ kind: 'opening' }, async () => {
+          await prepare?.(device);
+          session = await openSession();
+          show({ kind: 'open', session, startsAtImport });
+        }),
+      (error: unknown) => show({ kind: 'failed', error }),
+    );
+  }
+
+  return {
+    close,
+    reopen: {
+      asItIs: () => open(),
+      wiped: () => open(eraseLibrary),
+      afresh: (startsAtImport) => open(setLibraryAside, startsAtImport),
+    },
+  };
+}

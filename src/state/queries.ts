@@ -1,0 +1,29 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type CollectionNode, readCollectionTree } from '../core/collections/collection-tree';
+import type { Item } from '../core/db/schema';
+import { readItemRows } from '../core/items/item-rows';
+import { readItem } from '../core/items/read-item';
+import { type ItemTag, type ListedTag, readTags } from '../core/tags/read-tags';
+import { useLibraryQuery } from './use-library-query';
+
+/** Its data is null once the item is deleted. Progress in mid-reading does not reread it. */
+export function useItem(itemId: number): UseQueryResult<Item | null> {
+  return useLibraryQuery(['item', itemId], (library) => readItem(library, itemId), ['items']);
+}
+
+/** The owner's own tags first, then suggestions. */
+export function useItemTags(itemId: number): UseQueryResult<ItemTag[]> {
+  return useLibraryQuery(
+    ['item-tags', itemId],
+    async (library) => (await readItemRows(library, [itemId]))[0]?.tags ?? [],
+    ['tags'],
+  );
+}
+
+export function useTags(): UseQueryResult<ListedTag[]> {
+  return useLibraryQuery(['tags'], readTags, ['tags', 'purged']);
+}
+
+export function useCollectionTree(): UseQueryResult<CollectionNode[]> {
+  return useLibraryQuery(['collection-tree'], readCollectionTree, ['collections']);
+}

@@ -1,0 +1,39 @@
+import { type Query, QueryClient } from '@tanstack/react-query';
+import type { Library, Topic } from '../core/db/library';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { topics: readonly Topic[] };
+  }
+}
+
+/** A cache of reads, each of which is made again when a write announces one of its topics. */
+export function createQueryClient(library: Library): QueryClient {
+  const client = new QueryClient({
+    defaultOptions: {
+      // Reading again is quick, so nothing is kept that no screen uses, and no screen opens on old data.
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const cache = client.getQueryCache();
+  const reread = (query: Query): void =>
+    void client.invalidateQueries({ predicate: (other) => other === query });
+
+  // A read that is under way may have missed the write. It finishes first, so that a stream of
+  // writes, as during an import, cannot keep it from ever finishing.
+  const overtaken = new WeakSet<Query>();
+  cache.subscribe((event) => {
+    const query = event.query as Query;
+    if (query.state.fetchStatus === 'idle' && overtaken.delete(query)) queueMicrotask(() => reread(query));
+  });
+
+  library.subscribe((changed) => {
+    for (const query of cache.getAll()) {
+      if (!query.meta?.topics.some((topic) => changed.has(topic))) continue;
+      if (query.state.fetchStatus === 'idle') reread(query);
+      else overtaken.add(query);
+    }
+  });
+  return client;
+}

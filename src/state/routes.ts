@@ -1,0 +1,50 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabName = 'Dashboard' | 'Library' | 'Search' | 'Collections' | 'Settings';
+export type TabRoutes = Record<`${TabName}Tab`, undefined>;
+
+/** Screens that open inside the current tab. */
+export type InTabRoutes = Record<TabName, undefined> & {
+  Collection: { collectionId: number };
+  Tag: { tagId: number };
+  Tags: undefined;
+  Highlights: undefined;
+  Import: undefined;
+  Export: undefined;
+  Backups: undefined;
+  ReaderSettings: undefined;
+  AiSettings: undefined;
+  SavingHelp: undefined;
+  Privacy: undefined;
+  Requests: undefined;
+};
+
+/** Screens that cover the tabs. */
+export type FullRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** The reader, a viewer or the note editor, by the item's type. */
+  Item: ItemTarget;
+  /** Without `itemId`, a new standalone note. With it, that item's note `noteId`, or a new one on it. */
+  Note: { itemId?: number; noteId?: number };
+  /** All the notes on an item. */
+  ItemNotes: { itemId: number };
+  ItemAi: { itemId: number };
+  Scanner: undefined;
+  Recorder: undefined;
+};
+
+export interface ItemTarget {
+  itemId: number;
+  /** Opens at the best match of a search's words. */
+  words?: string[];
+  highlightId?: number;
+}
+
+export type Routes = InTabRoutes & FullRoutes & TabRoutes;
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** Works in sheets and overlays too, which belong to no screen. */
+export function useNavigator(): Pick<NativeStackNavigationProp<Routes>, 'navigate' | 'goBack' | 'dispatch'> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}

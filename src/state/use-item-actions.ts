@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import type { Library } from '../core/db/library';
+import { archiveItems, restoreItems } from '../core/items/change-items';
+import { deleteItems, purgeItems, undeleteItems, UNDO_MS } from '../core/items/delete-items';
+import { countOf } from '../ui/format';
+import { showToast } from '../ui/toast';
+import { useAction } from './use-action';
+
+type Ids = readonly number[];
+type Change = (library: Library, ids: Ids) => Promise<void>;
+
+/** What takes items out of a list. Each says so in a toast with Undo. */
+export function useItemActions(): Record<'archive' | 'restore' | 'remove', (ids: Ids) => void> {
+  const act = useAction();
+  return useMemo(() => {
+    function offerUndo(done: string, ids: Ids, undo: Change): void {
+      const message = ids.length === 1 ? done : `${done} ${countOf(ids.length, 'item')}`;
+      showToast(message, { label: 'Undo', onPress: () => act((library) => undo(library, ids)) }, UNDO_MS);
+    }
+    const undoable = (done: string, change: Change, undo: Change) => (ids: Ids) =>
+      act(async (library) => {
+        await change(library, ids);
+        offerUndo(done, ids, undo);
+      });
+
+    return {
+      archive: undoable('Archived', archiveItems, restoreItems),
+      restore: undoable('Restored', restoreItems, archiveItems),
+      remove: (ids) =>
+        act(async (library) => {
+          await deleteItems(library, ids);
+          offerUndo('Deleted', ids, () => {
+            cancelPurge();
+            return undeleteItems(library, ids);
+          });
+          // A purge that fails, as when the library has closed meanwhile, is finished by the next launch.
+          const cancelPurge = library.clock.after(
+            UNDO_MS,
+            () => void Promise.allSettled([purgeItems(library, ids)]),
+          );
+        }),
+    };
+  }, [act]);
+}

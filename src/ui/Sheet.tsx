@@ -1,0 +1,115 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
+import {
+  Animated,
+  type HostInstance,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { takeFocus } from '../platform/focus';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlays';
+import { Text } from './Text';
+import { HAIRLINE, LAYOUT, MARGIN } from './tokens';
+import { useBackKey } from './use-back-key';
+import { useSheetMotion } from './use-sheet-motion';
+import { useTheme } from './use-theme';
+
+interface Props {
+  title: string;
+  /** The owner wants it gone: by its button, a drag, a tap beside it, or the back key. */
+  onClose: () => void;
+  /** For a list that scrolls by itself: the sheet is tall, and its children fill it. */
+  tall?: boolean;
+  /** Leaves the screen behind undimmed, so that changes to it can be seen. */
+  clear?: boolean;
+  /** Buttons that stay in view while the rest scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. Sheets can be stacked. */
+export function Sheet(props: Props): ReactNode {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Overlay>
+      <Panel {...props} />
+    </Overlay>
+  );
+}
+
+function Panel({ title, onClose, tall, clear, footer, children }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const { drop, dragProps } = useSheetMotion(onClose);
+  const dialog = useRef<HostInstance>(null);
+  useEffect(() => (dialog.current ? takeFocus(dialog.current) : undefined), []);
+  useBackKey(onClose);
+
+  const look = {
+    backgroundColor: colors.background,
+    borderColor: colors.hairline,
+    marginTop: top + 24,
+    paddingBottom: Math.max(bottom, 8),
+    transform: [{ translateY: drop }],
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.ground, !clear && styles.dimmed]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      <Animated.View style={[styles.panel, tall && styles.tall, look]}>
+        <View
+          ref={dialog}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          tabIndex={-1}
+          onAccessibilityEscape={onClose}
+          style={styles.dialog}
+        >
+          <View {...dragProps} style={[LAYOUT.line, styles.head]}>
+            <Text role="heading" variant="heading" numberOfLines={2} selectable={false} style={LAYOUT.shrink}>
+              {title}
+            </Text>
+            <IconButton icon={X} tone="muted" label="Close" onPress={onClose} />
+          </View>
+          {tall ? (
+            <View style={LAYOUT.fill}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={LAYOUT.block}>{footer}</View> : null}
+        </View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
+  dimmed: { backgroundColor: 'rgba(0, 0, 0, 0.45)' },
+  panel: {
+    width: '100%',
+    maxWidth: 560,
+    flexShrink: 1,
+    borderTopStartRadius: 16,
+    borderTopEndRadius: 16,
+    borderTopWidth: HAIRLINE,
+    boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.14)',
+  },
+  tall: { height: '80%' },
+  dialog: { flexGrow: 1, flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  head: {
+    justifyContent: 'space-between',
+    paddingStart: MARGIN,
+    paddingEnd: 8,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
+});

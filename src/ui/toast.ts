@@ -1,0 +1,34 @@
+import { atom, createStore, useAtomValue } from 'jotai';
+import { AccessibilityInfo } from 'react-native';
+
+export interface Toast {
+  id: number;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const SHOWN_MS = 5000;
+const MOST_AT_ONCE = 3;
+
+// A store of its own, so that a toast can be shown from anywhere and outlives the library's store.
+const store = createStore();
+const toastsAtom = atom<Toast[]>([]);
+let lastId = 0;
+
+/** Says something briefly, with at most one action. Pressing the action ends the toast. */
+export function showToast(message: string, action?: Toast['action'], shownMs = SHOWN_MS): void {
+  const toast = { id: ++lastId, message, action };
+  store.set(toastsAtom, (toasts) =>
+    [...toasts.filter((other) => other.action ?? other.message !== message), toast].slice(-MOST_AT_ONCE),
+  );
+  AccessibilityInfo.announceForAccessibility(message);
+  setTimeout(() => dismissToast(toast), shownMs);
+}
+
+export function dismissToast(toast: Toast): void {
+  store.set(toastsAtom, (toasts) => toasts.filter((other) => other !== toast));
+}
+
+export function useToasts(): Toast[] {
+  return useAtomValue(toastsAtom, { store });
+}
