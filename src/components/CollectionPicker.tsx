@@ -1,20 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type ReactNode, useState } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { createCollection } from '../core/collections/collections';
-import { tidyLine } from '../core/names';
-import { narrowByName } from '../core/tags/read-tags';
+import { narrowByName, tidyLine } from '../core/names';
 import { describeFailure } from '../state/failure';
 import { useLibrary } from '../state/library';
 import { useCollectionTree } from '../state/queries';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
-import { LAYOUT, MARGIN } from '../ui/tokens';
+import { MARGIN } from '../ui/tokens';
+import { FindList } from './FindList';
 import { Loaded } from './Loaded';
 
 interface Props {
@@ -50,36 +48,32 @@ export function CollectionPicker({
 
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <View style={LAYOUT.block}>
-        <TextField
-          label="Find or create a collection"
-          hideLabel
-          placeholder="Find or create a collection"
-          value={typed}
-          error={error && describeFailure(error)}
-          onChangeText={setTyped}
-          onSubmitEditing={() => isNew && choose('new')}
-        />
-      </View>
-      {isNew && <Row icon={FolderPlus} label={`Create “${name}”`} onPress={() => choose('new')} />}
-      {name === '' && (
-        <Row icon={Inbox} label={noneLabel} checked={chosen === null} onPress={() => choose(null)} />
-      )}
       <Loaded query={tree}>
         {(all) => (
-          <FlashList
-            data={listed}
-            keyExtractor={({ id }) => String(id)}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => (
+          <FindList
+            field={{
+              label: 'Find or create a collection',
+              value: typed,
+              error: error && describeFailure(error),
+              onChangeText: setTyped,
+              onSubmitEditing: () => isNew && choose('new'),
+            }}
+            first={
+              name === '' ? (
+                <Row icon={Inbox} label={noneLabel} checked={chosen === null} onPress={() => choose(null)} />
+              ) : (
+                isNew && <Row icon={FolderPlus} label={`Create “${name}”`} onPress={() => choose('new')} />
+              )
+            }
+            found={listed}
+            row={(one) => (
               <Row
                 icon={Folder}
-                label={item.name}
-                detail={name && all.find(({ id }) => id === item.parentId)?.name}
-                checked={chosen === item.id}
-                onPress={() => choose(item.id)}
-                style={name === '' && indentOf(item.depth)}
+                label={one.name}
+                detail={name && all.find(({ id }) => id === one.parentId)?.name}
+                checked={chosen === one.id}
+                onPress={() => choose(one.id)}
+                style={name === '' && indentOf(one.depth)}
               />
             )}
           />

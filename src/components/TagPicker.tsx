@@ -1,9 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { tidyLine } from '../core/names';
-import { narrowByName } from '../core/tags/read-tags';
+import { narrowByName, tidyLine } from '../core/names';
 import { tagKey } from '../core/tags/tag-name';
 import { findOrCreateTag } from '../core/tags/tags';
 import { describeFailure } from '../state/failure';
@@ -12,8 +9,7 @@ import { useTags } from '../state/queries';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
-import { LAYOUT } from '../ui/tokens';
+import { FindList } from './FindList';
 import { Loaded } from './Loaded';
 import { TagChip } from './TagChip';
 
@@ -67,28 +63,21 @@ export function TagPicker({ chosen, partly = [], onChange, onClose }: Props): Re
 
   return (
     <Sheet tall title="Tags" onClose={onClose} footer={<Button label="Done" onPress={finish} />}>
-      <View style={LAYOUT.block}>
-        <TextField
-          label="Find or create a tag"
-          hideLabel
-          placeholder="Find or create a tag"
-          autoCapitalize="none"
-          submitBehavior="submit"
-          value={typed}
-          error={error}
-          onChangeText={type}
-          onSubmitEditing={() => addTyped()}
-        />
-      </View>
-      {isNew && <Row icon={Plus} label={`Create “${name}”`} onPress={() => addTyped()} />}
       <Loaded query={tags}>
         {() => (
-          <FlashList
-            data={listed}
-            keyExtractor={({ id }) => String(id)}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item: tag }) => (
+          <FindList
+            field={{
+              label: 'Find or create a tag',
+              autoCapitalize: 'none',
+              submitBehavior: 'submit',
+              value: typed,
+              error,
+              onChangeText: type,
+              onSubmitEditing: () => addTyped(),
+            }}
+            first={isNew && <Row icon={Plus} label={`Create “${name}”`} onPress={() => addTyped()} />}
+            found={listed}
+            row={(tag) => (
               <Row
                 role="checkbox"
                 label={<TagChip large tag={tag} />}

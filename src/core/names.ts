@@ -1,4 +1,5 @@
 import { AppError } from './errors';
+import { fold } from './search/fold';
 
 /** One line: no control characters, single spaces, nothing at the ends. */
 export function tidyLine(text: string): string {
@@ -19,4 +20,15 @@ export function parseName(input: string, maxLength: number): string {
   if (cutTo(name, maxLength) !== name)
     throw new AppError('invalid-name', `Use at most ${maxLength} characters.`);
   return name;
+}
+
+/** Those whose name holds the typed text, whatever its case and accents. Names that start with it come first. */
+export function narrowByName<Named extends { name: string }>(
+  all: readonly Named[],
+  typed: string,
+): readonly Named[] {
+  const wanted = fold(typed.trim());
+  if (wanted === '') return all;
+  const found = all.map((one) => ({ one, at: fold(one.name).indexOf(wanted) })).filter(({ at }) => at >= 0);
+  return found.sort((a, b) => Math.sign(a.at) - Math.sign(b.at)).map(({ one }) => one);
 }

@@ -12,6 +12,8 @@ import type { AiState, FetchState, ItemOrigin, ItemType, TextSource } from '../i
  */
 export interface Schema extends SearchTables, EnrichmentTables, BackupTables, CaptureTables {
   items: ItemsTable;
+  /** Kept by triggers. Deleted items are not counted. */
+  typeCounts: { type: ItemType; count: number };
   bodies: BodiesTable;
   addresses: AddressesTable;
   pictures: PicturesTable;

@@ -69,10 +69,12 @@ export async function countItems(library: Library, view: ItemView): Promise<numb
 }
 
 export async function hasItemOfType(library: Library, type: ItemType): Promise<boolean> {
-  const found = await Promise.all(
-    [false, true].map((archived) => listItemIds(library, { archived, types: [type] }, 1)),
-  );
-  return found.flat().length > 0;
+  const row = await library.db
+    .selectFrom('typeCounts')
+    .select('count')
+    .where('type', '=', type)
+    .executeTakeFirst();
+  return Boolean(row?.count);
 }
 
 function itemsIn({ db }: Library, view: ItemView): SelectQueryBuilder<Schema, 'items', object> {

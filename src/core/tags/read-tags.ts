@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { anyOf } from '../db/json-rows';
 import type { Library } from '../db/library';
 import type { Tag } from '../db/schema';
-import { fold } from '../search/fold';
 
 export type TagLabel = Pick<Tag, 'id' | 'name' | 'color'>;
 
@@ -48,15 +47,4 @@ export async function readTagsInUse(
     byAll: uses.filter(({ count }) => count === itemIds.length).map(({ tagId }) => tagId),
     bySome: uses.filter(({ count }) => count < itemIds.length).map(({ tagId }) => tagId),
   };
-}
-
-/** Those whose name holds the typed text, whatever its case and accents. Names that start with it come first. */
-export function narrowByName<Named extends { name: string }>(
-  all: readonly Named[],
-  typed: string,
-): readonly Named[] {
-  const wanted = fold(typed.trim());
-  if (wanted === '') return all;
-  const found = all.map((one) => ({ one, at: fold(one.name).indexOf(wanted) })).filter(({ at }) => at >= 0);
-  return found.sort((a, b) => Math.sign(a.at) - Math.sign(b.at)).map(({ one }) => one);
 }

@@ -34,18 +34,24 @@ export async function findOrCreateTag(library: Library, input: string): Promise<
   });
 }
 
+export async function createTag(library: Library, input: string): Promise<void> {
+  const name = parseName(input, TAG_NAME_MAX);
+  await library.write(async (tx, changed) => {
+    await refuseTakenName(tx, name, null);
+    await ensureTags(tx, [name], library.clock.now());
+    changed('tags');
+  });
+}
+
 export async function renameTag(library: Library, id: number, input: string): Promise<void> {
   const name = parseName(input, TAG_NAME_MAX);
-  const key = tagKey(name);
   await library.write(async (tx, changed) => {
-    const other = await tx
-      .selectFrom('tags')
-      .select('name')
-      .where('key', '=', key)
-      .where('id', '!=', id)
-      .executeTakeFirst();
-    if (other) throw new AppError('invalid-name', `There is already a tag named “${other.name}”.`);
-    await tx.updateTable('tags').set({ name, key }).where('id', '=', id).execute();
+    await refuseTakenName(tx, name, id);
+    await tx
+      .updateTable('tags')
+      .set({ name, key: tagKey(name) })
+      .where('id', '=', id)
+      .execute();
     changed('tags');
   });
 }
@@ -79,4 +85,13 @@ async function dropTag(tx: Tx, id: number): Promise<void> {
   await sql`INSERT INTO dismissedTags SELECT itemId, key FROM itemTags JOIN tags ON id = tagId WHERE tagId = ${id}
             ON CONFLICT DO NOTHING`.execute(tx);
   await tx.deleteFrom('tags').where('id', '=', id).execute();
+}
+
+async function refuseTakenName(tx: Tx, name: string, id: number | null): Promise<void> {
+  const tag = await tx
+    .selectFrom('tags')
+    .select(['id', 'name'])
+    .where('key', '=', tagKey(name))
+    .executeTakeFirst();
+  if (tag && tag.id !== id) throw new AppError('invalid-name', `There is already a tag named “${tag.name}”.`);
 }

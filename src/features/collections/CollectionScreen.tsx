@@ -1,6 +1,17 @@
+import Folder from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
-import { Screen } from '../../ui/Screen';
+import { ShelfScreen } from '../../components/item-list/ShelfScreen';
+import { useCollectionTree } from '../../state/queries';
+import type { ScreenProps } from '../../state/routes';
 
-export function CollectionScreen(): ReactNode {
-  return <Screen title="" />;
+export function CollectionScreen({ route: { params } }: ScreenProps<'Collection'>): ReactNode {
+  const collection = useCollectionTree().data?.find(({ id }) => id === params.collectionId);
+  return (
+    <ShelfScreen
+      title={collection?.name}
+      shelf={params}
+      icon={Folder}
+      hint="Select items in the Library and choose Move, or pick this collection as you save."
+    />
+  );
 }

@@ -1,6 +1,17 @@
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { Screen } from '../../ui/Screen';
+import { ShelfScreen } from '../../components/item-list/ShelfScreen';
+import { useTags } from '../../state/queries';
+import type { ScreenProps } from '../../state/routes';
 
-export function TagScreen(): ReactNode {
-  return <Screen title="" />;
+export function TagScreen({ route: { params } }: ScreenProps<'Tag'>): ReactNode {
+  const tag = useTags().data?.find(({ id }) => id === params.tagId);
+  return (
+    <ShelfScreen
+      title={tag?.name}
+      shelf={params}
+      icon={Tag}
+      hint="Select items in the Library and choose Tag, or pick this tag as you save."
+    />
+  );
 }

@@ -1,0 +1,43 @@
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { sql } from 'kysely';
+import { jsonRows } from '../db/json-rows';
+import type { Library } from '../db/library';
+
+export interface ReadingWeek {
+  /** Monday at midnight, local time. */
+  start: number;
+  secondsRead: number;
+}
+
+const WEEKS_A_LOOK = 26;
+const EVENTS_OF_WEEK = sql`readingEvents WHERE at >= value ->> 0 AND at < value ->> 1`;
+
+/** The number of weeks in a row with some reading, ending with this week or the last. */
+export async function readStreak(library: Library): Promise<number> {
+  let streak = 0;
+  for (let from = 0; ; from += WEEKS_A_LOOK) {
+    const { rows } = await sql<{ key: number; counts: number }>`
+      SELECT key, EXISTS (SELECT 1 FROM ${EVENTS_OF_WEEK}) AS counts
+      FROM ${jsonRows(pastWeeks(library, from, WEEKS_A_LOOK))}`.execute(library.db);
+    for (const { key, counts } of rows) {
+      if (!counts && from + key > 0) return streak;
+      streak += counts;
+    }
+  }
+}
+
+/** Oldest first, ending with this week. */
+export async function readRecentWeeks(library: Library, count: number): Promise<ReadingWeek[]> {
+  const { rows } = await sql<ReadingWeek>`
+    SELECT value ->> 0 AS start, (SELECT total(secondsRead) FROM ${EVENTS_OF_WEEK}) AS secondsRead
+    FROM ${jsonRows(pastWeeks(library, 0, count).reverse())}`.execute(library.db);
+  return rows;
+}
+
+/** Each week's start and end, going back. They follow the calendar: daylight saving makes two weeks a year odd. */
+function pastWeeks({ clock }: Library, from: number, count: number): [number, number][] {
+  const thisMonday = startOfISOWeek(clock.now());
+  const monday = (weeksAgo: number): number => addWeeks(thisMonday, -weeksAgo).getTime();
+  return Array.from({ length: count }, (_, index) => [monday(from + index), monday(from + index - 1)]);
+}

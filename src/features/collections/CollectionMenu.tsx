@@ -1,0 +1,120 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { CollectionPicker } from '../../components/CollectionPicker';
+import { TextSheet } from '../../components/TextSheet';
+import type { CollectionNode } from '../../core/collections/collection-tree';
+import {
+  createCollection,
+  deleteCollection,
+  moveCollection,
+  renameCollection,
+} from '../../core/collections/collections';
+import { reorderCollection } from '../../core/collections/reorder-collection';
+import { useLibrary } from '../../state/library';
+import { useAction } from '../../state/use-action';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { Menu } from '../../ui/Menu';
+
+interface Props {
+  collection: CollectionNode;
+  tree: readonly CollectionNode[];
+  onClose: () => void;
+}
+
+export function CollectionMenu({ collection, tree, onClose }: Props): ReactNode {
+  const library = useLibrary();
+  const act = useAction();
+  const [step, setStep] = useState<'menu' | 'new' | 'rename' | 'move' | 'delete'>('menu');
+  const { id, name, parentId, childCount } = collection;
+  const siblings = tree.filter((other) => other.parentId === parentId);
+
+  switch (step) {
+    case 'new':
+      return <NewCollectionSheet parent={collection} onClose={onClose} />;
+    case 'rename':
+      return (
+        <TextSheet
+          title="Rename collection"
+          label="Name"
+          initial={name}
+          save={(_, text) => renameCollection(library, id, text)}
+          onClose={onClose}
+        />
+      );
+    case 'move':
+      return (
+        <CollectionPicker
+          title={`Move “${name}” into`}
+          noneLabel="Top level"
+          chosen={parentId}
+          onChoose={(target) => moveCollection(library, id, target)}
+          onClose={onClose}
+        />
+      );
+    case 'delete':
+      return (
+        <ConfirmSheet
+          title={`Delete “${name}”?`}
+          message={`Its items stay in the library, in no collection.${childCount > 0 ? ' The collections inside it move up one level.' : ''}`}
+          confirmLabel="Delete collection"
+          onConfirm={() => act(() => deleteCollection(library, id))}
+          onClose={onClose}
+        />
+      );
+    case 'menu':
+      return (
+        <Menu
+          title={name}
+          onClose={onClose}
+          entries={[
+            {
+              icon: FolderPlus,
+              label: 'New collection inside',
+              keepsOpen: true,
+              onPress: () => setStep('new'),
+            },
+            { icon: Pencil, label: 'Rename', keepsOpen: true, onPress: () => setStep('rename') },
+            { icon: FolderInput, label: 'Move into…', keepsOpen: true, onPress: () => setStep('move') },
+            {
+              disabled: siblings[0]?.id === id,
+              icon: ArrowUp,
+              label: 'Move up',
+              keepsOpen: true,
+              onPress: () => act(() => reorderCollection(library, id, -1)),
+            },
+            {
+              disabled: siblings.at(-1)?.id === id,
+              icon: ArrowDown,
+              label: 'Move down',
+              keepsOpen: true,
+              onPress: () => act(() => reorderCollection(library, id, 1)),
+            },
+            { icon: Trash, label: 'Delete', danger: true, keepsOpen: true, onPress: () => setStep('delete') },
+          ]}
+        />
+      );
+  }
+}
+
+export function NewCollectionSheet({
+  parent,
+  onClose,
+}: {
+  parent?: CollectionNode;
+  onClose: () => void;
+}): ReactNode {
+  return (
+    <TextSheet
+      title={parent ? `New collection in “${parent.name}”` : 'New collection'}
+      label="Name"
+      saveLabel="Create"
+      save={(library, name) => createCollection(library, name, parent?.id)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Dashboard } from '../../core/dashboard/read-dashboard';
+import type { ReadingWeek } from '../../core/dashboard/weeks';
+import { formatNumber } from '../../ui/format';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { LAYOUT } from '../../ui/tokens';
+import { useTheme } from '../../ui/use-theme';
+
+const BAR_HEIGHT = 44;
+
+export function ReadingFigures({
+  readThisWeek,
+  streak,
+  total,
+  weeks,
+}: Omit<Dashboard, 'started' | 'recent'>): ReactNode {
+  const figures = { 'Read this week': readThisWeek, 'Week streak': streak, 'Total items': total };
+  return (
+    <Section title="Your reading">
+      <View style={LAYOUT.block}>
+        <View style={LAYOUT.wrap}>
+          {Object.entries(figures).map(([label, value]) => (
+            <View
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${label}: ${formatNumber(value)}`}
+              style={styles.figure}
+            >
+              <Text variant="title">{formatNumber(value)}</Text>
+              <Text variant="quiet" tone="muted">
+                {label}
+              </Text>
+            </View>
+          ))}
+        </View>
+        {weeks.some(({ secondsRead }) => secondsRead > 0) && <WeeksChart weeks={weeks} />}
+      </View>
+    </Section>
+  );
+}
+
+function WeeksChart({ weeks }: { weeks: ReadingWeek[] }): ReactNode {
+  const { accent, hairline } = useTheme().colors;
+  const minutes = weeks.map(({ secondsRead }) => Math.ceil(secondsRead / 60));
+  const most = Math.max(...minutes);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Minutes read each week, ending with this one: ${minutes.join(', ')}`}
+    >
+      <View style={styles.bars}>
+        {minutes.map((value, index) => (
+          <View key={index} style={styles.week}>
+            {value > 0 && (
+              <Text variant="tiny" tone="muted" maxFontSizeMultiplier={1.4}>
+                {value}
+              </Text>
+            )}
+            <View
+              style={[
+                styles.bar,
+                {
+                  height: Math.max(2, (value / most) * BAR_HEIGHT),
+                  backgroundColor: value > 0 ? accent : hairline,
+                },
+                value > 0 && index < weeks.length - 1 && styles.past,
+              ]}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={[LAYOUT.wrap, styles.axis]}>
+        <Text
+          variant="quiet"
+          tone="muted"
+        >{`Minutes a week since ${format(weeks[0]?.start ?? 0, 'd MMM')}`}</Text>
+        <Text variant="quiet" tone="muted">
+          This week
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, alignItems: 'flex-start' },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, marginTop: 4 },
+  week: { flex: 1, alignItems: 'center', gap: 2 },
+  bar: { alignSelf: 'stretch', borderRadius: 3 },
+  past: { opacity: 0.45 },
+  axis: { justifyContent: 'space-between', marginTop: 6 },
+});

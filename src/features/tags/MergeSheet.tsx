@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { FindList } from '../../components/FindList';
+import { TagChip } from '../../components/TagChip';
+import { narrowByName } from '../../core/names';
+import type { ListedTag } from '../../core/tags/read-tags';
+import { mergeTag } from '../../core/tags/tags';
+import { useAction } from '../../state/use-action';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { countOf, formatNumber } from '../../ui/format';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+
+export function MergeSheet({
+  tag,
+  all,
+  onClose,
+}: {
+  tag: ListedTag;
+  all: readonly ListedTag[];
+  onClose: () => void;
+}): ReactNode {
+  const act = useAction();
+  const [typed, setTyped] = useState('');
+  const [into, setInto] = useState<ListedTag | null>(null);
+  return (
+    <Sheet tall title={`Merge “${tag.name}” into`} onClose={onClose}>
+      <FindList
+        field={{ label: 'Find a tag', autoCapitalize: 'none', value: typed, onChangeText: setTyped }}
+        found={narrowByName(all, typed).filter(({ id }) => id !== tag.id)}
+        row={(other) => (
+          <Row
+            label={<TagChip large tag={other} />}
+            value={formatNumber(other.itemCount)}
+            onPress={() => setInto(other)}
+          />
+        )}
+      />
+      {into && (
+        <ConfirmSheet
+          title={`Merge “${tag.name}” into “${into.name}”?`}
+          message={`“${into.name}” takes the place of “${tag.name}” on ${countOf(tag.itemCount, 'item')}.`}
+          confirmLabel="Merge"
+          onConfirm={() => act((library) => mergeTag(library, tag.id, into.id))}
+          onClose={() => setInto(null)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import Merge from 'lucide-react-native/icons/merge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { TextSheet } from '../../components/TextSheet';
+import type { ListedTag } from '../../core/tags/read-tags';
+import { colorTag, deleteTag, renameTag } from '../../core/tags/tags';
+import { useAction } from '../../state/use-action';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { countOf } from '../../ui/format';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { MergeSheet } from './MergeSheet';
+import { SwatchPicker } from './SwatchPicker';
+
+interface Props {
+  tag: ListedTag;
+  all: readonly ListedTag[];
+  onClose: () => void;
+}
+
+export function TagMenu({ tag, all, onClose }: Props): ReactNode {
+  const act = useAction();
+  const [step, setStep] = useState<'menu' | 'rename' | 'merge' | 'delete'>('menu');
+  const { id, name, color, itemCount } = tag;
+
+  switch (step) {
+    case 'rename':
+      return (
+        <TextSheet
+          title="Rename tag"
+          label="Name"
+          initial={name}
+          autoCapitalize="none"
+          save={(library, text) => renameTag(library, id, text)}
+          onClose={onClose}
+        />
+      );
+    case 'merge':
+      return <MergeSheet tag={tag} all={all} onClose={onClose} />;
+    case 'delete':
+      return (
+        <ConfirmSheet
+          title={`Delete “${name}”?`}
+          message={`The tag is taken off ${countOf(itemCount, 'item')}. No item is deleted.`}
+          confirmLabel="Delete tag"
+          onConfirm={() => act((library) => deleteTag(library, id))}
+          onClose={onClose}
+        />
+      );
+    case 'menu':
+      return (
+        <Sheet title={name} onClose={onClose}>
+          <SwatchPicker
+            chosen={color}
+            onChoose={(swatch) => act((library) => colorTag(library, id, swatch))}
+          />
+          <Row icon={Pencil} label="Rename" onPress={() => setStep('rename')} />
+          {all.length > 1 && <Row icon={Merge} label="Merge into…" onPress={() => setStep('merge')} />}
+          <Row icon={Trash} label="Delete" danger onPress={() => setStep('delete')} />
+        </Sheet>
+      );
+  }
+}
