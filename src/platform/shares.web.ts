@@ -21,7 +21,7 @@ export function watchShares(receive: Receive): () => void {
     if (files.length === 0 && !text.trim()) return;
     event.preventDefault();
     // The text that comes with a copied file is only its name or address.
-    void receive(files.length > 0 ? { files } : { text, files });
+    void Promise.allSettled([receive(files.length > 0 ? { files } : { text, files })]);
   }
 
   document.addEventListener('paste', (event) => take(event, event.clipboardData), { signal });
@@ -47,7 +47,9 @@ async function deliverInbox(receive: Receive, signal: AbortSignal): Promise<void
   for (;;) {
     const waiting = await readOldestInInbox();
     if (!waiting || signal.aborted) return;
-    await receive(waiting.share);
+    // `receive` tells the owner what failed, and the share is offered again at the next start.
+    const [{ status }] = await Promise.allSettled([receive(waiting.share)]);
+    if (status === 'rejected') return;
     await removeFromInbox(waiting.id);
   }
 }

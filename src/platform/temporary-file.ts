@@ -23,7 +23,14 @@ export interface TemporaryFile {
 const OWN_FOLDER = 'temporary';
 
 // Named one by one, since the cache also holds fonts that are in use and shares that are waiting.
-const LEFTOVER_FOLDERS = [OWN_FOLDER, 'ImagePicker', 'ImageManipulator', 'expo-sharing-tmp', 'http-cache'];
+const LEFTOVER_FOLDERS = [
+  OWN_FOLDER,
+  'ImagePicker',
+  'ImageManipulator',
+  'VideoThumbnails',
+  'expo-sharing-tmp',
+  'http-cache',
+];
 const DOCUMENT_PICKER_FOLDER = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 export async function createTemporaryFile({ name }: FileDetails): Promise<TemporaryFile> {

@@ -19,7 +19,7 @@ export const makeThumbnail: MakeThumbnail = async ({ bytes, mimeType }) => {
   }
 };
 
-async function scaleDown(uri: string): Promise<Picture> {
+export async function scaleDown(uri: string): Promise<Picture> {
   const context = ImageManipulator.manipulate(uri, DECODE_WITHIN);
   // The JavaScript heap does not see the size of native bitmaps, so they are released by hand.
   const native: { release(): void }[] = [context];

@@ -32,7 +32,7 @@ export function linksIn(shared: string): SharedLink[] {
   });
   const [first] = urls;
   if (!first || rest.length > TITLE_MAX_LENGTH + urls.length * 4) return [];
-  const title = tidyLine(rest).replace(/^[\s:|–—-]+|[\s:|–—(<[>-]+$/g, '');
+  const title = tidyLine(rest).replace(/^[\s:|–—-]+|[\s:|–—(<[>。，-]+$/g, '');
   const hasWords = /[\p{L}\p{N}]/u.test(title);
   if (!hasWords) return [...new Set(urls)].map((url) => ({ url, title: null }));
   return urls.length === 1 && rest.trim().split(/\n+/).length <= 2 ? [{ url: first, title }] : [];
@@ -40,10 +40,12 @@ export function linksIn(shared: string): SharedLink[] {
 
 /** A sentence's full stop is not part of the address, nor is a bracket that opened before it. */
 function withoutClosingPunctuation(match: string): string {
-  let url = match;
-  const unmatched = (open: string, close: string): boolean =>
-    url.endsWith(close) && url.split(close).length > url.split(open).length;
-  while (/[.,;:!?'’]/.test(url.slice(-1)) || unmatched('(', ')') || unmatched('[', ']'))
-    url = url.slice(0, -1);
-  return url;
+  const count = (mark: string): number => match.split(mark).length;
+  const unmatched: Record<string, number> = { ')': count(')') - count('('), ']': count(']') - count('[') };
+  for (let end = match.length; ; end--) {
+    const last = match.charAt(end - 1);
+    const spare = unmatched[last] ?? 0;
+    if (spare <= 0 && !/[.,;:!?'’]/.test(last)) return match.slice(0, end);
+    unmatched[last] = spare - 1;
+  }
 }

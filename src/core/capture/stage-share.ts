@@ -2,30 +2,25 @@ import type { Insertable } from 'kysely';
 import { anyOf } from '../db/json-rows';
 import type { Library } from '../db/library';
 import type { Schema, StagedShare } from '../db/schema';
-import { essenceOf } from '../files/file-type';
-import { storeSource } from '../files/store-source';
+import type { TransferOptions } from '../files/store-source';
 import { tidyLine } from '../names';
 import type { IncomingShare } from '../ports';
 import { linksIn } from './shared-text';
+import { takeFiles } from './take-files';
 
 type Staged = Insertable<Schema['stagedShares']>;
 
-/** Keeps what arrived in the library until the owner saves or discards it. Nothing is fetched. */
-export async function stageShare(library: Library, share: IncomingShare): Promise<void> {
+/**
+ * Keeps what arrived in the library until the owner saves or discards it. Nothing is fetched.
+ * Returns the names of the files that could not be read.
+ */
+export async function stageShare(
+  library: Library,
+  share: IncomingShare,
+  options?: TransferOptions,
+): Promise<string[]> {
   for (const staged of describeText(share)) await stage(library, staged);
-  try {
-    for (const file of share.files) {
-      const { path, sizeBytes } = await storeSource(library, file);
-      await stage(library, {
-        filePath: path,
-        fileName: file.name,
-        mimeType: essenceOf(file.mimeType) || null,
-        sizeBytes,
-      });
-    }
-  } finally {
-    await Promise.all(share.files.map((file) => file.release()));
-  }
+  return takeFiles(library, share.files, (file) => stage(library, file), options);
 }
 
 export function readStagedShares(library: Library): Promise<StagedShare[]> {
@@ -39,11 +34,12 @@ export function discardStagedShares(library: Library, ids: readonly number[]): P
   });
 }
 
-function describeText({ title: sharedTitle = '', text = '', url = '' }: IncomingShare): Staged[] {
+function describeText({ title: sharedTitle = '', text = '', url = '', files }: IncomingShare): Staged[] {
   const title = tidyLine(sharedTitle) || null;
   const whole =
     [text.trim(), text.includes(url.trim()) ? '' : url.trim()].filter(Boolean).join('\n') ||
-    sharedTitle.trim();
+    // The title that comes with a file is only its name.
+    (files.length > 0 ? '' : sharedTitle.trim());
   if (whole === '') return [];
 
   const links = linksIn(whole);

@@ -1,3 +1,4 @@
+import { AppError } from '../../core/errors';
 import type { FileSource } from '../../core/ports';
 
 export function fileSourceOf(file: File): FileSource {
@@ -5,7 +6,17 @@ export function fileSourceOf(file: File): FileSource {
     name: file.name,
     mimeType: file.type || null,
     sizeBytes: file.size,
-    read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    async read(offset, length) {
+      try {
+        return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer());
+      } catch (cause) {
+        throw new AppError(
+          'unreadable-file',
+          'The file could not be read. It may have changed, or be a folder.',
+          { cause },
+        );
+      }
+    },
     release: () => Promise.resolve(),
   };
 }

@@ -1,0 +1,26 @@
+import type * as Phone from './Bookmarklet';
+import { SHARE_PATH } from './web/share-inbox';
+
+const QUERY = `url='+encodeURIComponent(location.href)+'&title='+encodeURIComponent(document.title)`;
+const SCRIPT = `javascript:void open('${location.origin}${SHARE_PATH}?${QUERY},'_blank','noreferrer')`;
+const LOOK = {
+  alignSelf: 'start',
+  padding: '14px 20px',
+  borderRadius: 8,
+  font: '600 1rem system-ui',
+  textDecoration: 'none',
+  cursor: 'grab',
+};
+
+export const Bookmarklet: typeof Phone.Bookmarklet = ({ label, ...colors }) => (
+  <a
+    // React refuses a script in `href`.
+    ref={(link) => link?.setAttribute('href', SCRIPT)}
+    onClick={(event) => event.preventDefault()}
+    // Other drags that start in the app are stopped at the document.
+    onDragStart={(event) => event.stopPropagation()}
+    style={{ ...LOOK, ...colors }}
+  >
+    {label}
+  </a>
+);

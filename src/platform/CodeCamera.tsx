@@ -1,0 +1,34 @@
+import { type BarcodeScanningResult, type BarcodeType, CameraView } from 'expo-camera';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CODE_FORMAT_NAMES, type ScannedCode } from '../core/capture/save-code';
+
+const SETTINGS = { barcodeTypes: Object.keys(CODE_FORMAT_NAMES) as BarcodeType[] };
+
+interface Props {
+  isTorchOn: boolean;
+  /** Called again and again while a code is in view. A browser goes on calling the first function it was given. */
+  onCode: (code: ScannedCode) => void;
+  onFailure: () => void;
+}
+
+/** The camera is on for as long as this is mounted. Call `prepareCamera` first. */
+export function CodeCamera({ isTorchOn, onCode, onFailure }: Props): ReactNode {
+  function take({ type, data, raw }: BarcodeScanningResult): void {
+    // Android's `data` is shortened for display. A code that holds no text has neither.
+    const value = raw ?? data;
+    if (!value) return;
+    // iOS drops an EAN-13's leading zero.
+    onCode({ value: type === 'ean13' ? value.padStart(13, '0') : value, format: type });
+  }
+  return (
+    <CameraView
+      facing="back"
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={SETTINGS}
+      onBarcodeScanned={take}
+      onMountError={onFailure}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
