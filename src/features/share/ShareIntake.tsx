@@ -1,5 +1,48 @@
-import type { ReactNode } from 'react';
+import { useAtomValue } from 'jotai';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { readStagedShares, stageShare } from '../../core/capture/stage-share';
+import type { IncomingShare } from '../../core/ports';
+import { takeInterruptedPick } from '../../platform/pick-files';
+import { watchShares } from '../../platform/shares';
+import { showFailure } from '../../state/failure';
+import { useLibrary } from '../../state/library';
+import { transfersAtom, useTransfer } from '../../state/transfers';
+import { useLibraryQuery } from '../../state/use-library-query';
+import { announceUnreadable, useAddFiles } from '../../state/use-saving';
+import { ShareSheet } from './ShareSheet';
+import { TransferSheet } from './TransferSheet';
 
+/** Takes in what other apps share, wherever the owner is, and asks where it should go. */
 export function ShareIntake(): ReactNode {
-  return null;
+  const library = useLibrary();
+  const transfer = useTransfer();
+  const addFiles = useAddFiles();
+  const [running] = useAtomValue(transfersAtom);
+  const { data: shares = [] } = useLibraryQuery(['staged-shares'], readStagedShares, ['staged-shares']);
+
+  const finishInterruptedPick = useEffectEvent(() => addFiles(takeInterruptedPick));
+  useEffect(() => finishInterruptedPick(), []);
+
+  useEffect(() => {
+    async function receive(share: IncomingShare): Promise<void> {
+      try {
+        announceUnreadable(
+          await transfer('Receiving', share.files, (options) => stageShare(library, share, options)),
+        );
+      } catch (error) {
+        showFailure(error);
+        // Words are offered again later. A file is still with its sender, and one that is too large
+        // for the device would fail at every start.
+        if (share.files.length === 0) throw error;
+      }
+    }
+    return watchShares(receive);
+  }, [library, transfer]);
+
+  return (
+    <>
+      {shares.length > 0 && <ShareSheet shares={shares} isHidden={running !== undefined} />}
+      {running && <TransferSheet transfer={running} />}
+    </>
+  );
 }

@@ -1,0 +1,39 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { formatBytes } from '../../core/files/bytes';
+import type { Transfer } from '../../state/transfers';
+import { Button } from '../../ui/Button';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { LAYOUT } from '../../ui/tokens';
+
+/** A copy that is over before this needs no sheet. */
+const DELAY_MS = 400;
+
+export function TransferSheet({
+  transfer: { title, doneBytes, totalBytes, canceller },
+}: {
+  transfer: Transfer;
+}): ReactNode {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setSlow, DELAY_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isSlow) return null;
+
+  const cancel = (): void => canceller.abort();
+  return (
+    <Sheet
+      title={title}
+      onClose={cancel}
+      footer={<Button kind="secondary" label="Cancel" onPress={cancel} />}
+    >
+      <View style={LAYOUT.block}>
+        <ProgressBar label={title} value={doneBytes / totalBytes} />
+        <Text tone="muted">{`${formatBytes(doneBytes)} of ${formatBytes(totalBytes)}`}</Text>
+      </View>
+    </Sheet>
+  );
+}

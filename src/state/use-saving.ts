@@ -1,0 +1,63 @@
+import { saveFiles } from '../core/capture/save-files';
+import type { SaveOutcome } from '../core/links/save-link';
+import type { FileSource } from '../core/ports';
+import { countOf } from '../ui/format';
+import { showToast } from '../ui/toast';
+import { useNavigator } from './routes';
+import { useTransfer } from './transfers';
+import { useAction } from './use-action';
+import { useItemActions } from './use-item-actions';
+
+/** Tells the owner how a save went. What was in the library already is opened. */
+export function useAnnounceSaved(): (outcomes: readonly SaveOutcome[]) => void {
+  const navigator = useNavigator();
+  const { restore } = useItemActions();
+  return (outcomes) => {
+    const [first] = outcomes;
+    if (!first) return;
+    const { itemId } = first;
+    const open = (): void => navigator.navigate('Item', { itemId });
+
+    if (outcomes.length > 1) {
+      const known = outcomes.filter(({ kind }) => kind === 'duplicate').length;
+      const saved = `Saved ${countOf(outcomes.length - known, 'item')}`;
+      showToast(
+        known === 0
+          ? saved
+          : known === outcomes.length
+            ? 'Already saved'
+            : `${saved}, ${known} already saved`,
+      );
+    } else if (first.kind === 'duplicate') {
+      open();
+      showToast(
+        'Already saved',
+        first.archived ? { label: 'Restore', onPress: () => restore([itemId]) } : undefined,
+      );
+    } else {
+      showToast('Saved', { label: 'Open', onPress: open });
+    }
+  };
+}
+
+/** Saves the files that the owner chooses in a picker. */
+export function useAddFiles(): (pick: () => Promise<FileSource[]>) => void {
+  const act = useAction();
+  const transfer = useTransfer();
+  const announce = useAnnounceSaved();
+  return (pick) =>
+    act(async (library) => {
+      const files = await pick();
+      const { itemIds, unreadable } = await transfer('Saving', files, (options) =>
+        saveFiles(library, files, {}, options),
+      );
+      announce(itemIds.map((itemId) => ({ kind: 'saved', itemId })));
+      announceUnreadable(unreadable);
+    });
+}
+
+export function announceUnreadable([name, ...more]: readonly string[]): void {
+  if (name === undefined) return;
+  const others = more.length > 0 ? ` and ${countOf(more.length, 'other file')}` : '';
+  showToast(`“${name}”${others} could not be read.`);
+}
