@@ -1,4 +1,4 @@
-import { AppError } from '../errors';
+import { AppError, hasCode } from '../errors';
 
 /** Why a link has no readable content, and how that is put to the owner. */
 export const FETCH_FAILURES = {
@@ -18,6 +18,7 @@ export const FETCH_FAILURES = {
   unreadable: 'The page could not be read.',
   'no-text': 'The page has no article text.',
   shorter: 'The page now has much less text, so the saved copy was kept.',
+  changed: 'The link now leads to something else, so the saved copy was kept.',
   consent: 'The site shows a consent form in place of the page.',
   challenge: 'The site wants to check that you are a person first.',
   paywall: 'The article is behind a paywall.',
@@ -33,6 +34,7 @@ export function fetchError(reason: FetchFailure, cause?: unknown): AppError<Fetc
 }
 
 export function reasonOf(error: unknown): FetchFailure {
+  if (hasCode(error, 'storage-failed')) return 'storage-full';
   return error instanceof AppError && error.code in FETCH_FAILURES
     ? (error.code as FetchFailure)
     : 'unreadable';

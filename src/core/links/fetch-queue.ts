@@ -3,13 +3,10 @@ import { startWorker } from '../db/worker';
 import type { MakeThumbnail, Network } from '../ports';
 import { readPreferences } from '../preferences/preferences';
 import { type QueuedLink, readNextDueTime, readNextLink, readStillPending } from './pending-links';
-import { RATE_LIMIT_WAIT_MS, tryLink } from './try-link';
+import { createRests } from './rests';
+import { tryLink } from './try-link';
 
 const AT_A_TIME = 3;
-/** Imported links ask one host for one page at a time, with this pause between. */
-const HOST_PAUSE_MS = 1000;
-/** After a try that could not ask, or could not record its outcome. */
-const STALL_MS = 10_000;
 
 interface Job {
   link: QueuedLink;
@@ -24,44 +21,41 @@ export function startFetchQueue(
 ): () => void {
   const { clock } = library;
   const jobs = new Set<Job>();
-  const hostsRestingUntil = new Map<string, number>();
-  let stalledUntil = 0;
+  const rests = createRests(clock);
   let cancelTimer = (): void => {};
 
   const worker = startWorker(library, ['items', 'preferences'], async (signal) => {
     const now = clock.now();
-    const [{ online, metered }, preferences] = await Promise.all([
-      network.connectivity(),
-      readPreferences(library),
-    ]);
-    const importsMayRun = !preferences.fetchPaused && !(preferences.fetchOnWifiOnly && metered);
-    await stopUnwantedJobs(importsMayRun);
-    for (const [host, until] of hostsRestingUntil) if (until <= now) hostsRestingUntil.delete(host);
-    if (online && now >= stalledUntil) await fillSlots(importsMayRun, signal);
+    const { online } = await network.connectivity();
+    await stopUnwantedJobs();
+    if (online) await fillSlots(signal);
 
-    const dueTime = online && jobs.size < AT_A_TIME ? await readNextDueTime(library, now) : null;
-    const next = Math.min(
-      dueTime ?? Infinity,
-      stalledUntil > now ? stalledUntil : Infinity,
-      ...hostsRestingUntil.values(),
-    );
+    const hasRoom = online && jobs.size < AT_A_TIME;
+    const dueTime = hasRoom ? await readNextDueTime(library, now) : null;
+    const next = Math.min(dueTime ?? Infinity, rests.nextEndAfter(now));
     cancelTimer();
     if (next !== Infinity && !signal.aborted) cancelTimer = clock.after(next - clock.now(), worker.wake);
   });
 
-  async function stopUnwantedJobs(importsMayRun: boolean): Promise<void> {
+  async function mayRunImports(): Promise<boolean> {
+    const { fetchPaused, fetchOnWifiOnly } = await readPreferences(library);
+    return !fetchPaused && !(fetchOnWifiOnly && (await network.connectivity()).metered);
+  }
+
+  async function stopUnwantedJobs(): Promise<void> {
     const running = [...jobs];
     if (running.length === 0) return;
     const wanted = await readStillPending(
       library,
       running.map(({ link }) => link.id),
     );
+    const importsMayRun = await mayRunImports();
     for (const { link, stopper } of running) {
       if (!wanted.includes(link.id) || !(link.fetchUrgent || importsMayRun)) stopper.abort();
     }
   }
 
-  async function fillSlots(importsMayRun: boolean, signal: AbortSignal): Promise<void> {
+  async function fillSlots(signal: AbortSignal): Promise<void> {
     for (;;) {
       const running = [...jobs];
       const ids = running.map(({ link }) => link.id);
@@ -71,11 +65,12 @@ export function startFetchQueue(
         if (link) running.findLast((job) => !job.link.fetchUrgent)?.stopper.abort();
         return;
       }
-      if (!link && importsMayRun) {
-        const hosts = [...running.map((job) => job.link.host ?? ''), ...hostsRestingUntil.keys()];
+      if (!link && !rests.holdImports()) {
+        const hosts = [...running.map((job) => job.link.host ?? ''), ...rests.hosts()];
         link = await readNextLink(library, false, { ids, hosts });
+        if (link && !(await mayRunImports())) return;
       }
-      if (!link || signal.aborted || clock.now() < stalledUntil) return;
+      if (!link || signal.aborted || rests.holdAll()) return;
       void run({ link, stopper: new AbortController() });
     }
   }
@@ -84,20 +79,13 @@ export function startFetchQueue(
     const { link, stopper } = job;
     jobs.add(job);
     const errand = { library, network, itemId: link.id, signal: stopper.signal };
-    const outcome = await tryLink(errand, makeThumbnail, link).catch(() => 'unrecorded');
-    if (outcome === 'offline' || outcome === 'unrecorded') stalledUntil = clock.now() + STALL_MS;
-    else if (outcome !== 'needs-permission') {
-      hostsRestingUntil.set(
-        link.host ?? '',
-        clock.now() + (outcome === 'rate-limited' ? RATE_LIMIT_WAIT_MS : HOST_PAUSE_MS),
-      );
-    }
+    rests.follow(link, await tryLink(errand, makeThumbnail, link).catch(() => 'unrecorded' as const));
     jobs.delete(job);
     worker.wake();
   }
 
   const stopListening = network.onChange(() => {
-    stalledUntil = 0;
+    rests.forgetNetwork();
     worker.wake();
   });
 

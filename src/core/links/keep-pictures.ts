@@ -1,16 +1,18 @@
 import { anyOf } from '../db/json-rows';
 import { hasCode } from '../errors';
-import { essenceOf } from '../files/file-type';
 import { readPicture } from '../files/pictures';
 import type { MakeThumbnail, Picture } from '../ports';
 import { type Errand, readWithinLimit, request } from './request';
+import { sniffMimeType } from './sniff-mime-type';
 
 const MAX_PICTURES = 200;
 const MAX_TOTAL_BYTES = 50 * 1024 * 1024;
 const MAX_TOTAL_MS = 120_000;
 const AT_A_TIME = 4;
+/** Anything smaller is a spacer or a tracking pixel that did not state its size. */
+const LEAST_BYTES = 100;
 
-export interface WantedPictures {
+interface WantedPictures {
   /** The article's own, in order. Undefined when the saved text stays as it is. */
   sources?: readonly string[];
   coverSrc: string | null;
@@ -71,9 +73,11 @@ async function download(
 ): Promise<Picture | null> {
   try {
     return await request(errand, { url, purpose: 'picture', allowPrivate }, async (answer) => {
-      const mimeType = essenceOf(answer.header('content-type')) || 'application/octet-stream';
-      const bytes = /^image\/|\/octet-stream$/.test(mimeType) ? await readWithinLimit(answer) : null;
-      return bytes && bytes.length > 0 ? { bytes, mimeType } : null;
+      const bytes = await readWithinLimit(answer);
+      const mimeType = sniffMimeType(answer.header('content-type'), bytes);
+      return bytes && bytes.length >= LEAST_BYTES && mimeType.startsWith('image/')
+        ? { bytes, mimeType }
+        : null;
     });
   } catch (error) {
     // These say nothing about the picture, so the link stays pending and it is asked for again.

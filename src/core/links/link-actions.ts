@@ -8,8 +8,11 @@ import { bodyOfText } from '../items/plain-text';
 import { readItem } from '../items/read-item';
 import type { Network } from '../ports';
 import { attachFile } from './keep-file';
-import { mimeTypeOf } from './load-link';
 import { request } from './request';
+import { sniffMimeType } from './sniff-mime-type';
+
+/** More links than this at once are fetched as gently as an import. */
+const MOST_URGENT = 20;
 
 /** Retry, and refetch: the links go to the front of the queue with all their tries. */
 export function fetchAgain(library: Library, ids: readonly number[]): Promise<void> {
@@ -18,7 +21,7 @@ export function fetchAgain(library: Library, ids: readonly number[]): Promise<vo
       .updateTable('items')
       .set({
         fetchState: 'pending',
-        fetchUrgent: 1,
+        fetchUrgent: ids.length <= MOST_URGENT ? 1 : 0,
         fetchTries: 0,
         fetchAfter: 0,
         failureReason: null,
@@ -73,11 +76,13 @@ export async function downloadLinkedFile(
     const file = await library.files.write(async () => {
       answer.extendDeadline();
       const piece = await answer.read();
-      mimeType ??= mimeTypeOf(answer, piece);
+      mimeType ??= sniffMimeType(answer.header('content-type'), piece);
+      if (mimeType === 'text/html')
+        throw new AppError('changed', 'The link now leads to a page, not to the file.');
       doneBytes += piece?.length ?? 0;
       onProgress?.(doneBytes);
       return piece;
     });
-    await attachFile(library, itemId, file, answer, mimeType ?? '');
+    await attachFile(library, itemId, answer, { ...file, mimeType: mimeType ?? '' });
   });
 }

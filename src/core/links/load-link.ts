@@ -1,14 +1,21 @@
 import { hasCode } from '../errors';
 import { type ExtractedPage, extractPage } from '../extract/extract-page';
 import { joinPages } from '../extract/join-pages';
-import { essenceOf } from '../files/file-type';
 import { fetchError } from './failures';
-import { type Answer, type Errand, readWithinLimit, request } from './request';
+import { type Answer, type Errand, readWithinLimit, request, type Target } from './request';
+import { sniffMimeType } from './sniff-mime-type';
 
 const MAX_PAGE_REDIRECTS = 3;
 const MAX_PAGES = 10;
 const PAGE_TYPES = ['text/html', 'application/xhtml+xml', ''];
-const PDF_START = '%PDF-';
+const GONE_FOR_GOOD = [
+  'not-found',
+  'refused',
+  'private-address',
+  'redirect-loop',
+  'page-too-large',
+  'not-web',
+];
 
 export interface LoadedPage {
   kind: 'page';
@@ -31,26 +38,20 @@ export async function loadLink(
   url: string,
   allowPrivate: boolean,
 ): Promise<LoadedPage | LoadedFile> {
-  let loaded = await loadOne(errand, url, allowPrivate);
+  let loaded = await loadOne(errand, { url, allowPrivate, isOwn: true });
   for (let hops = 0; loaded.kind === 'page' && loaded.page.redirectTo; hops++) {
     if (hops === MAX_PAGE_REDIRECTS) throw fetchError('redirect-loop');
-    loaded = await loadOne(errand, loaded.page.redirectTo, loaded.isPrivate);
+    loaded = await loadOne(errand, { url: loaded.page.redirectTo, allowPrivate: loaded.isPrivate });
   }
   return loaded.kind === 'page' && !loaded.page.wall ? withFurtherPages(errand, loaded) : loaded;
 }
 
-/** Many servers send a PDF as a stream of unknown bytes. */
-export function mimeTypeOf(answer: Answer, firstBytes: Uint8Array | null): string {
-  const isPdf = firstBytes && String.fromCharCode(...firstBytes.subarray(0, PDF_START.length)) === PDF_START;
-  return isPdf ? 'application/pdf' : essenceOf(answer.header('content-type'));
-}
-
-async function loadOne(errand: Errand, url: string, allowPrivate: boolean): Promise<LoadedPage | LoadedFile> {
-  const { answer, bytes } = await request(errand, { url, purpose: 'page', allowPrivate }, async (answer) => ({
+async function loadOne(errand: Errand, target: Omit<Target, 'purpose'>): Promise<LoadedPage | LoadedFile> {
+  const { answer, bytes } = await request(errand, { ...target, purpose: 'page' }, async (answer) => ({
     answer,
     bytes: await readWithinLimit(answer),
   }));
-  const mimeType = mimeTypeOf(answer, bytes);
+  const mimeType = sniffMimeType(answer.header('content-type'), bytes);
   if (!PAGE_TYPES.includes(mimeType)) return { kind: 'file', answer, mimeType, bytes };
   if (!bytes) throw fetchError('page-too-large');
 
@@ -69,21 +70,12 @@ async function withFurtherPages(errand: Errand, first: LoadedPage): Promise<Load
   for (let next = first.page.nextPageUrl; next && !seen.has(next) && pages.length < MAX_PAGES;) {
     seen.add(next);
     // A page that is gone for good ends the article. Any other failure is worth another try.
-    const loaded = await loadOne(errand, next, first.isPrivate).catch((error: unknown) => {
-      if (
-        hasCode(
-          error,
-          'not-found',
-          'refused',
-          'private-address',
-          'redirect-loop',
-          'page-too-large',
-          'not-web',
-        )
-      )
-        return null;
-      throw error;
-    });
+    const loaded = await loadOne(errand, { url: next, allowPrivate: first.isPrivate }).catch(
+      (error: unknown) => {
+        if (hasCode(error, ...GONE_FOR_GOOD)) return null;
+        throw error;
+      },
+    );
     if (loaded?.kind !== 'page') break;
     pages.push(loaded.page);
     next = loaded.page.nextPageUrl;

@@ -33,10 +33,10 @@ export function readNextLink(
   return pending(library)
     .select(['id', 'url', 'host', 'allowPrivate', 'fetchTries', 'fetchUrgent'])
     .where('fetchUrgent', '=', urgent ? 1 : 0)
+    .where(sql<string>`coalesce(host, '')`, 'not in', skip.hosts ?? [])
     .where('fetchAfter', '<=', library.clock.now())
     .where(sql<boolean>`NOT ${NEEDS_PERMISSION}`)
     .where('id', 'not in', anyOf(skip.ids))
-    .where(sql<string>`coalesce(host, '')`, 'not in', anyOf(skip.hosts ?? []))
     .orderBy('createdAt', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -47,6 +47,7 @@ export async function readNextDueTime(library: Library, time: number): Promise<n
   const { due } = await pending(library)
     .select(sql<number | null>`min(fetchAfter)`.as('due'))
     .where('fetchAfter', '>', time)
+    .where('fetchAfter', '>', sql.lit(0))
     .executeTakeFirstOrThrow();
   return due;
 }
@@ -56,7 +57,7 @@ export async function readStillPending(library: Library, ids: number[]): Promise
   return rows.map(({ id }) => id);
 }
 
-/** The literal lets SQLite see that the partial index applies. */
+/** Literals let SQLite see that a partial index applies. */
 function pending(library: Library): SelectQueryBuilder<Schema, 'items', object> {
   return library.db
     .selectFrom('items')

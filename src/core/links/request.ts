@@ -1,18 +1,16 @@
 import type { Library } from '../db/library';
-import type { Schema } from '../db/schema';
 import { AppError, hasCode, throwIfCancelled } from '../errors';
 import { joinBytes } from '../files/bytes';
 import type { Network, NetworkResponse } from '../ports';
 import { parseWebAddress } from './address';
 import { fetchError, type FetchFailure } from './failures';
 import { isPrivateHost } from './private-address';
+import { logAnswer, logRequest, type Purpose, unlogRequest } from './request-log';
 
-export const FETCH_TIMEOUT_MS = 15_000;
-export const FETCH_LIMIT_BYTES = 5 * 1024 * 1024;
+const FETCH_TIMEOUT_MS = 15_000;
+const FETCH_LIMIT_BYTES = 5 * 1024 * 1024;
 const MAX_REDIRECTS = 10;
 const REDIRECTS = [301, 302, 303, 307, 308];
-
-type Purpose = Schema['requests']['purpose'];
 
 const ACCEPT: Record<Purpose, string> = {
   page: 'text/html,application/xhtml+xml,*/*;q=0.8',
@@ -32,6 +30,8 @@ export interface Target {
   url: string;
   purpose: Purpose;
   allowPrivate: boolean;
+  /** The item's own address may be private once the owner allows it, unlike one that a page names. */
+  isOwn?: boolean;
 }
 
 export interface Answer extends NetworkResponse {
@@ -66,10 +66,11 @@ export async function request<Result>(
 
   signal?.addEventListener('abort', abortHop);
   extendDeadline();
+  let redirects = 0;
   try {
     let url = parseWebAddress(target.url);
     let { allowPrivate } = target;
-    for (let redirects = 0; redirects <= MAX_REDIRECTS && !timedOut; redirects++) {
+    for (; redirects <= MAX_REDIRECTS && !timedOut; redirects++) {
       throwIfCancelled(signal);
       if (!url) throw fetchError('not-web');
       const response = await getLogged(errand, url, { ...target, allowPrivate }, hop.signal);
@@ -78,7 +79,7 @@ export async function request<Result>(
         if (response.status < 200 || response.status > 299) throw fetchError(failureOf(response.status));
         return await use({ ...response, url, extendDeadline });
       }
-      url = parseWebAddress(location, url);
+      url = parseWebAddress(location.includes('#') ? location : location + url.hash, url);
       allowPrivate &&= response.isPrivate;
       abortHop();
       hop = new AbortController();
@@ -86,6 +87,8 @@ export async function request<Result>(
     throw fetchError('redirect-loop');
   } catch (error) {
     throwIfCancelled(signal);
+    if (target.isOwn && redirects === 0 && hasCode(error, 'private-address'))
+      throw fetchError('needs-permission');
     throw timedOut ? fetchError('timeout', error) : error;
   } finally {
     cancelDeadline();
@@ -117,20 +120,11 @@ async function getLogged(
   if (looksPrivate && !allowPrivate) throw fetchError('private-address');
 
   // Logged first, so that not even a crash hides a request.
-  const { id } = await library.write((tx, changed) => {
-    changed('requests');
-    return tx
-      .insertInto('requests')
-      .values({ itemId, purpose, url: url.href, at: library.clock.now() })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-  });
+  const sent = url.href.replace(/#.*/s, '');
+  const entryId = await logRequest(library, { itemId, purpose, url: sent });
   try {
-    const response = await network.get({ url: url.href, accept: ACCEPT[purpose], allowPrivate, signal });
-    await library.write((tx, changed) => {
-      changed('requests');
-      return tx.updateTable('requests').set({ status: response.status }).where('id', '=', id).execute();
-    });
+    const response = await network.get({ url: sent, accept: ACCEPT[purpose], allowPrivate, signal });
+    await logAnswer(library, entryId, response.status);
     return {
       status: response.status,
       isPrivate: response.isPrivate || looksPrivate,
@@ -141,12 +135,7 @@ async function getLogged(
         }),
     };
   } catch (error) {
-    if (hasCode(error, 'offline', 'private-address')) {
-      await library.write((tx, changed) => {
-        changed('requests');
-        return tx.deleteFrom('requests').where('id', '=', id).execute();
-      });
-    }
+    if (hasCode(error, 'private-address')) await unlogRequest(library, entryId);
     throw error;
   }
 }

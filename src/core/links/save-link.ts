@@ -5,6 +5,8 @@ import type { ItemOrigin } from '../items/kinds';
 import { linkTags } from '../tags/item-tags';
 import { addressKey, hostOf, parseWebAddress } from './address';
 
+const SIGN_IN_PAGE = /(?:^|\/)(?:log-?in|sign[-_]?in|auth|oauth2?|sso|accounts|consent|subscribe)(?:[/.]|$)/i;
+
 export interface NewLink extends Filing {
   url: string;
   title?: string | null;
@@ -62,4 +64,14 @@ export async function insertLink(tx: Tx, changed: Changed, link: NewLink, now: n
   );
   await tx.insertInto('addresses').values({ key, itemId }).execute();
   return { kind: 'saved', itemId };
+}
+
+/** The address after redirects is a second key, unless it is a page where many links end up. */
+export async function addFinalAddress(tx: Tx, itemId: number, url: URL): Promise<void> {
+  if (url.pathname === '/' || SIGN_IN_PAGE.test(url.hostname + url.pathname)) return;
+  await tx
+    .insertInto('addresses')
+    .values({ key: addressKey(url), itemId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }

@@ -4,7 +4,7 @@ import { hasCode } from '../errors';
 import type { MakeThumbnail } from '../ports';
 import { type FetchFailure, reasonOf } from './failures';
 import { keepFile } from './keep-file';
-import { describesItem, keepPage } from './keep-page';
+import { keepPage } from './keep-page';
 import { keepPictures } from './keep-pictures';
 import { loadLink } from './load-link';
 import type { Errand } from './request';
@@ -23,23 +23,24 @@ const WORTH_RETRYING: FetchFailure[] = [
 /** The fetch went well, and there was simply no more to keep. */
 const NO_FAULT: (FetchFailure | null)[] = [null, 'no-text', 'script-shell', 'file-too-large'];
 
-export type PendingLink = Pick<Item, 'url' | 'allowPrivate' | 'fetchTries'>;
+/** Null when all went well. The last two are not tries. */
+export type Outcome = FetchFailure | null | 'offline' | 'cancelled';
+
+type PendingLink = Pick<Item, 'url' | 'allowPrivate' | 'fetchTries'>;
 
 /** One try at a pending link, with its outcome written to the item. Being offline uses up no try. */
 export async function tryLink(
   errand: Errand,
   makeThumbnail: MakeThumbnail,
   link: PendingLink,
-): Promise<FetchFailure | 'offline' | null> {
+): Promise<Outcome> {
   let reason: FetchFailure | null;
   try {
     reason = await fetchLink(errand, makeThumbnail, link);
   } catch (error) {
-    if (errand.signal?.aborted) return null;
+    if (errand.signal?.aborted) return 'cancelled';
     if (hasCode(error, 'offline') || !(await errand.network.connectivity()).online) return 'offline';
     reason = reasonOf(error);
-    if (reason === 'private-address' && !link.allowPrivate && !(await hasAskedAnyone(errand)))
-      reason = 'needs-permission';
   }
   await recordTry(errand, link, reason);
   return reason;
@@ -55,8 +56,8 @@ async function fetchLink(
   if (loaded.kind === 'file') return keepFile(library, itemId, loaded);
 
   // The text is stored first, so that it can be read while the pictures come.
-  const reason = await keepPage(library, itemId, loaded);
-  if (describesItem(reason)) {
+  const { reason, described } = await keepPage(library, itemId, loaded);
+  if (described) {
     const { page, isPrivate } = loaded;
     await keepPictures(errand, makeThumbnail, {
       sources: reason === null ? page.pictures : undefined,
@@ -65,13 +66,6 @@ async function fetchLink(
     });
   }
   return reason;
-}
-
-/** A link that is itself private is refused before any request; one that redirects there is not. */
-async function hasAskedAnyone({ library, itemId }: Errand): Promise<boolean> {
-  return Boolean(
-    await library.db.selectFrom('requests').select('id').where('itemId', '=', itemId).executeTakeFirst(),
-  );
 }
 
 function recordTry(
