@@ -16,7 +16,8 @@ export interface ImportReport {
   failure?: unknown;
 }
 
-const LINKS_A_BATCH = 1000;
+/** Each commit rewrites and encrypts most pages of the address and tag indexes, so batches are large. */
+const LINKS_A_BATCH = 4000;
 const SAVED_BYTES_A_BATCH = 4_000_000;
 
 /**

@@ -68,8 +68,8 @@ async function insertTags(tx: Tx, links: ImportedLink[], firstId: number, now: n
   if (itemIds.size === 0) return;
   const tagIds = await ensureTags(tx, [...itemIds.keys()], now);
   const rows = [...itemIds].map(([name, ids]) => [tagIds.get(tagKey(name)), ids]);
-  await sql`INSERT INTO itemTags (itemId, tagId, source)
-            SELECT item.value, tag.value ->> 0, 'user' FROM ${jsonRows(rows)} tag, json_each(tag.value, '$[1]') item
+  await sql`WITH tagged AS MATERIALIZED (SELECT value ->> 0 AS tagId, value -> 1 AS ids FROM ${jsonRows(rows)})
+            INSERT INTO itemTags (itemId, tagId, source) SELECT value, tagId, 'user' FROM tagged, json_each(ids)
             WHERE true ON CONFLICT DO NOTHING`.execute(tx);
 }
 

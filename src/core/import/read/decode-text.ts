@@ -1,4 +1,9 @@
-import { isomorphicDecode, isomorphicEncode, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import {
+  isomorphicDecode,
+  isomorphicEncode,
+  legacyHookDecode,
+  normalizeEncoding,
+} from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
 const SAMPLE_BYTES = 2048;
@@ -7,7 +12,7 @@ const LEAD_BYTES = 24;
 const BEYOND_ASCII = /[\x00\x80-\xff][\x00a-zA-Z \x80-\xff]{0,2048}/g;
 
 export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, detect(sampleOf(bytes)) ?? undefined);
+  return legacyHookDecode(bytes, normalizeEncoding(detect(sampleOf(bytes)) ?? '') ?? undefined);
 }
 
 /**

@@ -1,0 +1,146 @@
+import { randomBytes } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { exportOf, sample, zipOf } from '../../../tests/support/importing';
+import { testLibrary } from '../../../tests/support/library';
+import { MAX_FILE_BYTES } from './limits';
+import { planImport } from './plan-import';
+
+const plan = async (content: string | Uint8Array) => planImport(await testLibrary(), exportOf(content));
+const linksOf = async (content: string | Uint8Array) => (await plan(content)).links;
+
+describe('the report', () => {
+  test('gives the place and the reason of each skipped entry', async () => {
+    const csv = 'Saved links\n\nurl,title\nhttps://example.org/a,"Two\nlines"\n,Lost\nabout:blank,Blank\n';
+    expect((await plan(csv)).skipped).toEqual([
+      { place: 'line 6', reason: 'no-address', text: 'Lost' },
+      { place: 'line 7', reason: 'not-web', text: 'Blank · about:blank' },
+    ]);
+    const places = async (content: string | Uint8Array) =>
+      (await plan(content)).skipped.map(({ place, reason }) => `${place}: ${reason}`);
+    expect(await places(sample('35-html-bom-unclosed-tags.html'))).toEqual(['line 14: no-address']);
+    expect(await places(sample('25-readwise-csv.csv'))).toEqual(['line 4: feed', 'line 5: not-web']);
+    expect(await places('[null, {"href": "https://example.org/"}]')).toEqual(['entry 1: unreadable']);
+    expect(await places(zipOf({ 'part_0.csv': 'url,time_added\nx,1' }))).toEqual([
+      'part_0.csv, line 2: not-web',
+    ]);
+  });
+
+  test('names the dates that a spreadsheet has changed, and guesses none', async () => {
+    const dates = ['01/02/2024', '1.65E+09', '2024-02-30', '', '0'];
+    const { links, unreadDates } = await plan(
+      `url,created\n${dates.map((date, n) => `https://example.org/${n},${date}`).join('\n')}`,
+    );
+    expect(links.map(({ createdAt }) => createdAt)).toEqual(dates.map(() => null));
+    expect(unreadDates.map(({ text }) => text)).toEqual(dates.slice(0, 3));
+  });
+});
+
+describe('one bad row', () => {
+  test('with a quote that never closes does not swallow the next', async () => {
+    const csv =
+      'title,url\n"Open,https://example.org/a\nB,https://example.org/b\n"C, c",https://example.org/c';
+    expect((await linksOf(csv)).map(({ title }) => title)).toEqual(['"Open', 'B', 'C, c']);
+  });
+
+  test.each(['I <3 this', 'if a <b then', 'a <!-- b', '<![CDATA[ x', '<?php echo', `<i don't`, '<textarea>'])(
+    'with %s in its text keeps that text and the next link',
+    async (text) => {
+      const html = `<DL><DT><A HREF="https://example.org/a">${text}</A><DD>${text}
+        <DT><A HREF="https://example.org/b">Isn't lost</A></DL>`;
+      expect(await linksOf(html)).toMatchObject([{ title: text, note: text }, { title: "Isn't lost" }]);
+    },
+  );
+
+  test('with fields of the wrong kind is still a link', async () => {
+    const row = {
+      url: 'https://example.org/',
+      is_archived: {},
+      title: [],
+      tags: [null, 'a', {}],
+      created_at: true,
+    };
+    expect(await linksOf(JSON.stringify([{ ...row, annotations: [7, { quote: ' ' }] }]))).toMatchObject([
+      { title: null, tags: ['a'], createdAt: null, archived: false, highlights: [] },
+    ]);
+  });
+});
+
+describe('text', () => {
+  const title = 'The story of the café and the people that went to it in the morning for the coffee';
+  const filler = Array.from({ length: 3000 }, (_, n) => `https://example.org/${n},Plain\n`).join('');
+
+  test.each(['utf8', 'latin1', 'utf16le'] as const)(
+    'in %s keeps its one accent, early or late',
+    async (encoding) => {
+      for (const above of ['', filler]) {
+        const links = await linksOf(
+          Buffer.from(`url,title\n${above}https://example.org/,${title}`, encoding),
+        );
+        expect(links.at(-1)?.title).toBe(title);
+      }
+    },
+  );
+
+  test('of a long bookmarks file is whole wherever a step of the reading ends', async () => {
+    const row = (n: number) =>
+      `<DT><A HREF="https://example.org/?a&amp;n=${n}" TAGS="r&amp;d">&lt;${n}&gt;</A>\n`;
+    const links = await linksOf(Array.from({ length: 5000 }, (_, n) => row(n)).join(''));
+    expect(links.map(({ url, title, tags }) => `${url} ${title} ${tags}`)).toEqual(
+      Array.from({ length: 5000 }, (_, n) => `https://example.org/?a&n=${n} <${n}> r&d`),
+    );
+  });
+});
+
+test('a column named Link or Address counts when it holds web addresses', async () => {
+  expect(await linksOf('Title;Link\nBasil;https://example.org/basil')).toMatchObject([{ title: 'Basil' }]);
+  await expect(plan('Name,Address\nAda,1 High Street')).rejects.toMatchObject({ code: 'unknown-format' });
+});
+
+describe('refuses', () => {
+  const deepJson = `{"roots":{"other":${'{"name":"a","children":['.repeat(500)}${']}'.repeat(500)}}}`;
+  test.each([
+    ['Chrome’s passwords', 'name,url,username,password\na,https://example.org/,b,secret', 'passwords'],
+    [
+      'Bitwarden’s passwords',
+      'login_uri,login_username,login_password\nhttps://example.org/,b,secret',
+      'passwords',
+    ],
+    [
+      'a zip of passwords',
+      zipOf({ 'Passwords.csv': 'URL,Password\nhttps://example.org/,secret' }),
+      'unknown-format',
+    ],
+    ['an empty file', '', 'unknown-format'],
+    ['an ordinary page', '<html><a href="https://example.org/">A link</a>', 'unknown-format'],
+    [
+      'a picture',
+      Buffer.from('89504e470d0a1a0a0000000d49484452000000010000000108060000001f', 'hex'),
+      'unknown-format',
+    ],
+    ['a file of wide numbers', new Uint8Array(new Uint32Array(600).fill(65).buffer), 'unknown-format'],
+    ['cut-off JSON', '[{"href": "https://example.org/secret', 'damaged'],
+    ['a cut-off zip', sample('04-pocket-zip-parts.zip').subarray(0, 700), 'damaged'],
+    ['endless folders in HTML', '<DT><H3>a</H3><DL>'.repeat(500), 'too-deep'],
+    ['endless folders in JSON', deepJson, 'too-deep'],
+    ['endless folders in CSV', `url,folder\nhttps://example.org/,${'a/'.repeat(500)}`, 'too-deep'],
+  ])('%s', async (_, content, code) => {
+    await expect(plan(content)).rejects.toMatchObject({
+      code,
+      message: expect.not.stringContaining('secret'),
+    });
+  });
+
+  test('a file over the limit without reading it', async () => {
+    const lengths: number[] = [];
+    const read = async (_: number, length: number) => new Uint8Array(lengths.push(length));
+    const source = { ...exportOf(''), sizeBytes: MAX_FILE_BYTES + 1, read };
+    await expect(planImport(await testLibrary(), source)).rejects.toMatchObject({ code: 'too-large' });
+    expect(lengths).toEqual([4]);
+  });
+
+  test.each([MAX_FILE_BYTES + 1, 2_100_000_000])('a zip that says it unpacks to %i bytes', async (size) => {
+    const zip = Buffer.from(zipOf({ 'part_0.csv': randomBytes(2_200_000).toString('base64') }));
+    zip.writeUInt32LE(size, zip.lastIndexOf('PK\x01\x02') + 24);
+    await expect(plan(zip)).rejects.toMatchObject({ code: 'too-large' });
+  });
+});
