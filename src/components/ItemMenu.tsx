@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookCheck from 'lucide-react-native/icons/book-check';
+import Download from 'lucide-react-native/icons/download';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Folder from 'lucide-react-native/icons/folder';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -22,6 +23,7 @@ import { useNavigator } from '../state/routes';
 import { shareOut } from '../state/send-text';
 import { useAction } from '../state/use-action';
 import { useItemActions } from '../state/use-item-actions';
+import { useShareFile } from '../state/use-share-file';
 import { Menu, type MenuEntries } from '../ui/Menu';
 import { showToast } from '../ui/toast';
 import { CollectionPicker } from './CollectionPicker';
@@ -41,6 +43,7 @@ export function ItemMenu({ item, onClose, extra = [] }: Props): ReactNode {
   const library = useLibrary();
   const act = useAction();
   const { archive, restore, remove } = useItemActions();
+  const shareFile = useShareFile();
   const navigator = useNavigator();
   const collection = useCollectionTree().data?.find(({ id }) => id === item.collectionId);
   const { id: itemId, url } = item;
@@ -93,6 +96,12 @@ export function ItemMenu({ item, onClose, extra = [] }: Props): ReactNode {
       onPress: () => navigator.navigate('ItemNotes', { itemId }),
     },
     { icon: Sparkles, label: 'AI suggestions', onPress: () => navigator.navigate('ItemAi', { itemId }) },
+    item.filePath !== null && { icon: Share, label: 'Share file', onPress: () => shareFile(item, 'share') },
+    item.filePath !== null && {
+      icon: Download,
+      label: 'Save a copy',
+      onPress: () => shareFile(item, 'save'),
+    },
     url !== null && { icon: ExternalLink, label: 'Open original', onPress: () => act(() => openLink(url)) },
     url !== null && { icon: Share, label: 'Share link', onPress: () => shareOut(url, item.title) },
     url !== null &&

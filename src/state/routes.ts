@@ -38,6 +38,8 @@ export interface ItemTarget {
   itemId: number;
   /** Opens at the best match of a search's words. */
   words?: string[];
+  /** The offset in the text of the match that the search showed. */
+  matchOffset?: number;
   highlightId?: number;
 }
 

@@ -1,4 +1,3 @@
-import { addWeeks } from 'date-fns/addWeeks';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { sql } from 'kysely';
 import { jsonRows } from '../db/json-rows';
@@ -10,7 +9,7 @@ export interface ReadingWeek {
   secondsRead: number;
 }
 
-const WEEKS_A_LOOK = 26;
+const WEEKS_A_LOOK = 52;
 const EVENTS_OF_WEEK = sql`readingEvents WHERE at >= value ->> 0 AND at < value ->> 1`;
 
 /** The number of weeks in a row with some reading, ending with this week or the last. */
@@ -37,7 +36,8 @@ export async function readRecentWeeks(library: Library, count: number): Promise<
 
 /** Each week's start and end, going back. They follow the calendar: daylight saving makes two weeks a year odd. */
 function pastWeeks({ clock }: Library, from: number, count: number): [number, number][] {
-  const thisMonday = startOfISOWeek(clock.now());
-  const monday = (weeksAgo: number): number => addWeeks(thisMonday, -weeksAgo).getTime();
-  return Array.from({ length: count }, (_, index) => [monday(from + index), monday(from + index - 1)]);
+  const monday = startOfISOWeek(clock.now());
+  const [year, month, day] = [monday.getFullYear(), monday.getMonth(), monday.getDate()];
+  const startOf = (weeksAgo: number): number => new Date(year, month, day - 7 * weeksAgo).getTime();
+  return Array.from({ length: count }, (_, index) => [startOf(from + index), startOf(from + index - 1)]);
 }

@@ -4,8 +4,15 @@ import { AppError } from '../errors';
 /** SQL statements that run in one transaction. */
 export type Migration = readonly string[];
 
-/** Brings a database up to date. One from a newer release is refused before anything is written. */
-export async function migrate<Tables>(db: Kysely<Tables>, migrations: readonly Migration[]): Promise<void> {
+/**
+ * Brings a database up to date. One from a newer release is refused before anything is written.
+ * `whenNew` prepares a new one, outside any transaction.
+ */
+export async function migrate<Tables>(
+  db: Kysely<Tables>,
+  migrations: readonly Migration[],
+  whenNew: readonly string[] = [],
+): Promise<void> {
   const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
   const version = rows[0]?.user_version ?? 0;
   if (version > migrations.length) {
@@ -14,8 +21,7 @@ export async function migrate<Tables>(db: Kysely<Tables>, migrations: readonly M
       'This library was made by a newer version of Read Later. Update the app to open it.',
     );
   }
-  // auto_vacuum is in the header, which turning WAL on has written already.
-  if (version === 0) await sql`VACUUM`.execute(db);
+  if (version === 0) for (const statement of whenNew) await sql.raw(statement).execute(db);
   for (const [index, statements] of migrations.entries()) {
     if (index < version) continue;
     await db.transaction().execute(async (tx) => {

@@ -43,10 +43,15 @@ export async function openLibrary(device: Device): Promise<Library> {
   ]);
   try {
     // Freed pages of the file store are cut off the file, so zeroing them first would gain nothing.
-    const files = await openDatabase<FileTables>(sqlStore, FILES_DB, key, FILE_MIGRATIONS, [
-      'secure_delete = FAST',
-      'auto_vacuum = INCREMENTAL',
-    ]);
+    // auto_vacuum is in the header, which turning WAL on has written already, hence the VACUUM.
+    const files = await openDatabase<FileTables>(
+      sqlStore,
+      FILES_DB,
+      key,
+      FILE_MIGRATIONS,
+      ['secure_delete = FAST'],
+      ['PRAGMA auto_vacuum = INCREMENTAL', 'VACUUM'],
+    );
     return createLibrary(db, await createFileStore(files), clock);
   } catch (error) {
     await db.destroy();
@@ -87,6 +92,7 @@ async function openDatabase<Tables>(
   key: string,
   migrations: readonly Migration[],
   pragmas: string[],
+  whenNew?: string[],
 ): Promise<Kysely<Tables>> {
   const connection = await sqlStore.open(name, key).catch((error: unknown) => {
     throw hasCode(error, 'wrong-key') ? keyLost(error) : error;
@@ -100,7 +106,7 @@ async function openDatabase<Tables>(
       'journal_size_limit = 8000000',
     ];
     for (const pragma of [...common, ...pragmas]) await sql.raw(`PRAGMA ${pragma}`).execute(db);
-    await migrate(db, migrations);
+    await migrate(db, migrations, whenNew);
     return db;
   } catch (error) {
     await db.destroy();

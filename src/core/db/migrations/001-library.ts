@@ -43,6 +43,8 @@ export const libraryTables: string[] = [
   'CREATE INDEX items_deleted ON items (deletedAt) WHERE deletedAt IS NOT NULL',
   `CREATE INDEX items_pending ON items (fetchUrgent, createdAt, fetchAfter, host, failureReason)
      WHERE fetchState = 'pending' AND deletedAt IS NULL`,
+  `CREATE INDEX items_waiting ON items (fetchAfter)
+     WHERE fetchState = 'pending' AND deletedAt IS NULL AND fetchAfter > 0`,
 
   `CREATE TABLE bodies (itemId INTEGER PRIMARY KEY REFERENCES items ON DELETE CASCADE,
      text TEXT NOT NULL, html TEXT)`,
