@@ -55,6 +55,11 @@ button:active {
   opacity: 0.55;
 }
 
+header:empty,
+footer:empty {
+  display: none;
+}
+
 header {
   margin-bottom: 1.5rem;
 }
@@ -96,10 +101,15 @@ header[dir='rtl'] h1 {
 }
 
 .chip {
-  padding: 2px 8px;
-  border-radius: 8px;
+  padding: 1px 7px;
+  border: 1px solid transparent;
+  border-radius: 5px;
   font-size: 0.93em;
   font-weight: 500;
+}
+
+.suggested {
+  border: 1px dashed;
 }
 
 .summary {
@@ -200,7 +210,7 @@ dialog img {
 dialog button {
   position: absolute;
   inset-inline-end: calc(var(--side) + 12px);
-  top: max(12px, var(--top) - 44px);
+  top: 12px;
   width: 44px;
   border-radius: 50%;
   background: #333c;

@@ -11,10 +11,10 @@ const SHORT_ARTICLE_MS = 5000;
 const FOLLOW_PAUSE_MS = 4000;
 
 let topInset = 0;
-/** The character that is held still, and its distance from the top of the view. */
-let anchor = { offset: 0, y: 0 };
-/** Where the page last scrolled itself to. Any other position is the owner's doing. */
-let ownScrollY = 0;
+/** The character that is held still, its distance from the top of the view, and the width it was seen at. */
+let anchor = { offset: 0, y: 0, width: 0 };
+/** Where the anchor was taken. Any other position is the owner's doing. */
+let anchoredScrollY = 0;
 /** A look at a passage, such as a match or a footnote. It neither moves progress nor marks the item read. */
 let detour: { from: number; to: number } | null = null;
 let isGliding = false;
@@ -29,11 +29,8 @@ export function watchPosition(): void {
   for (const type of ['wheel', 'touchmove', 'keydown']) {
     addEventListener(type, () => (isGliding = false), { passive: true });
   }
-  let width = innerWidth;
-  addEventListener('resize', () => {
-    if (innerWidth !== width) restoreAnchor();
-    width = innerWidth;
-  });
+  // A turn of the phone, or a browser showing the frame again after another screen.
+  new ResizeObserver(() => !isAsAnchored() && restoreAnchor()).observe(article);
 }
 
 export function setTopInset(pixels: number): void {
@@ -77,20 +74,19 @@ export function follow(start: number, end: number): void {
 
 /** Runs a change of layout without moving the line that is being read. Safari has no scroll anchoring. */
 export function keepingPlace(change: () => void): void {
-  if (scrollY !== ownScrollY) takeAnchor();
+  if (scrollY !== anchoredScrollY && isAsAnchored()) takeAnchor();
   change();
-  if (scrollY > 0) restoreAnchor();
+  restoreAnchor();
 }
 
 function noticeScroll(): void {
-  if (scrollY === ownScrollY) return;
-  ownScrollY = NaN;
+  if (scrollY === anchoredScrollY || !isAsAnchored()) return;
   if (!isGliding) {
     ownerScrolledAt = performance.now();
     turnBars();
   }
   reportTimer ??= window.setTimeout(() => {
-    takeAnchor();
+    if (isAsAnchored()) takeAnchor();
     report(!isGliding);
   }, REPORT_EVERY_MS);
 }
@@ -108,6 +104,7 @@ function turnBars(): void {
 function report(isOwnersDoing: boolean): void {
   clearTimeout(reportTimer);
   reportTimer = undefined;
+  if (isHidden()) return;
   // The owner has come back, or is reading on from the passage.
   if (detour && (isNear(detour.from) || !isNear(detour.to))) detour = null;
   const height = scrollableHeight();
@@ -138,16 +135,26 @@ function passageY(): number {
 
 function takeAnchor(): void {
   const offset = offsetBelow(topInset);
-  anchor = { offset, y: topOf(offset) };
+  anchor = { offset, y: topOf(offset), width: article.offsetWidth };
+  anchoredScrollY = scrollY;
+}
+
+function isHidden(): boolean {
+  return article.offsetWidth === 0;
+}
+
+/** False from a change of width until the anchor is back in its place. */
+function isAsAnchored(): boolean {
+  return article.offsetWidth === anchor.width;
 }
 
 function restoreAnchor(): void {
-  const held = anchor;
-  const y = topOf(held.offset);
-  if (Math.abs(y - held.y) < 1 || scrollY === 0) return;
-  jumpTo(scrollY + y - held.y);
+  if (isHidden()) return;
   // Keeping the same character stops the text from creeping over many changes of size.
-  anchor = held;
+  anchor.width = article.offsetWidth;
+  const shift = topOf(anchor.offset) - anchor.y;
+  if (anchoredScrollY > 0 && Math.abs(shift) >= 1) scrollBy(0, shift);
+  anchoredScrollY = barsTurnY = scrollY;
 }
 
 function place(offset: number, y: number): void {
@@ -156,6 +163,6 @@ function place(offset: number, y: number): void {
 
 function jumpTo(y: number): void {
   scrollTo(0, y);
-  ownScrollY = barsTurnY = scrollY;
+  barsTurnY = scrollY;
   takeAnchor();
 }

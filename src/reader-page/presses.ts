@@ -1,6 +1,7 @@
 import { article } from './elements';
 import { enlargePicture } from './lightbox';
 import { lookAt } from './position';
+import type { Link } from './protocol';
 import { hasSelection } from './selection';
 import { send } from './send';
 import { offsetAt } from './text-map';
@@ -26,19 +27,22 @@ export function watchPresses(): void {
 function press(target: Element): boolean {
   const link = target.closest<HTMLElement>('[data-href]');
   const highlight = target.closest<HTMLElement>('[data-highlight]');
-  const isFootnote = link?.dataset.href?.startsWith('#');
   if (target instanceof HTMLImageElement && !target.closest('.inline')) enlargePicture(target);
-  else if (highlight && !isFootnote)
-    send({ type: 'highlight-pressed', id: Number(highlight.dataset.highlight) });
-  else if (link) followLink(link);
+  else if (link?.dataset.href?.startsWith('#')) followWithin(link);
+  else if (highlight) {
+    const id = Number(highlight.dataset.highlight);
+    send({ type: 'highlight-pressed', id, link: link ? describe(link) : undefined });
+  } else if (link) send({ type: 'link-pressed', link: describe(link) });
   else return false;
   return true;
 }
 
-function followLink(link: HTMLElement): void {
-  const url = link.dataset.href ?? '';
-  const text = link.textContent.trim();
-  if (!url.startsWith('#')) return send({ type: 'link-pressed', url, text });
+function describe(link: HTMLElement): Link {
+  return { url: link.dataset.href ?? '', text: link.textContent.trim() };
+}
+
+function followWithin(link: HTMLElement): void {
+  const { url, text } = describe(link);
   const target = article.querySelector(`[id="${CSS.escape(url.slice(1))}"]`);
   if (!target) return;
   const offset = offsetAt(target, 0);

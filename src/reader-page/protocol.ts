@@ -28,8 +28,8 @@ export type FromPage =
   | { type: 'position'; position: PagePosition }
   | { type: 'bars'; show: boolean | 'toggle' }
   | { type: 'selection'; selection: Selected | null }
-  | { type: 'highlight-pressed'; id: number }
-  | { type: 'link-pressed'; url: string; text: string }
+  | { type: 'highlight-pressed'; id: number; link?: Link }
+  | { type: 'link-pressed'; link: Link }
   | { type: 'footnote-pressed'; text: string; offset: number }
   | { type: 'pressed'; target: Target }
   | { type: 'need-picture'; src: string }
@@ -44,6 +44,11 @@ export interface PagePosition {
   isReading: boolean;
   /** Where reading stopped, while the owner looks at a passage far from there. */
   returnTo: number | null;
+}
+
+export interface Link {
+  url: string;
+  text: string;
 }
 
 export interface Selected extends TextRange {
@@ -84,15 +89,15 @@ export type Target =
   | { kind: 'note'; noteId?: number }
   | { kind: 'item'; itemId: number }
   | { kind: 'original' }
-  | { kind: 'archive' }
-  | { kind: 'highlights' };
+  | { kind: 'archive' };
 
 export interface Header {
   title: string;
   source: string | null;
   byline: string;
+  notice: string | null;
   summary: string | null;
-  tags: { name: string; color: string; background: string }[];
+  tags: { name: string; isSuggested: boolean; color: string; background: string }[];
 }
 
 export interface FooterSection {

@@ -4,9 +4,9 @@ import { create, footer, header } from './elements';
 import type { FooterSection, Header, Target } from './protocol';
 import { send } from './send';
 
-export function showHeader({ title, source, byline, summary, tags }: Header): void {
-  const chips = tags.map(({ name, color, background }) => {
-    const chip = create('span', { className: 'chip', dir: 'auto' }, name);
+export function showHeader({ title, source, byline, notice, summary, tags }: Header): void {
+  const chips = tags.map(({ name, isSuggested, color, background }) => {
+    const chip = create('span', { className: isSuggested ? 'chip suggested' : 'chip', dir: 'auto' }, name);
     Object.assign(chip.style, { color, background });
     return chip;
   });
@@ -14,7 +14,8 @@ export function showHeader({ title, source, byline, summary, tags }: Header): vo
   header.replaceChildren(
     ...(source ? [button('source', { kind: 'original' }, source)] : []),
     create('h1', {}, title),
-    create('p', { className: 'byline' }, create('bdi', {}, byline)),
+    create('p', { className: 'byline' }, create('bdi', { dir: 'ltr' }, byline)),
+    ...(notice ? [create('p', { className: 'byline', dir: 'ltr' }, notice)] : []),
     ...(chips.length > 0 ? [button('tags', { kind: 'tags' }, ...chips)] : []),
     ...(summary ? [createSummary(summary)] : []),
   );

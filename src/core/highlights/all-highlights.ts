@@ -1,11 +1,9 @@
 import type { Library } from '../db/library';
 import type { Highlight } from '../db/schema';
-import type { ItemType } from '../items/kinds';
 import type { HighlightColor } from './highlights';
 
-export interface ListedHighlight extends Highlight {
+interface ListedHighlight extends Highlight {
   title: string;
-  type: ItemType;
 }
 
 /** The newest highlights of the whole library, with their items' titles. */
@@ -20,7 +18,7 @@ export function listAllHighlights(
       .crossJoin('items')
       .whereRef('items.id', '=', 'highlights.itemId')
       .selectAll('highlights')
-      .select(['items.title', 'items.type'])
+      .select('items.title')
       .where('items.deletedAt', 'is', null)
       .$if(colors.length > 0, (query) => query.where('color', 'in', colors))
       .orderBy('highlights.id', 'desc')

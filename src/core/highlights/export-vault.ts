@@ -2,6 +2,7 @@ import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import type { Library } from '../db/library';
 import type { Item } from '../db/schema';
 import { joinBytes } from '../files/bytes';
+import { fillSink } from '../files/fill-sink';
 import { readItem } from '../items/read-item';
 import { createPacer } from '../pace';
 import type { FileSink } from '../ports';
@@ -17,14 +18,8 @@ interface Options {
  * Writes a zip with a Markdown file for each highlighted item, for Obsidian. A name depends on its item
  * alone, so a later export replaces the same files. False when the owner cancelled the system's dialog.
  */
-export async function exportVault(library: Library, sink: FileSink, options: Options = {}): Promise<boolean> {
-  try {
-    await writeZip(library, sink, options);
-    return await sink.finish();
-  } catch (error) {
-    await sink.abort();
-    throw error;
-  }
+export function exportVault(library: Library, sink: FileSink, options: Options = {}): Promise<boolean> {
+  return fillSink(sink, () => writeZip(library, sink, options));
 }
 
 async function writeZip(library: Library, sink: FileSink, { signal, onProgress }: Options): Promise<void> {

@@ -1,6 +1,38 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SandboxedPage } from '../../platform/SandboxedPage';
+import { PAGE_HTML } from '../../reader-page/generated/page';
+import { Hairline } from '../../ui/Hairline';
 import { Screen } from '../../ui/Screen';
+import { useTheme } from '../../ui/use-theme';
+import { AppearanceControls } from './AppearanceControls';
+import { type Page, useLook, useSent } from './use-page';
+
+const SAMPLE = {
+  language: 'en',
+  html: `<p>The train had left the last suburb behind when she opened the article she had saved in
+    <em>March</em>. There was no signal out here, and for once that did not matter.</p>`,
+};
 
 export function ReaderSettingsScreen(): ReactNode {
-  return <Screen title="Reader" />;
+  const [page, setPage] = useState<Page>(null);
+  const hasFont = useLook(page, { top: 0, bottom: 0, side: 0 });
+  useSent(page, hasFont ? { type: 'article', article: SAMPLE, offset: 0 } : undefined);
+  return (
+    <Screen title="Reader defaults">
+      <View style={styles.sample}>
+        <SandboxedPage
+          html={PAGE_HTML}
+          label="Sample text"
+          backgroundColor={useTheme().colors.background}
+          onReady={setPage}
+          onMessage={() => {}}
+        />
+        <Hairline />
+      </View>
+      <AppearanceControls />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ sample: { flexGrow: 1, minHeight: 160, marginBottom: 12 } });

@@ -1,0 +1,49 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLOR_NAMES, HIGHLIGHT_COLORS, type HighlightColor } from '../../core/highlights/highlights';
+import { Icon } from '../../ui/Icon';
+import { TARGET } from '../../ui/tokens';
+import { Touch } from '../../ui/Touch';
+import { useTheme } from '../../ui/use-theme';
+
+interface Props {
+  /** Buttons that each make a highlight, a choice of one colour, or a filter. */
+  role?: 'button' | 'radio' | 'checkbox';
+  chosen?: readonly HighlightColor[];
+  onChoose: (color: HighlightColor) => void;
+}
+
+export function HighlightColors({ role = 'button', chosen, onChoose }: Props): ReactNode {
+  const { markers, swatches } = useTheme();
+  return (
+    <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label="Colour" style={styles.colors}>
+      {HIGHLIGHT_COLORS.map((color) => (
+        <Touch
+          key={color}
+          role={role}
+          aria-label={role === 'button' ? `Highlight in ${color}` : COLOR_NAMES[color]}
+          aria-checked={chosen?.includes(color)}
+          onPress={() => onChoose(color)}
+          style={styles.target}
+        >
+          <View
+            style={[
+              styles.dot,
+              { backgroundColor: markers[color], borderColor: `${swatches[color].color}66` },
+            ]}
+          >
+            {chosen?.includes(color) && <Icon icon={Check} size={18} />}
+          </View>
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
+const styles = StyleSheet.create({
+  colors: { flexDirection: 'row' },
+  target: { ...CENTRED, width: TARGET, height: TARGET },
+  dot: { ...CENTRED, width: 30, height: 30, borderRadius: 15, borderWidth: 1 },
+});

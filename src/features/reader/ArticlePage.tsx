@@ -1,0 +1,70 @@
+import { type ReactNode, type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import type { Highlight, Item } from '../../core/db/schema';
+import { SandboxedPage } from '../../platform/SandboxedPage';
+import { PAGE_HTML } from '../../reader-page/generated/page';
+import type { FromPage, Look, PageHighlight, ToPage } from '../../reader-page/protocol';
+import type { ItemTarget } from '../../state/routes';
+import { useTheme } from '../../ui/use-theme';
+import { type Page, useLook } from './use-page';
+import { usePictures } from './use-pictures';
+import { useSurroundings } from './use-surroundings';
+
+interface Props {
+  item: Item;
+  target: ItemTarget;
+  /** These two are undefined while they load, during which the page already starts. */
+  html: string | undefined;
+  highlights: Highlight[] | undefined;
+  insets: Look['insets'];
+  /** The text at the top of the view, where a new page or a new text takes up again. */
+  topOffset: RefObject<number>;
+  page: Page;
+  onReady: (page: Page) => void;
+  onMessage: (message: FromPage) => void;
+}
+
+/** The reader page, kept in step with the library. */
+export function ArticlePage(props: Props): ReactNode {
+  const { item, target, html, highlights, insets, topOffset, page, onReady, onMessage } = props;
+  const { language } = item;
+  const sendPicture = usePictures(page, item.id);
+  const hasFont = useLook(page, insets);
+  const hasHeader = useSurroundings(page, item);
+  useEffect(
+    () => highlights && page?.send({ type: 'highlights', highlights: highlights.flatMap(placed) }),
+    [page, highlights],
+  );
+
+  const isComplete = hasFont && hasHeader && html !== undefined && highlights !== undefined;
+  useEffect(() => {
+    if (isComplete) page?.send({ type: 'article', article: { html, language }, offset: topOffset.current });
+  }, [page, isComplete, html, language, topOffset]);
+
+  const visited = useRef<ItemTarget>(null);
+  const visit = useEffectEvent(({ words, highlightId }: ItemTarget) => {
+    const offset = highlights?.find(({ id }) => id === highlightId)?.startOffset;
+    if (offset != null) page?.send({ type: 'look-at', offset });
+    else if (words?.length) page?.send({ type: 'find', query: { words } });
+  });
+  useEffect(() => {
+    if (!page || !isComplete || visited.current === target) return;
+    visited.current = target;
+    visit(target);
+  }, [page, isComplete, target]);
+
+  return (
+    <SandboxedPage<ToPage, FromPage>
+      html={PAGE_HTML}
+      label="Article"
+      backgroundColor={useTheme().colors.background}
+      onReady={onReady}
+      onMessage={(message) =>
+        message.type === 'need-picture' ? sendPicture(message.src) : onMessage(message)
+      }
+    />
+  );
+}
+
+function placed({ id, startOffset: start, endOffset: end, color, comment }: Highlight): PageHighlight[] {
+  return start === null || end === null ? [] : [{ id, start, end, color, hasComment: comment !== null }];
+}

@@ -1,0 +1,133 @@
+import { StackActions, useIsFocused } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useReducer, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Loaded } from '../../components/Loaded';
+import type { Highlight, Item } from '../../core/db/schema';
+import { textToHtml } from '../../core/extract/clean-html';
+import { readBody } from '../../core/items/body';
+import { openLink } from '../../platform/open-link';
+import type { FromPage, Target } from '../../reader-page/protocol';
+import { noteActivity } from '../../state/activity';
+import { type ItemTarget, useNavigator } from '../../state/routes';
+import { useAction } from '../../state/use-action';
+import { useItemActions } from '../../state/use-item-actions';
+import { useLibraryQuery } from '../../state/use-library-query';
+import { useReading } from '../../state/use-reading';
+import { Screen } from '../../ui/Screen';
+import { LAYOUT } from '../../ui/tokens';
+import { TOP_BAR_HEIGHT } from '../../ui/TopBar';
+import { useBackKey } from '../../ui/use-back-key';
+import { useTheme } from '../../ui/use-theme';
+import { ArticlePage } from './ArticlePage';
+import { ReaderBars } from './bars/ReaderBars';
+import { advance, OPENING, type OpenSheet } from './reader-state';
+import { ReaderSheet } from './sheets/ReaderSheet';
+import type { Page } from './use-page';
+
+interface Props {
+  item: Item;
+  target: ItemTarget;
+  highlights: UseQueryResult<Highlight[]>;
+}
+
+export function ArticleView({ item, target, highlights }: Props): ReactNode {
+  const itemId = item.id;
+  const { colors } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const act = useAction();
+  const navigator = useNavigator();
+  const { archive, restore } = useItemActions();
+  const body = useLibraryQuery(
+    ['article', itemId],
+    async (library) => {
+      const { text = '', html } = (await readBody(library, itemId)) ?? {};
+      return { text, html: html ?? textToHtml(text) };
+    },
+    [`body:${itemId}`],
+  );
+  const reading = useReading(itemId);
+  const [page, setPage] = useState<Page>(null);
+  const [state, dispatch] = useReducer(advance, { ...OPENING, percent: Math.round(item.progress * 100) });
+  const topOffset = useRef(item.anchor ?? 0);
+  const openSheet = (sheet: OpenSheet | null): void => dispatch({ type: 'sheet', sheet });
+
+  useBackKey(() => page?.send({ type: 'close-picture' }), useIsFocused() && state.isPictureOpen);
+
+  const unplacedId = highlights.data?.find(
+    (one) => one.id === target.highlightId && one.startOffset === null,
+  )?.id;
+  useEffect(() => {
+    if (unplacedId) dispatch({ type: 'sheet', sheet: { kind: 'highlight', id: unplacedId } });
+  }, [unplacedId]);
+
+  function toggleArchived(): void {
+    if (item.archived) return restore([itemId]);
+    navigator.goBack();
+    archive([itemId]);
+  }
+
+  function press(pressed: Target): void {
+    switch (pressed.kind) {
+      case 'tags':
+        return openSheet({ kind: 'tags' });
+      case 'note':
+        return navigator.navigate('Note', { itemId, noteId: pressed.noteId });
+      case 'item':
+        return navigator.dispatch(StackActions.push('Item', { itemId: pressed.itemId }));
+      case 'original':
+        return act(() => openLink(item.url ?? ''));
+      case 'archive':
+        return toggleArchived();
+    }
+  }
+
+  function receive(message: FromPage): void {
+    dispatch(message);
+    // The shell sees no touch inside a browser's frame.
+    noteActivity();
+    reading.stayActive();
+    if (message.type === 'pressed') press(message.target);
+    if (message.type !== 'position') return;
+    const { offset, progress, isReading } = message.position;
+    topOffset.current = offset;
+    if (isReading) reading.moveTo({ anchor: offset, progress });
+  }
+
+  const failed = [body, highlights].find(({ error }) => error);
+  if (failed) {
+    return (
+      <Screen title={item.title}>
+        <Loaded<unknown> query={failed}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <View style={[LAYOUT.fill, { paddingTop: top, backgroundColor: colors.background }]}>
+      <View style={styles.stage}>
+        <ReaderBars {...{ item, page, state, dispatch }} words={target.words} onArchive={toggleArchived}>
+          <ArticlePage
+            {...{ item, target, page, topOffset }}
+            html={body.data?.html}
+            highlights={highlights.data}
+            insets={{ top: TOP_BAR_HEIGHT, bottom: bottom + TOP_BAR_HEIGHT, side: Math.max(left, right) }}
+            onReady={setPage}
+            onMessage={receive}
+          />
+        </ReaderBars>
+      </View>
+      {state.sheet && (
+        <ReaderSheet
+          sheet={state.sheet}
+          item={item}
+          highlights={highlights.data ?? []}
+          article={{ page, text: body.data?.text ?? '', headings: state.headings, topOffset }}
+          open={openSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });

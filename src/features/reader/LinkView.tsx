@@ -1,0 +1,61 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Highlighter from 'lucide-react-native/icons/highlighter';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TagChip } from '../../components/TagChip';
+import type { Highlight, Item } from '../../core/db/schema';
+import { useItemTags } from '../../state/queries';
+import { formatDate, formatNumber } from '../../ui/format';
+import { Hairline } from '../../ui/Hairline';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { LAYOUT } from '../../ui/tokens';
+import { LinkStatus } from './LinkStatus';
+import type { OpenSheet } from './reader-state';
+import { ReaderSheet } from './sheets/ReaderSheet';
+
+/** A link that has no text to read: all that is known of it, and what can be done about that. */
+export function LinkView({ item, highlights }: { item: Item; highlights: Highlight[] }): ReactNode {
+  const [sheet, open] = useState<OpenSheet | null>(null);
+  const tags = useItemTags(item.id).data ?? [];
+  const description = item.summary ?? item.excerpt;
+  return (
+    <Screen actions={<IconButton icon={Ellipsis} label="More" onPress={() => open({ kind: 'menu' })} />}>
+      <View style={[LAYOUT.block, styles.head]}>
+        <Text role="heading" variant="heading">
+          {item.title === item.url ? item.host : item.title}
+        </Text>
+        <Text variant="quiet" tone="muted" selectable>
+          {item.url}
+        </Text>
+        {tags.length > 0 && (
+          <View style={[LAYOUT.wrap, styles.tags]}>
+            {tags.map((tag) => (
+              <TagChip key={tag.id} tag={tag} />
+            ))}
+          </View>
+        )}
+        {description ? <Text selectable>{description}</Text> : null}
+        <Text variant="quiet" tone="muted">
+          Saved {formatDate(item.createdAt)}
+        </Text>
+      </View>
+      <Hairline />
+      <LinkStatus item={item} onPaste={() => open({ kind: 'paste' })} />
+      {highlights.length > 0 && (
+        <Row
+          icon={Highlighter}
+          label="Highlights"
+          value={formatNumber(highlights.length)}
+          leadsOn
+          onPress={() => open({ kind: 'highlights' })}
+        />
+      )}
+      {sheet && <ReaderSheet {...{ sheet, item, highlights, open }} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ head: { gap: 8, paddingBottom: 20 }, tags: { rowGap: 6 } });

@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '../../../ui/format';
+import { IconButton } from '../../../ui/IconButton';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { LAYOUT, TARGET } from '../../../ui/tokens';
+import { TOP_BAR_HEIGHT } from '../../../ui/TopBar';
+import { useBackKey } from '../../../ui/use-back-key';
+import type { Page } from '../use-page';
+
+interface Props {
+  page: Page;
+  found: { count: number; index: number };
+  words?: string[];
+  onClose: () => void;
+}
+
+export function FindBar({ page, found: { count, index }, words = [], onClose }: Props): ReactNode {
+  // A bar that opens with matches was opened by a search's words.
+  const [phrase, setPhrase] = useState(count > 0 ? words.join(' ') : '');
+  const step = (by: 1 | -1): void => page?.send({ type: 'find-next', step: by });
+
+  function find(typed: string): void {
+    setPhrase(typed);
+    page?.send({ type: 'find', query: { phrase: typed } });
+  }
+
+  function close(): void {
+    page?.send({ type: 'find', query: null });
+    onClose();
+  }
+  useBackKey(close, useIsFocused());
+
+  return (
+    <View style={styles.bar}>
+      <IconButton icon={X} label="Close find" onPress={close} />
+      <View style={LAYOUT.fill}>
+        <TextField
+          label="Find in article"
+          hideLabel
+          placeholder="Find in article"
+          autoFocus={count === 0}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          submitBehavior="submit"
+          // react-native-web knows only this older name.
+          blurOnSubmit={false}
+          value={phrase}
+          onChangeText={find}
+          onSubmitEditing={() => step(1)}
+          style={styles.input}
+        />
+      </View>
+      <Text aria-live="polite" variant="quiet" tone="muted" maxFontSizeMultiplier={1.3} style={styles.count}>
+        {count > 0 ? `${formatNumber(index + 1)} of ${formatNumber(count)}` : phrase.trim() && 'No matches'}
+      </Text>
+      <IconButton icon={ChevronUp} label="Previous match" disabled={count === 0} onPress={() => step(-1)} />
+      <IconButton icon={ChevronDown} label="Next match" disabled={count === 0} onPress={() => step(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: TOP_BAR_HEIGHT, paddingHorizontal: 8 },
+  input: { minHeight: TARGET, paddingVertical: 8 },
+  count: { paddingStart: 10, fontVariant: ['tabular-nums'] },
+});

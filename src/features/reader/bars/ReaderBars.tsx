@@ -1,0 +1,73 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import type { Item } from '../../../core/db/schema';
+import { useHasScreenReader } from '../../../platform/screen-reader';
+import { Hairline } from '../../../ui/Hairline';
+import { IconButton } from '../../../ui/IconButton';
+import { TopBar } from '../../../ui/TopBar';
+import type { OpenSheet, ReaderEvent, ReaderState } from '../reader-state';
+import type { Page } from '../use-page';
+import { BottomBar } from './BottomBar';
+import { FindBar } from './FindBar';
+import { SelectionBar } from './SelectionBar';
+import { SlidingBar } from './SlidingBar';
+
+interface Props {
+  item: Item;
+  page: Page;
+  state: ReaderState;
+  dispatch: (event: ReaderEvent) => void;
+  /** The words of the search that led here. */
+  words?: string[];
+  onArchive: () => void;
+  /** The page, which a keyboard or screen reader reaches between the two bars. */
+  children: ReactNode;
+}
+
+export function ReaderBars({ item, page, state, dispatch, words, onArchive, children }: Props): ReactNode {
+  const { selection, found, percent } = state;
+  const isWanted = useHasScreenReader() || state.areBarsShown || found !== null;
+  const isShown = isWanted && !state.isPictureOpen && !selection;
+  const open = (sheet: OpenSheet): void => dispatch({ type: 'sheet', sheet });
+  const reveal = (): void => dispatch({ type: 'bars', show: true });
+  const setFinding = (isOpen: boolean): void => dispatch({ type: 'find-bar', isOpen });
+
+  const actions = (
+    <>
+      <IconButton icon={Search} label="Find in article" onPress={() => setFinding(true)} />
+      <IconButton
+        icon={ALargeSmall}
+        size={26}
+        label="Appearance"
+        onPress={() => open({ kind: 'appearance' })}
+      />
+      <IconButton icon={Ellipsis} label="More" onPress={() => open({ kind: 'menu' })} />
+    </>
+  );
+  return (
+    <>
+      <SlidingBar edge="top" isShown={isShown} onFocus={reveal}>
+        {found ? (
+          <FindBar page={page} found={found} words={words} onClose={() => setFinding(false)} />
+        ) : (
+          <TopBar actions={actions} />
+        )}
+        {percent > 0 && <Hairline edgeToEdge />}
+      </SlidingBar>
+      {children}
+      {selection && (
+        <SelectionBar
+          itemId={item.id}
+          selection={selection}
+          onComment={() => open({ kind: 'new-highlight', range: selection })}
+          onDone={() => page?.send({ type: 'clear-selection' })}
+        />
+      )}
+      <SlidingBar edge="bottom" isShown={isShown} onFocus={reveal}>
+        <BottomBar {...{ item, page, state, open, onArchive }} />
+      </SlidingBar>
+    </>
+  );
+}

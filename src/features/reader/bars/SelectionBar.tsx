@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HighlightColors } from '../../../components/highlights/HighlightColors';
+import { addHighlight, type HighlightColor } from '../../../core/highlights/highlights';
+import type { Selected } from '../../../reader-page/protocol';
+import { useAction } from '../../../state/use-action';
+import { IconButton } from '../../../ui/IconButton';
+import { useBackKey } from '../../../ui/use-back-key';
+import { useTheme } from '../../../ui/use-theme';
+
+interface Props {
+  itemId: number;
+  selection: Selected;
+  onComment: () => void;
+  onDone: () => void;
+}
+
+const FROM_EDGE = 12;
+
+/** Offers the colours for selected text. The system's own menu, with Copy and Look Up, stays as it is. */
+export function SelectionBar({ itemId, selection, onComment, onDone }: Props): ReactNode {
+  const act = useAction();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  useBackKey(onDone, useIsFocused());
+
+  const highlight = (color: HighlightColor): void =>
+    act((library) => addHighlight(library, itemId, { ...selection, color }).then(onDone));
+  function comment(): void {
+    onComment();
+    onDone();
+  }
+
+  const place = selection.freeEdge === 'top' ? { top: FROM_EDGE } : { bottom: bottom + FROM_EDGE };
+  return (
+    <View
+      role="toolbar"
+      aria-label="Highlight the selection"
+      style={[styles.bar, place, { backgroundColor: colors.surface, borderColor: colors.hairline }]}
+    >
+      <HighlightColors onChoose={highlight} />
+      <View style={[styles.divider, { backgroundColor: colors.hairline }]} />
+      <IconButton icon={MessageSquarePlus} label="Highlight with a comment" onPress={comment} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    zIndex: 2,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+    borderRadius: 27,
+    borderWidth: 1,
+    boxShadow: '0 4px 20px rgba(0, 0, 0, 0.22)',
+  },
+  divider: { width: 1, height: 24, marginHorizontal: 6 },
+});

@@ -1,0 +1,73 @@
+import type { TextRange } from '../../core/search/find-folded';
+import type { FromPage, Heading, Link, Selected } from '../../reader-page/protocol';
+
+export type OpenSheet =
+  | { kind: 'appearance' | 'contents' | 'menu' | 'tags' | 'highlights' | 'export' | 'paste' }
+  | { kind: 'highlight'; id: number; link?: Link }
+  | { kind: 'new-highlight'; range: TextRange }
+  | { kind: 'link'; link: Link }
+  | { kind: 'footnote'; text: string; offset: number };
+
+/** What the bars and sheets around the page show. */
+export interface ReaderState {
+  headings: Heading[];
+  percent: number;
+  returnTo: number | null;
+  areBarsShown: boolean;
+  isPictureOpen: boolean;
+  selection: Selected | null;
+  /** Null while the find bar is closed. */
+  found: { count: number; index: number } | null;
+  sheet: OpenSheet | null;
+}
+
+export type ReaderEvent =
+  FromPage | { type: 'sheet'; sheet: OpenSheet | null } | { type: 'find-bar'; isOpen: boolean };
+
+export const OPENING: ReaderState = {
+  headings: [],
+  percent: 0,
+  returnTo: null,
+  areBarsShown: true,
+  isPictureOpen: false,
+  selection: null,
+  found: null,
+  sheet: null,
+};
+
+export function advance(state: ReaderState, event: ReaderEvent): ReaderState {
+  const changes = changesOf(state, event);
+  // The page reports several times a second while it scrolls, and mostly nothing needs redrawing.
+  const isSame = Object.entries(changes).every(([name, value]) => state[name as keyof ReaderState] === value);
+  return isSame ? state : { ...state, ...changes };
+}
+
+function changesOf(state: ReaderState, event: ReaderEvent): Partial<ReaderState> {
+  switch (event.type) {
+    case 'shown':
+      return { headings: event.headings, isPictureOpen: false, selection: null, found: null };
+    case 'position':
+      return { percent: Math.round(event.position.progress * 100), returnTo: event.position.returnTo };
+    case 'bars':
+      return { areBarsShown: event.show === 'toggle' ? !state.areBarsShown : event.show };
+    case 'selection':
+      return { selection: event.selection };
+    case 'picture-enlarged':
+      return { isPictureOpen: event.isOpen };
+    case 'found':
+      // A search's words open the bar by themselves, unless they were only in the title or a note.
+      return state.found || event.count > 0 ? { found: event } : {};
+    case 'find-bar':
+      return { found: event.isOpen ? { count: 0, index: 0 } : null, areBarsShown: true };
+    case 'highlight-pressed':
+      return { sheet: { kind: 'highlight', id: event.id, link: event.link } };
+    case 'link-pressed':
+      return { sheet: { kind: 'link', link: event.link } };
+    case 'footnote-pressed':
+      return { sheet: { kind: 'footnote', text: event.text, offset: event.offset } };
+    case 'sheet':
+      return { sheet: event.sheet };
+    default:
+      return {};
+  }
+}

@@ -1,0 +1,142 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileDown from 'lucide-react-native/icons/file-down';
+import LinkIcon from 'lucide-react-native/icons/link';
+import type { ReactNode, RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HighlightSheet } from '../../../components/highlights/HighlightSheet';
+import { ItemMenu } from '../../../components/ItemMenu';
+import { ItemTagPicker } from '../../../components/ItemTagPicker';
+import { TextSheet } from '../../../components/TextSheet';
+import type { Highlight, Item } from '../../../core/db/schema';
+import { pasteArticleText } from '../../../core/links/link-actions';
+import type { Heading } from '../../../reader-page/protocol';
+import { Button } from '../../../ui/Button';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { LAYOUT } from '../../../ui/tokens';
+import { AppearanceControls } from '../AppearanceControls';
+import type { OpenSheet } from '../reader-state';
+import type { Page } from '../use-page';
+import { ContentsSheet } from './ContentsSheet';
+import { HighlightsSheet } from './HighlightsSheet';
+import { LinkMenu } from './LinkMenu';
+import { MarkdownSheet } from './MarkdownSheet';
+import { NewHighlightSheet } from './NewHighlightSheet';
+
+interface Props {
+  sheet: OpenSheet;
+  item: Item;
+  highlights: Highlight[];
+  /** A link without text has none. */
+  article?: { page: Page; text: string; headings: Heading[]; topOffset: RefObject<number> };
+  open: (sheet: OpenSheet | null) => void;
+}
+
+/** Whichever of the reader's sheets is open. */
+export function ReaderSheet({ sheet, item, highlights, article, open }: Props): ReactNode {
+  const onClose = (): void => open(null);
+  const onExport = (): void => open({ kind: 'export' });
+  const go = (type: 'read-from' | 'look-at') => (offset: number) => {
+    onClose();
+    article?.page?.send({ type, offset });
+  };
+
+  switch (sheet.kind) {
+    case 'menu': {
+      const extra = [
+        highlights.length > 0 && { icon: FileDown, label: 'Export highlights', onPress: onExport },
+        item.type === 'article' && {
+          icon: ClipboardPaste,
+          label: 'Paste the full text',
+          onPress: () => open({ kind: 'paste' }),
+        },
+      ];
+      return <ItemMenu item={item} extra={extra} onClose={onClose} />;
+    }
+    case 'appearance':
+      return (
+        <Sheet title="Appearance" clear onClose={onClose}>
+          <AppearanceControls />
+        </Sheet>
+      );
+    case 'contents':
+      return (
+        article && (
+          <ContentsSheet
+            headings={article.headings}
+            topOffset={article.topOffset.current}
+            onGoTo={go('read-from')}
+            onClose={onClose}
+          />
+        )
+      );
+    case 'tags':
+      return <ItemTagPicker itemIds={[item.id]} onClose={onClose} />;
+    case 'highlights':
+      return (
+        <HighlightsSheet
+          highlights={highlights}
+          onGoTo={go('look-at')}
+          onExport={onExport}
+          onClose={onClose}
+        />
+      );
+    case 'export':
+      return <MarkdownSheet item={item} highlights={highlights} onClose={onClose} />;
+    case 'new-highlight':
+      return (
+        article && (
+          <NewHighlightSheet itemId={item.id} text={article.text} range={sheet.range} onClose={onClose} />
+        )
+      );
+    case 'highlight': {
+      const { link } = sheet;
+      const highlight = highlights.find(({ id }) => id === sheet.id);
+      return (
+        highlight && (
+          <HighlightSheet highlight={highlight} onClose={onClose}>
+            {link && (
+              <Button
+                kind="secondary"
+                icon={LinkIcon}
+                label="Link options"
+                onPress={() => open({ kind: 'link', link })}
+              />
+            )}
+          </HighlightSheet>
+        )
+      );
+    }
+    case 'link':
+      return <LinkMenu link={sheet.link} onClose={onClose} />;
+    case 'footnote':
+      return (
+        <Sheet
+          title="Footnote"
+          onClose={onClose}
+          footer={
+            <Button kind="secondary" label="Go to the footnote" onPress={() => go('look-at')(sheet.offset)} />
+          }
+        >
+          <View style={LAYOUT.block}>
+            <Text selectable>{sheet.text}</Text>
+          </View>
+        </Sheet>
+      );
+    case 'paste':
+      return (
+        <TextSheet
+          title="Paste the text"
+          label="Article text"
+          placeholder="Copy the text in your browser, then paste it here."
+          multiline
+          style={styles.pasted}
+          saveLabel={item.type === 'link' ? 'Save' : 'Replace the saved text'}
+          save={(library, text) => pasteArticleText(library, item.id, text)}
+          onClose={onClose}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({ pasted: { height: 180 } });

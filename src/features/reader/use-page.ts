@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useFontScale } from '../../platform/display';
+import type { PageHandle } from '../../platform/sandboxed-page-props';
+import type { Look, ToPage } from '../../reader-page/protocol';
+import { usePreferences } from '../../state/preferences';
+import { useTheme } from '../../ui/use-theme';
+import { FONTS } from './fonts';
+
+/** Null until the reader page listens. A new one follows whenever the phone has killed its web view. */
+export type Page = PageHandle<ToPage> | null;
+
+/** Sends a small message whenever it says something new, and again to each new page. */
+export function useSent(page: Page, message: ToPage | undefined): void {
+  const json = JSON.stringify(message);
+  useEffect(() => {
+    if (json) page?.send(JSON.parse(json) as ToPage);
+  }, [page, json]);
+}
+
+/** Keeps the page in the owner's theme and type. True once an article can follow without being set twice. */
+export function useLook(page: Page, insets: Look['insets']): boolean {
+  const [{ fontSize, lineHeight, fontFamily }] = usePreferences();
+  const { isDark, colors, markers } = useTheme();
+  const { family, fallback, load } = FONTS[fontFamily];
+  const font = useQuery({
+    queryKey: ['reader-font', family],
+    queryFn: async () => ({ family, files: (await load()).FONT_FILES }),
+    // The text stays in the last font until the new one is there.
+    placeholderData: (last) => last,
+  });
+  useEffect(() => font.data && page?.send({ type: 'font', ...font.data }), [page, font.data]);
+
+  useSent(page, {
+    type: 'look',
+    look: {
+      fontSize: fontSize * useFontScale(),
+      lineHeight,
+      fontFamily: `${font.data?.family ?? family}, ${fallback}`,
+      isDark,
+      colors: { ...colors, ...markers },
+      insets,
+    },
+  });
+  return !font.isPending;
+}
