@@ -17,6 +17,8 @@ type Props = TextFieldProps & {
   /** When it throws, the message is shown beside the field and the sheet stays open. */
   save: (library: Library, text: string) => Promise<unknown>;
   onClose: () => void;
+  /** Shown above the field. */
+  children?: ReactNode;
 };
 
 /** A form of one field. It asks before what was typed is thrown away. */
@@ -26,6 +28,7 @@ export function TextSheet({
   saveLabel = 'Save',
   save,
   onClose,
+  children,
   ...field
 }: Props): ReactNode {
   const library = useLibrary();
@@ -44,6 +47,7 @@ export function TextSheet({
       footer={<Button label={saveLabel} busy={saving.isPending} onPress={submit} />}
     >
       <View style={LAYOUT.block}>
+        {children}
         <TextField
           autoFocus
           {...(!field.multiline && {

@@ -1,8 +1,10 @@
 import type { Item } from '../../core/db/schema';
 import { lengthSecOf } from '../../core/items/length';
 import { FETCH_FAILURES } from '../../core/links/failures';
+import { readNotes } from '../../core/notes/notes';
 import type { FooterSection } from '../../reader-page/protocol';
 import { useItemTags } from '../../state/queries';
+import { useLibraryQuery } from '../../state/use-library-query';
 import { formatDate, formatMinutes } from '../../ui/format';
 import { swatchOf } from '../../ui/themes';
 import { useTheme } from '../../ui/use-theme';
@@ -28,7 +30,16 @@ export function useSurroundings(page: Page, item: Item): boolean {
     },
   });
 
+  const notes = useLibraryQuery(['notes', item.id], (library) => readNotes(library, item.id), ['notes']);
   const sections: FooterSection[] = [
+    {
+      heading: 'Your notes',
+      rows: (notes.data ?? []).map(({ id, body, updatedAt }) => ({
+        text: body,
+        detail: formatDate(updatedAt),
+        target: { kind: 'note', noteId: id },
+      })),
+    },
     {
       buttons: [
         { text: 'Add a note', target: { kind: 'note' } },

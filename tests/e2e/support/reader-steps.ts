@@ -1,0 +1,49 @@
+import { expect, type FrameLocator, type Page } from '@playwright/test';
+
+/** The page of the article that is open: its title, tags, text and notes are all in here. */
+export function articleOf(page: Page): FrameLocator {
+  return page.locator('iframe[title="Article"]').filter({ visible: true }).contentFrame();
+}
+
+/** Drags the mouse from the start of `from` to the end of `to`, each the first of its kind in the article. */
+export async function selectText(page: Page, from: string, to = from): Promise<void> {
+  const article = articleOf(page).getByRole('article');
+  await expect(article).toContainText(to);
+  const [start, end] = await article.evaluate(
+    (element, [from, to]) => {
+      const characterAt = (offset: number) => {
+        const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+        while ((walker.nextNode() as Text).length <= offset) offset -= (walker.currentNode as Text).length;
+        const range = new Range();
+        range.setStart(walker.currentNode, offset);
+        range.setEnd(walker.currentNode, offset + 1);
+        const { left, right, top, height } = range.getBoundingClientRect();
+        const edges = /[\u0590-\u06ff]/.test(range.toString())
+          ? [right - 1, left + 1]
+          : [left + 1, right - 1];
+        return edges.map((x) => ({ x, y: top + height / 2 }));
+      };
+      const first = element.textContent.indexOf(from);
+      const last = element.textContent.indexOf(to, first) + to.length - 1;
+      scrollBy(0, characterAt(first)[0]!.y - 200);
+      return [characterAt(first)[0]!, characterAt(last)[1]!] as const;
+    },
+    [from, to] as const,
+  );
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: 3 });
+  await page.mouse.up();
+}
+
+export async function highlightText(page: Page, color: string, from: string, to = from): Promise<void> {
+  await selectText(page, from, to);
+  const button = page.getByRole('button', { name: `Highlight in ${color}` });
+  await button.click();
+  await expect(button).toBeHidden();
+}
+
+/** Presses a button of the reader's bars, which come back when one of them has the focus. */
+export async function pressInBar(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).press('Enter');
+}
