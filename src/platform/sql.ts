@@ -1,24 +1,24 @@
 import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import type { PortableSqlStore } from '../core/backup/ports';
 import { AppError } from '../core/errors';
-import type { SqlStore } from '../core/ports';
+import type { SqlConnection } from '../core/ports';
+import { openFileSink } from './phone/file-sink';
+import { openFileSource } from './phone/file-source';
 import { createSqlConnection } from './phone/sql-connection';
+import { type Keying, withPassphrase, withRawKey } from './sql-keying';
 
 // The database itself comes last, so that a rename or removal that was cut short can be run again.
 const FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
 
-export const sqlStore: SqlStore = {
-  async open(name, keyHex) {
-    // Without this option, a second open of a name shares the first one's connection and transaction.
-    const database = await openDatabaseAsync(name, { useNewConnection: true });
-    try {
-      await unlock(database, keyHex);
-    } catch (error) {
-      await database.closeAsync();
-      throw error;
-    }
-    return createSqlConnection(database);
-  },
+export const sqlStore: PortableSqlStore = {
+  open: async (name, keyHex) => open(name, withRawKey(keyHex)),
+
+  openWithPassphrase: (name, passphrase) => open(name, withPassphrase(passphrase)),
+
+  readFile: (name) => Promise.resolve(openFileSource(new File(folder(), name), { name, mimeType: null })),
+
+  writeFile: async (name) => (await openFileSink(folder(), name)).sink,
 
   exists: (name) => Promise.resolve(new File(folder(), name).exists),
 
@@ -47,9 +47,19 @@ export const sqlStore: SqlStore = {
   },
 };
 
-async function unlock(database: SQLiteDatabase, keyHex: string): Promise<void> {
-  if (!/^[\da-f]{64}$/i.test(keyHex)) throw new AppError('wrong-key', 'The key is damaged.');
+async function open(name: string, keying: Keying): Promise<SqlConnection> {
+  // Without this option, a second open of a name shares the first one's connection and transaction.
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
+  try {
+    await unlock(database, keying);
+  } catch (error) {
+    await database.closeAsync();
+    throw error;
+  }
+  return createSqlConnection(database);
+}
 
+async function unlock(database: SQLiteDatabase, { keyPragma, journalPragma }: Keying): Promise<void> {
   // Plain SQLite accepts PRAGMA key in silence, and would then store the library as readable text.
   if ((await database.getFirstAsync('PRAGMA cipher_version')) === null) {
     throw new AppError('no-cipher', 'This build of the app cannot encrypt, so it will not store a library.');
@@ -57,8 +67,7 @@ async function unlock(database: SQLiteDatabase, keyHex: string): Promise<void> {
 
   try {
     await database.execAsync(
-      `PRAGMA key = "x'${keyHex}'"; SELECT count(*) FROM sqlite_schema;
-       PRAGMA temp_store = MEMORY; PRAGMA journal_mode = WAL;`,
+      `${keyPragma}; SELECT count(*) FROM sqlite_schema; PRAGMA temp_store = MEMORY; ${journalPragma};`,
     );
   } catch (cause) {
     // iOS reports no error number here, only SQLite's words.

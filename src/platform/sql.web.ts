@@ -1,5 +1,9 @@
-import type { SqlConnection, SqlResult, SqlRow, SqlStore } from '../core/ports';
+import type { PortableSqlStore } from '../core/backup/ports';
+import type { SqlConnection, SqlResult, SqlRow } from '../core/ports';
+import { type Keying, withPassphrase, withRawKey } from './sql-keying';
 import { FILE_SUFFIXES, databaseFolder, onceReleased } from './web/database-files';
+import { openFileSink } from './web/file-sink';
+import { fileSourceOf } from './web/file-source';
 import { startSqlWorker } from './web/sql-client';
 import type { SqlTable } from './web/sql-protocol';
 
@@ -7,8 +11,17 @@ type MovableFileHandle = FileSystemFileHandle & {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
 
-export const sqlStore: SqlStore = {
-  open,
+export const sqlStore: PortableSqlStore = {
+  open: async (name, keyHex) => open(name, withRawKey(keyHex)),
+
+  openWithPassphrase: (name, passphrase) => open(name, withPassphrase(passphrase)),
+
+  async readFile(name) {
+    const handle = await (await databaseFolder()).getFileHandle(name);
+    return fileSourceOf(await handle.getFile());
+  },
+
+  writeFile: async (name) => openFileSink(await databaseFolder(), name),
 
   exists: async (name) => (await fileNames()).includes(name),
 
@@ -29,10 +42,10 @@ export const sqlStore: SqlStore = {
     (await fileNames()).filter((name) => !FILE_SUFFIXES.some((suffix) => suffix && name.endsWith(suffix))),
 };
 
-async function open(name: string, keyHex: string): Promise<SqlConnection> {
+async function open(name: string, keying: Keying): Promise<SqlConnection> {
   const worker = startSqlWorker();
   try {
-    await worker.call({ kind: 'open', name, keyHex });
+    await worker.call({ kind: 'open', name, keying });
   } catch (error) {
     worker.stop();
     throw error;

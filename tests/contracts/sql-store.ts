@@ -1,5 +1,6 @@
 // What core expects of every SqlStore. Each case needs an empty store, and no particular test runner.
 import assert from 'node:assert/strict';
+import type { PortableSqlStore } from '../../src/core/backup/ports';
 import type { SqlStore } from '../../src/core/ports';
 
 const KEY = '0123456789abcdef'.repeat(4);
@@ -19,7 +20,7 @@ async function readNotes(store: SqlStore, name: string) {
   return rows.map((row) => row.body).join();
 }
 
-export const SQL_STORE_CONTRACT: Record<string, (store: SqlStore) => Promise<void>> = {
+export const SQL_STORE_CONTRACT: Record<string, (store: PortableSqlStore) => Promise<void>> = {
   async 'gives back every kind of value'(store) {
     const db = await store.open('a.db', KEY);
     for (const value of [null, 0, -7, 1.5, 1_799_235_020_123, '', 'naïve שלום 読む 🌿']) {
@@ -84,6 +85,27 @@ export const SQL_STORE_CONTRACT: Record<string, (store: SqlStore) => Promise<voi
     await (await createWithNote(store, 'a.db', 'kept')).close();
     await assert.rejects(store.open('a.db', OTHER_KEY), { code: 'wrong-key' });
     assert.equal(await readNotes(store, 'a.db'), 'kept');
+  },
+
+  async 'carries a database under a passphrase as one file'(store) {
+    const passphrase = `it's "café" 🌿; --`;
+    const db = await store.openWithPassphrase('a.db', passphrase);
+    await db.execute(`CREATE TABLE notes AS SELECT 'carried' AS body`);
+    await db.close();
+
+    const source = await store.readFile('a.db');
+    const bytes = await source.read(0, source.sizeBytes);
+    await source.release();
+    assert.doesNotMatch(String.fromCharCode(...bytes), /carried|SQLite/);
+    const sink = await store.writeFile('b.db');
+    await sink.write(bytes.subarray(0, 100));
+    await sink.write(bytes.subarray(100));
+    await sink.finish();
+
+    await assert.rejects(store.openWithPassphrase('b.db', 'another'), { code: 'wrong-key' });
+    const copy = await store.openWithPassphrase('b.db', passphrase);
+    assert.equal((await copy.execute('SELECT body FROM notes')).rows[0]?.body, 'carried');
+    await copy.close();
   },
 
   async 'keeps several databases open, and lists, renames and removes them'(store) {

@@ -1,17 +1,25 @@
 import { existsSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3-multiple-ciphers';
+import type { PortableSqlStore } from '../../src/core/backup/ports';
 import { AppError } from '../../src/core/errors';
-import type { SqlConnection, SqlResult, SqlRow, SqlStore, SqlValue } from '../../src/core/ports';
+import type { SqlConnection, SqlResult, SqlRow, SqlValue } from '../../src/core/ports';
+import { type Keying, withPassphrase, withRawKey } from '../../src/platform/sql-keying';
+import { createFileSink } from './file-sink';
+import { openFileSource } from './file-source';
 
 const SIDE_FILES = ['-wal', '-shm'];
 const STATEMENTS_KEPT = 200;
 
 /** SQLCipher 4 databases in a folder. */
-export function createSqlStore(folder: string): SqlStore {
+export function createSqlStore(folder: string): PortableSqlStore {
   const pathOf = (name: string): string => join(folder, name);
   return {
-    open: (name, keyHex) => promised(() => connectionTo(openKeyed(pathOf(name), keyHex))),
+    open: (name, keyHex) => promised(() => connectionTo(openKeyed(pathOf(name), withRawKey(keyHex)))),
+    openWithPassphrase: (name, passphrase) =>
+      promised(() => connectionTo(openKeyed(pathOf(name), withPassphrase(passphrase)))),
+    readFile: (name) => openFileSource(pathOf(name)),
+    writeFile: (name) => createFileSink(pathOf(name)),
     exists: (name) => promised(() => existsSync(pathOf(name))),
     rename: (name, newName) =>
       promised(() => {
@@ -25,11 +33,11 @@ export function createSqlStore(folder: string): SqlStore {
   };
 }
 
-function openKeyed(path: string, keyHex: string): Database.Database {
+function openKeyed(path: string, { keyPragma, journalPragma }: Keying): Database.Database {
   const db = new Database(path);
   try {
-    db.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${keyHex}'"`);
-    db.pragma('journal_mode = WAL');
+    db.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; ${keyPragma}`);
+    db.exec(`SELECT count(*) FROM sqlite_schema; ${journalPragma}`);
     return db;
   } catch (error) {
     db.close();

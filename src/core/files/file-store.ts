@@ -38,6 +38,8 @@ export interface FileStore {
   /** Stores what `next` gives until it gives null, in pieces of any size. A failure leaves nothing. */
   write(next: () => Promise<Uint8Array | null>): Promise<StoredFile>;
   put(bytes: Uint8Array): Promise<StoredFile>;
+  /** Stores files of at most one chunk each in a single commit, and gives their paths by the same keys. */
+  putAll<Key>(files: ReadonlyMap<Key, Uint8Array>): Promise<Map<Key, string>>;
   /** A file's chunks in order. Throws `file-missing`. */
   chunks(path: string): AsyncGenerator<Uint8Array>;
   /** Up to `length` bytes from `offset`; by default the whole file. Throws `file-missing`. */
@@ -45,6 +47,8 @@ export interface FileStore {
   /** Throws `file-missing`. */
   sizeOf(path: string): Promise<number>;
   remove(paths: readonly string[]): Promise<void>;
+  /** Makes `remove` wait until `work` has ended. */
+  whileKeepingAll<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Files from earlier launches that the sweeper has not yet seen in use. */
   listUnchecked(limit: number): Promise<string[]>;
   markChecked(paths: readonly string[]): Promise<void>;
@@ -58,6 +62,8 @@ export async function createFileStore(db: Kysely<FileTables>): Promise<FileStore
     .selectFrom('files')
     .select(sql<number>`coalesce(max(id), 0)`.as('lastIdAtLaunch'))
     .executeTakeFirstOrThrow();
+
+  const keepers = new Set<Promise<unknown>>();
 
   const store: FileStore = {
     async write(next) {
@@ -75,7 +81,7 @@ export async function createFileStore(db: Kysely<FileTables>): Promise<FileStore
         return { path: String(id), sizeBytes };
       } catch (error) {
         // On a full disk the removal can fail too; the next launch's sweep then does it.
-        await Promise.allSettled([store.remove([String(id)]).then(() => store.giveSpaceBack())]);
+        await Promise.allSettled([removeNow([String(id)]).then(() => store.giveSpaceBack())]);
         throw error;
       }
     },
@@ -84,17 +90,15 @@ export async function createFileStore(db: Kysely<FileTables>): Promise<FileStore
       const pieces = [bytes];
       if (bytes.length > CHUNK_BYTES) return store.write(() => Promise.resolve(pieces.pop() ?? null));
       // Most files are pictures of one chunk, which need only one commit.
-      return db.transaction().execute(async (tx) => {
-        const sizeBytes = bytes.length;
-        const { id } = await tx
-          .insertInto('files')
-          .values({ sizeBytes })
-          .returning('id')
-          .executeTakeFirstOrThrow();
-        if (sizeBytes > 0) await tx.insertInto('chunks').values({ fileId: id, position: 0, bytes }).execute();
-        return { path: String(id), sizeBytes };
-      });
+      return db.transaction().execute((tx) => insertSmall(tx, bytes));
     },
+
+    putAll: (files) =>
+      db.transaction().execute(async (tx) => {
+        const paths = [];
+        for (const [key, bytes] of files) paths.push([key, (await insertSmall(tx, bytes)).path] as const);
+        return new Map(paths);
+      }),
 
     async *chunks(path) {
       const sizeBytes = await store.sizeOf(path);
@@ -124,20 +128,14 @@ export async function createFileStore(db: Kysely<FileTables>): Promise<FileStore
     },
 
     async remove(paths) {
-      const ids = anyOf(paths.map(Number));
-      const someChunks = db
-        .selectFrom('chunks')
-        .select(sql<number>`rowid`.as('rowid'))
-        .where('fileId', 'in', ids)
-        .limit(CHUNKS_DELETED_A_STEP);
-      for (let deleted = CHUNKS_DELETED_A_STEP; deleted === CHUNKS_DELETED_A_STEP;) {
-        const step = await db
-          .deleteFrom('chunks')
-          .where(sql`rowid`, 'in', someChunks)
-          .executeTakeFirstOrThrow();
-        deleted = Number(step.numDeletedRows);
-      }
-      await db.deleteFrom('files').where('id', 'in', ids).execute();
+      await Promise.allSettled(keepers);
+      await removeNow(paths);
+    },
+
+    whileKeepingAll(work) {
+      const working = work();
+      keepers.add(working);
+      return working.finally(() => keepers.delete(working));
     },
 
     async listUnchecked(limit) {
@@ -164,6 +162,23 @@ export async function createFileStore(db: Kysely<FileTables>): Promise<FileStore
     close: () => disconnect(db),
   };
 
+  async function removeNow(paths: readonly string[]): Promise<void> {
+    const ids = anyOf(paths.map(Number));
+    const someChunks = db
+      .selectFrom('chunks')
+      .select(sql<number>`rowid`.as('rowid'))
+      .where('fileId', 'in', ids)
+      .limit(CHUNKS_DELETED_A_STEP);
+    for (let deleted = CHUNKS_DELETED_A_STEP; deleted === CHUNKS_DELETED_A_STEP;) {
+      const step = await db
+        .deleteFrom('chunks')
+        .where(sql`rowid`, 'in', someChunks)
+        .executeTakeFirstOrThrow();
+      deleted = Number(step.numDeletedRows);
+    }
+    await db.deleteFrom('files').where('id', 'in', ids).execute();
+  }
+
   async function readChunk(path: string, position: number): Promise<Uint8Array> {
     const chunk = await db
       .selectFrom('chunks')
@@ -176,6 +191,13 @@ export async function createFileStore(db: Kysely<FileTables>): Promise<FileStore
   }
 
   return store;
+}
+
+async function insertSmall(tx: Kysely<FileTables>, bytes: Uint8Array): Promise<StoredFile> {
+  const sizeBytes = bytes.length;
+  const { id } = await tx.insertInto('files').values({ sizeBytes }).returning('id').executeTakeFirstOrThrow();
+  if (sizeBytes > 0) await tx.insertInto('chunks').values({ fileId: id, position: 0, bytes }).execute();
+  return { path: String(id), sizeBytes };
 }
 
 async function* inChunks(next: () => Promise<Uint8Array | null>): AsyncGenerator<Uint8Array> {

@@ -16,27 +16,35 @@ export async function sweepFiles(library: Library, signal?: AbortSignal): Promis
   const pace = createPacer(signal);
   let removedCount = 0;
 
-  async function removeUnused(paths: string[]): Promise<void> {
-    const unused = await findUnused(library, paths);
-    if (unused.length > 0) await files.remove(unused);
-    removedCount += unused.length;
-    await pace();
-  }
-
   for (;;) {
     const released = await db.selectFrom('releasedFiles').select('path').limit(FILES_A_STEP).execute();
     if (released.length === 0) break;
     const paths = released.map(({ path }) => path);
-    await removeUnused(paths);
+    removedCount += await removeUnused(library, paths);
+    await pace();
     await library.write((tx) => tx.deleteFrom('releasedFiles').where('path', 'in', anyOf(paths)).execute());
   }
   for (;;) {
     const paths = await files.listUnchecked(FILES_A_STEP);
     if (paths.length === 0) break;
-    await removeUnused(paths);
+    removedCount += await removeUnused(library, paths);
+    await pace();
     await files.markChecked(paths);
   }
   if (removedCount > 0) await files.giveSpaceBack(signal);
+}
+
+/** Takes back files that were stored for rows which then did not all come about. */
+export async function discardFiles(library: Library, paths: string[]): Promise<void> {
+  for (let start = 0; start < paths.length; start += FILES_A_STEP)
+    await removeUnused(library, paths.slice(start, start + FILES_A_STEP));
+  await library.files.giveSpaceBack();
+}
+
+async function removeUnused(library: Library, paths: string[]): Promise<number> {
+  const unused = await findUnused(library, paths);
+  if (unused.length > 0) await library.files.remove(unused);
+  return unused.length;
 }
 
 async function findUnused(library: Library, paths: string[]): Promise<string[]> {

@@ -2,6 +2,7 @@ import { Factory, SQLITE_NOTADB, SQLITE_ROW } from '@journeyapps/wa-sqlite';
 import createModule from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs';
 import { AppError } from '../../core/errors';
 import type { SqlValue } from '../../core/ports';
+import type { Keying } from '../sql-keying';
 import { OpfsVfs, type SyncFile } from './opfs-vfs';
 import type { SqlTable } from './sql-protocol';
 import { bindValue, readRow, type Wasm, type WasmModule } from './sql-values';
@@ -20,7 +21,7 @@ const loading = createModule() as Promise<WasmModule>;
 /** Opens a SQLCipher 4 database on its files, which are given by name. */
 export async function openCipherDatabase(
   name: string,
-  keyHex: string,
+  { keyPragma, journalPragma }: Keying,
   files: ReadonlyMap<string, SyncFile>,
 ): Promise<CipherDatabase> {
   const module = await loading;
@@ -31,13 +32,14 @@ export async function openCipherDatabase(
 
   await database.execute(`PRAGMA cipher = 'sqlcipher'`);
   await database.execute('PRAGMA legacy = 4');
-  const keyed = await database.execute(`PRAGMA key = "x'${keyHex}'"`);
+  const keyed = await database.execute(keyPragma);
   if (keyed.rows[0]?.[0] !== 'ok') throw new AppError('no-cipher', 'This build cannot encrypt the library.');
   try {
     await database.execute('PRAGMA temp_store = MEMORY');
     // Without shared memory, WAL needs the exclusive mode.
     await database.execute('PRAGMA locking_mode = EXCLUSIVE');
-    await database.execute('PRAGMA journal_mode = WAL');
+    await database.execute('SELECT count(*) FROM sqlite_schema');
+    await database.execute(journalPragma);
   } catch (cause) {
     if ((cause as { code?: number }).code !== SQLITE_NOTADB) throw cause;
     throw new AppError('wrong-key', 'The key does not fit this library.', { cause });

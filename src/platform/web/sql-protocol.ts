@@ -1,7 +1,8 @@
 import type { SqlValue } from '../../core/ports';
+import type { Keying } from '../sql-keying';
 
 export type SqlCall =
-  | { kind: 'open'; name: string; keyHex: string }
+  | { kind: 'open'; name: string; keying: Keying }
   | { kind: 'execute'; sql: string; parameters: readonly SqlValue[] }
   | { kind: 'close' };
 

@@ -1,5 +1,6 @@
 // The worker behind one database. scripts/build-web.mjs bundles it as /sql-worker.js.
 import { AppError } from '../../core/errors';
+import type { Keying } from '../sql-keying';
 import { openCipherDatabase, type CipherDatabase } from './cipher-database';
 import { FILE_SUFFIXES, databaseFolder, onceReleased } from './database-files';
 import { holdLock } from './hold-lock';
@@ -19,7 +20,7 @@ self.onmessage = ({ data: call }: MessageEvent<SqlCall>) => {
 async function perform(call: SqlCall): Promise<SqlTable | undefined> {
   switch (call.kind) {
     case 'open':
-      await open(call.name, call.keyHex);
+      await open(call.name, call.keying);
       return;
     case 'execute':
       if (!database) throw new AppError('closed', 'The library is open in another tab.');
@@ -31,7 +32,7 @@ async function perform(call: SqlCall): Promise<SqlTable | undefined> {
   }
 }
 
-async function open(name: string, keyHex: string): Promise<void> {
+async function open(name: string, keying: Keying): Promise<void> {
   // A tab too busy to hand the library over loses it here. To SQLite that is a crash, which WAL survives.
   await holdLock(`database:${name}`, { steal: true }, () => {
     queue = queue.then(releaseFiles);
@@ -41,7 +42,7 @@ async function open(name: string, keyHex: string): Promise<void> {
     const handle = (await folder.getFileHandle(name + suffix, { create: true })) as WorkerFileHandle;
     files.set(name + suffix, await onceReleased(() => handle.createSyncAccessHandle()));
   }
-  database = await openCipherDatabase(name, keyHex, files);
+  database = await openCipherDatabase(name, keying, files);
 }
 
 function releaseFiles(): void {

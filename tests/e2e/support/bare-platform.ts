@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
+import type { PortableSqlStore } from '../../../src/core/backup/ports';
 import { AppError } from '../../../src/core/errors';
-import type { SqlConnection, SqlStore } from '../../../src/core/ports';
 
 declare global {
   interface Window {
     platform: typeof import('../../../src/platform/sql.web') &
       typeof import('../../../src/platform/instance.web') &
       typeof import('../../../src/platform/key-store.web');
-    connections: SqlConnection[];
+    held: object[];
   }
 }
 
@@ -22,35 +22,34 @@ export async function openBarePlatform(page: Page): Promise<void> {
     write: false,
   });
   await page.goto('/app.webmanifest');
-  await page.evaluate(`${outputFiles[0]!.text}; window.connections = [];`);
+  await page.evaluate(`${outputFiles[0]!.text}; window.held = [window.platform.sqlStore];`);
 }
 
 /** The page's SqlStore, driven from the test. */
-export function sqlStoreOf(page: Page): SqlStore {
-  return {
-    async open(name, keyHex) {
-      const opened = await page.evaluate(
-        ([name, keyHex]) =>
-          window.platform.sqlStore.open(name, keyHex).then(
-            (connection) => window.connections.push(connection) - 1,
-            ({ code, message }: AppError) => ({ code, message }),
-          ),
-        [name, keyHex] as const,
-      );
-      if (typeof opened !== 'number') throw new AppError(opened.code, opened.message);
-      return {
-        execute: (sql, parameters) =>
-          page.evaluate(([id, sql, parameters]) => window.connections[id]!.execute(sql, parameters), [
-            opened,
-            sql,
-            parameters,
-          ] as const),
-        close: () => page.evaluate((id) => window.connections[id]!.close(), opened),
-      };
-    },
-    exists: (name) => page.evaluate((name) => window.platform.sqlStore.exists(name), name),
-    rename: (...names) => page.evaluate((names) => window.platform.sqlStore.rename(...names), names),
-    remove: (name) => page.evaluate((name) => window.platform.sqlStore.remove(name), name),
-    list: () => page.evaluate(() => window.platform.sqlStore.list()),
-  };
+export function sqlStoreOf(page: Page): PortableSqlStore {
+  const methods = ['open', 'openWithPassphrase', 'readFile', 'writeFile', 'exists', 'rename', 'remove', 'list'];
+  return remote(page, 0, methods) as PortableSqlStore;
+}
+
+/** Stands for `window.held[id]`. A result that has methods is held in the page too. */
+function remote(page: Page, id: number, methods: string[]): object {
+  async function call(method: string, args: unknown[]): Promise<unknown> {
+    const { value, held, failure } = await page.evaluate(
+      async ([id, method, args]) => {
+        try {
+          const result = await Reflect.get(window.held[id]!, method)(...args);
+          const methods = Object.keys(result ?? {}).filter((key) => typeof result[key] === 'function');
+          if (methods.length === 0) return { value: result };
+          return { value: JSON.parse(JSON.stringify(result)), held: { id: window.held.push(result) - 1, methods } };
+        } catch (error) {
+          const { code, message } = error as AppError;
+          return { failure: { code, message } };
+        }
+      },
+      [id, method, args] as const,
+    );
+    if (failure) throw new AppError(failure.code, failure.message);
+    return held ? { ...value, ...remote(page, held.id, held.methods) } : value;
+  }
+  return Object.fromEntries(methods.map((method) => [method, (...args: unknown[]) => call(method, args)]));
 }

@@ -1,0 +1,30 @@
+/** Groups values so that a batch ends once its `shareOf` adds up to 1. */
+export async function* inBatches<Value>(
+  values: AsyncIterable<Value> | Iterable<Value>,
+  shareOf: (value: Value) => number,
+): AsyncGenerator<Value[]> {
+  let batch: Value[] = [];
+  let filled = 0;
+  for await (const value of values) {
+    batch.push(value);
+    filled += shareOf(value);
+    if (filled < 1) continue;
+    yield batch;
+    batch = [];
+    filled = 0;
+  }
+  if (batch.length > 0) yield batch;
+}
+
+export function groupBy<Row, Field extends keyof Row>(
+  rows: readonly Row[],
+  field: Field,
+): Map<Row[Field], Row[]> {
+  const groups = new Map<Row[Field], Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row[field]);
+    if (group) group.push(row);
+    else groups.set(row[field], [row]);
+  }
+  return groups;
+}

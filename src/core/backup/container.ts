@@ -1,0 +1,132 @@
+// A protected backup: a SQLCipher 4 database whose one table holds the JSON in pieces. SQLCipher does
+// all of the cryptography, so the file is built and opened as a scratch database of the SqlStore.
+import { type Kysely, sql } from 'kysely';
+import { connect, disconnect } from '../db/connect';
+import { AppError, hasCode } from '../errors';
+import { joinBytes } from '../files/bytes';
+import type { FileSink, FileSource } from '../ports';
+import { CIPHER_PAGE_BYTES } from './detect';
+import { cutOff, damaged } from './format/refusals';
+import { normalisePassphrase } from './passphrase';
+import type { BackupDevice } from './ports';
+import { nextScratchName } from './scratch';
+import { type Stage, startStage, type Task } from './task';
+
+const COPY_BYTES = 1024 * 1024;
+
+/** `position` is where the piece starts in the JSON, in bytes. */
+type Container = Kysely<{ backup: { position: number; json: Uint8Array } }>;
+type Write = FileSink['write'];
+
+export interface LockedContainer {
+  /** The JSON inside. Throws `wrong-passphrase`, after which another can be tried. */
+  unlock(passphrase: string): Promise<FileSource>;
+  /** Release the JSON first. */
+  discard(): Promise<void>;
+}
+
+/** Gives `write` a container with the JSON that `fill` writes. Nothing readable reaches the disk. */
+export async function writeContainer(
+  { sqlStore }: BackupDevice,
+  passphrase: string,
+  fill: (write: Write) => Promise<void>,
+  write: Write,
+  task: Task,
+): Promise<void> {
+  const name = nextScratchName();
+  try {
+    const db: Container = connect(await sqlStore.openWithPassphrase(name, normalisePassphrase(passphrase)));
+    let position = 0;
+    try {
+      await sql`CREATE TABLE backup (position INTEGER PRIMARY KEY, json BLOB NOT NULL)`.execute(db);
+      await fill(async (json) => {
+        await db.insertInto('backup').values({ position, json }).execute();
+        position += json.length;
+      });
+    } finally {
+      await disconnect(db);
+    }
+    const file = await sqlStore.readFile(name);
+    await copyFile(file, write, task, 'saving').finally(() => file.release());
+  } finally {
+    await sqlStore.remove(name);
+  }
+}
+
+export async function loadContainer(
+  { sqlStore }: BackupDevice,
+  file: FileSource,
+  task: Task,
+): Promise<LockedContainer> {
+  if (file.sizeBytes === 0 || file.sizeBytes % CIPHER_PAGE_BYTES !== 0) throw cutOff();
+  const name = nextScratchName();
+  await fillSink(await sqlStore.writeFile(name), (write) => copyFile(file, write, task, 'opening'));
+  return {
+    discard: () => sqlStore.remove(name),
+    async unlock(passphrase) {
+      const opening = sqlStore.openWithPassphrase(name, normalisePassphrase(passphrase));
+      const db: Container = connect(await opening.catch(explain));
+      return jsonIn(db, file.name).catch(async (error: unknown) => {
+        await disconnect(db);
+        return explain(error);
+      });
+    },
+  };
+}
+
+/** Completes the file that `fill` writes, or removes it. False when the owner cancelled its dialog. */
+export async function fillSink(sink: FileSink, fill: (write: Write) => Promise<unknown>): Promise<boolean> {
+  try {
+    await fill((bytes) => sink.write(bytes));
+    return await sink.finish();
+  } catch (error) {
+    await Promise.allSettled([sink.abort()]);
+    throw error;
+  }
+}
+
+async function copyFile(file: FileSource, write: Write, task: Task, stage: Stage): Promise<void> {
+  const step = startStage(task, stage, file.sizeBytes);
+  for (let offset = 0; offset < file.sizeBytes;) {
+    const bytes = await file.read(offset, Math.min(COPY_BYTES, file.sizeBytes - offset));
+    if (bytes.length === 0) throw cutOff();
+    await write(bytes);
+    await step((offset += bytes.length));
+  }
+}
+
+async function jsonIn(db: Container, name: string): Promise<FileSource> {
+  const pieces = db.selectFrom('backup');
+  const last = await pieces
+    .select(sql<number>`position + length(json)`.as('end'))
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow();
+  return {
+    name,
+    mimeType: 'application/json',
+    sizeBytes: last.end,
+    async read(offset, length) {
+      const rows = await pieces
+        .select(['position', 'json'])
+        .where('position', '>=', sql<number>`(SELECT max(position) FROM backup WHERE position <= ${offset})`)
+        .where('position', '<', offset + length)
+        .orderBy('position')
+        .execute()
+        .catch(explain);
+      return joinBytes(
+        rows.map(({ position, json }) =>
+          json.subarray(Math.max(0, offset - position), offset + length - position),
+        ),
+      );
+    },
+    release: () => disconnect(db),
+  };
+}
+
+function explain(cause: unknown): never {
+  if (hasCode(cause, 'wrong-key'))
+    throw new AppError('wrong-passphrase', 'This passphrase does not open the backup.');
+  // SQLCipher authenticates each page, and says of a changed one what it says of a missing one.
+  throw cause instanceof AppError ? cause : damaged('part of it is missing or has changed', cause);
+}

@@ -1,0 +1,128 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import type { FileSource } from '../../ports';
+import { cutOff, damaged } from './refusals';
+
+const READ_BYTES = 256 * 1024;
+const MAX_RECORD_LENGTH = 64 * 1024 * 1024;
+const MAX_DEPTH = 16;
+const BACKSLASH = 92;
+
+export interface JsonPiece {
+  field: string;
+  /** The field's value or, when that is a list, one of its elements. */
+  json: string;
+  /** From 1 in a list, and otherwise 0. */
+  position: number;
+  bytesRead: number;
+}
+
+/**
+ * Cuts a JSON object of any size and layout into pieces for `parsePiece`. It finds only where each
+ * ends, skipping strings with `indexOf`: a parser written in JavaScript is many times slower on a phone.
+ */
+export async function* splitJson(source: FileSource): AsyncGenerator<JsonPiece> {
+  const decoder = new TextDecoder(getBOMEncoding(await source.read(0, 3)) ?? 'utf-8');
+  const visible = /[^ \t\r\n]/g;
+  const structure = /["[\]{}]/g;
+  const afterScalar = /[,\]}]/g;
+  let text = '';
+  let at = 0;
+  let bytesRead = 0;
+
+  /** Drops the text before `at`. */
+  async function readMore(): Promise<void> {
+    if (text.length - at > MAX_RECORD_LENGTH) throw damaged('one of its records is larger than 64 MB');
+    const bytes = await source.read(bytesRead, Math.max(READ_BYTES, text.length - at));
+    if (bytes.length === 0) throw cutOff();
+    bytesRead += bytes.length;
+    text = text.slice(at) + decoder.decode(bytes, { stream: true });
+    at = 0;
+  }
+
+  function find(pattern: RegExp, from: number): number {
+    pattern.lastIndex = from;
+    return pattern.test(text) ? pattern.lastIndex - 1 : -1;
+  }
+
+  function endOfString(start: number): number {
+    for (let quote = text.indexOf('"', start + 1); quote >= 0; quote = text.indexOf('"', quote + 1)) {
+      let before = quote - 1;
+      while (text.charCodeAt(before) === BACKSLASH) before--;
+      if ((quote - before) % 2 === 1) return quote + 1;
+    }
+    return -1;
+  }
+
+  /** -1 when the text ends first. */
+  function endOfValue(): number {
+    if (find(structure, at) !== at) return find(afterScalar, at);
+    let depth = 0;
+    let end = at;
+    do {
+      const next = find(structure, end);
+      if (next < 0) return -1;
+      const mark = text[next];
+      if (mark !== '"') depth += mark === '{' || mark === '[' ? 1 : -1;
+      if (depth > MAX_DEPTH) throw notJson();
+      end = mark === '"' ? endOfString(next) : next + 1;
+    } while (depth > 0 && end >= 0);
+    return end;
+  }
+
+  async function peek(): Promise<string> {
+    while ((at = find(visible, at)) < 0) {
+      at = text.length;
+      await readMore();
+    }
+    return text.charAt(at);
+  }
+
+  async function takeMark(allowed: string): Promise<string> {
+    if (!allowed.includes(await peek())) throw notJson();
+    return text.charAt(at++);
+  }
+
+  async function takeValue(): Promise<string> {
+    await peek();
+    let end;
+    while ((end = endOfValue()) < 0) await readMore();
+    return text.slice(at, (at = end));
+  }
+
+  await takeMark('{');
+  do {
+    const field = parsePiece(await takeValue());
+    if (typeof field !== 'string') throw notJson();
+    await takeMark(':');
+    if ((await peek()) !== '[') {
+      yield { field, json: await takeValue(), position: 0, bytesRead };
+      continue;
+    }
+    at++;
+    let position = 0;
+    if ((await peek()) === ']') at++;
+    else {
+      do yield { field, json: await takeValue(), position: ++position, bytesRead };
+      while ((await takeMark(',]')) === ',');
+    }
+  } while ((await takeMark(',}')) === ',');
+
+  for (; find(visible, at) < 0; await readMore()) {
+    if (bytesRead >= source.sizeBytes) return;
+    at = text.length;
+  }
+  throw damaged('more text follows its end');
+}
+
+export function parsePiece(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    // The parser's own message quotes the text.
+    throw notJson();
+  }
+}
+
+function notJson(): Error {
+  return damaged('it is not valid JSON');
+}

@@ -1,0 +1,150 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { testOwner } from '../../../../tests/support/backups';
+import { addLongText, fillLibrary } from '../../../../tests/support/fill-library';
+import { addItem } from '../../../../tests/support/library';
+import { createCollection } from '../../collections/collections';
+import { writeBody } from '../../items/body';
+import { archiveItems, moveItems, retitleItem, setRead } from '../../items/change-items';
+import { deleteItems, purgeItems } from '../../items/delete-items';
+import { bodyOfText } from '../../items/plain-text';
+import { readPreferences, writePreferences } from '../../preferences/preferences';
+import { deleteTag, findOrCreateTag } from '../../tags/tags';
+
+async function backedUpOwner() {
+  const owner = await testOwner();
+  const ids = await fillLibrary(owner.library);
+  return { ...owner, ...ids, path: await owner.backUp(), before: await owner.dump() };
+}
+
+test('restoring into the same library changes nothing, and stores no file again', async () => {
+  const { library, restore, dump, path, before } = await backedUpOwner();
+  const nextPath = async () => Number((await library.files.put(new Uint8Array())).path);
+  const lastPath = await nextPath();
+  expect(await restore(path)).toEqual({ added: 0, updated: 0, unchanged: 11 });
+  expect(await dump()).toEqual(before);
+  expect(await nextPath()).toBe(lastPath + 1);
+});
+
+test('deleted items come back, also one whose Undo is still running', async () => {
+  const { library, restore, dump, path, before, articleId, noteId } = await backedUpOwner();
+  await deleteItems(library, [articleId, noteId]);
+  await purgeItems(library, [articleId]);
+  expect(await restore(path)).toEqual({ added: 1, updated: 1, unchanged: 9 });
+  await purgeItems(library, [noteId]);
+  expect(await dump()).toEqual(before);
+});
+
+test('the newer copy of an item wins, whether it is in the library or in the backup', async () => {
+  const { library, backUp, restore, dump, path: older, articleId } = await backedUpOwner();
+  const other = await testOwner();
+  await other.restore(older);
+
+  await retitleItem(library, articleId, 'My basil');
+  await archiveItems(library, [articleId]);
+  await moveItems(library, [articleId], null);
+  await setRead(library, [articleId], false);
+  await library.write(async (tx, changed) => {
+    await writeBody(tx, changed, articleId, bodyOfText('Now it says that six hours will do.'));
+    await tx.updateTable('notes').set({ body: 'Edited', updatedAt: library.clock.now() }).execute();
+  });
+  const edited = await dump();
+
+  await restore(older);
+  expect(await dump()).toEqual(edited);
+  expect(await other.restore(await backUp())).toEqual({ added: 0, updated: 2, unchanged: 9 });
+  expect(await other.dump()).toEqual(edited);
+});
+
+test('a link, tag and collection that were made again by hand join those of the backup', async () => {
+  const { path, url } = await backedUpOwner();
+  const { library, restore, dump } = await testOwner();
+  await createCollection(library, 'garden');
+  const tagIds = [await findOrCreateTag(library, 'épices'), await findOrCreateTag(library, 'mine')];
+  const itemId = await addItem(library, { type: 'link', url, title: url, titleSource: 'placeholder', fetchState: 'pending', tagIds });
+  await library.write((tx) => tx.insertInto('addresses').values({ itemId, key: url }).execute());
+
+  expect(await restore(path)).toEqual({ added: 10, updated: 1, unchanged: 0 });
+  const merged = await dump();
+  const herbs = merged.collections.find(({ name }) => name === 'Herbs');
+  expect(merged.items.filter((item) => item.url === url)).toMatchObject([
+    { type: 'article', title: 'Growing Basil Indoors', fetchState: 'done', favorite: 1, progress: 0.4, collectionId: herbs?.uuid },
+  ]);
+  expect(merged.collections.filter((row) => row !== herbs)).toMatchObject([{ name: 'garden', uuid: herbs?.parentId }]);
+  expect(merged.tags.map(({ name, color }) => `${name} ${color}`).sort()).toEqual(['indoors null', 'mine null', 'épices green']);
+  expect([merged.itemTags.length, merged.highlights.length, merged.pictures.length]).toEqual([3, 2, 1]);
+
+  expect(await restore(path)).toEqual({ added: 0, updated: 0, unchanged: 11 });
+  expect(await dump()).toEqual(merged);
+});
+
+test('a highlight from the backup finds its place in a text that was fetched again', async () => {
+  const { library, restore, dump, path, articleId } = await backedUpOwner();
+  await library.write(async (tx, changed) => {
+    await tx.deleteFrom('highlights').execute();
+    await writeBody(tx, changed, articleId, bodyOfText('It wants six hours of "sun"'));
+  });
+  await restore(path);
+  expect((await dump()).highlights.find(({ color }) => color === 'green')).toMatchObject({ startOffset: 9, endOffset: 18 });
+});
+
+test('the owner’s deleted tag comes back on its items, but a rejected suggestion does not', async () => {
+  const { library, restore, dump, path, tagId, aiTagId } = await backedUpOwner();
+  for (const id of [tagId, aiTagId]) await deleteTag(library, id);
+  await restore(path);
+  expect((await dump()).itemTags).toMatchObject([{ source: 'user' }]);
+});
+
+test('a backup without files restores the rest and fetches nothing, and a full one then fills them in', async () => {
+  const { backUp, path, before } = await backedUpOwner();
+  const { restore, dump } = await testOwner();
+  const light = await backUp({ includesFiles: false });
+  await restore(light);
+  const { items, pictures, bodies } = await dump();
+  expect(items.filter((item) => item.filePath || item.thumbnailPath || item.fetchState === 'pending')).toEqual([]);
+  expect([items.length, pictures, bodies]).toEqual([11, [], before.bodies]);
+
+  await restore(path);
+  await restore(light);
+  expect(await dump()).toEqual(before);
+});
+
+test('this device keeps the preferences that were set on it, and never takes a lock', async () => {
+  const from = await backedUpOwner();
+  await writePreferences(from.library, { appLock: true });
+  const { library, restore } = await testOwner();
+  await writePreferences(library, { theme: 'black' });
+  await restore(await from.backUp());
+  expect(await readPreferences(library)).toMatchObject({ theme: 'black', fontSize: 21, appLock: false });
+});
+
+test('HTML is rebuilt from the allow-list, and no backup opens the private network', async () => {
+  const { path } = await backedUpOwner();
+  const { checksums, ...backup } = JSON.parse(readFileSync(path, 'utf8'));
+  const contentHtml = '<script>steal()</script><p onclick="steal()">Basil wants <a href="javascript:steal()">six hours</a></p>';
+  Object.assign(backup.items[0], { contentHtml, allowPrivate: 1 });
+  writeFileSync(path, JSON.stringify(backup));
+
+  const { library, restore, dump } = await testOwner();
+  await restore(path);
+  const { bodies, highlights } = await dump();
+  expect(bodies).toContainEqual({ itemId: backup.items[0].id, html: '<p>Basil wants six hours</p>\n', text: 'Basil wants six hours\n' });
+  expect(highlights.find(({ color }) => color === 'green')).toMatchObject({ startOffset: 12 });
+  expect(await library.db.selectFrom('items').select('id').where('allowPrivate', '=', 1).execute()).toEqual([]);
+});
+
+test('a cancelled restore leaves whole items, and running it again adds the rest', async () => {
+  const from = await testOwner();
+  for (let count = 0; count < 3; count++) await addLongText(from.library);
+  await fillLibrary(from.library, { videoBytes: 1_000_000 });
+  const path = await from.backUp();
+
+  const { library, restore, dump } = await testOwner();
+  const emptyBytes = await library.files.usedBytes();
+  const stopper = new AbortController();
+  library.subscribe((topics) => topics.has('items') && stopper.abort());
+  await expect(restore(path, { signal: stopper.signal })).rejects.toMatchObject({ code: 'cancelled' });
+  expect(await library.files.usedBytes()).toBe(emptyBytes);
+  expect(await restore(path)).toEqual({ added: 13, updated: 0, unchanged: 1 });
+  expect(await dump()).toEqual(await from.dump());
+});

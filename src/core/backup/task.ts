@@ -1,0 +1,32 @@
+import { createPacer } from '../pace';
+
+export type Stage =
+  'writing' | 'saving' | 'opening' | 'checking' | 'comparing' | 'restoring-files' | 'restoring-items';
+
+export interface Progress {
+  stage: Stage;
+  /** How much of this stage is done, from 0 to 1. */
+  share: number;
+}
+
+/** What every long step of a backup or a restore takes. */
+export interface Task {
+  signal?: AbortSignal;
+  onProgress?: (progress: Progress) => void;
+}
+
+/** Await the returned function between steps: it reports each further per cent, and paces the work. */
+export function startStage(
+  { signal, onProgress }: Task,
+  stage: Stage,
+  total: number,
+): (done: number) => Promise<void> {
+  const pace = createPacer(signal);
+  let shownPercent = 0;
+  onProgress?.({ stage, share: 0 });
+  return (done) => {
+    const percent = Math.min(100, Math.floor((done / total) * 100));
+    if (percent > shownPercent) onProgress?.({ stage, share: (shownPercent = percent) / 100 });
+    return pace();
+  };
+}

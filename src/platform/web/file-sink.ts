@@ -1,0 +1,30 @@
+import type { FileSink } from '../../core/ports';
+import { explainWriteFailure } from '../write-failure';
+
+/** Makes a new file, which stays empty until it is finished. */
+export async function openFileSink(folder: FileSystemDirectoryHandle, name: string): Promise<FileSink> {
+  const stream = await explainWriteFailure(async () => {
+    const handle = await folder.getFileHandle(name, { create: true });
+    if ((await handle.getFile()).size > 0) throw new Error('A file of this name exists.');
+    return handle.createWritable();
+  });
+  return {
+    write: (bytes) => explainWriteFailure(() => stream.write(bytes as Uint8Array<ArrayBuffer>)),
+    finish: () => explainWriteFailure(() => stream.close()).then(() => true),
+    async abort() {
+      // A stream that has failed rejects this too, and has already let go of the file.
+      await stream.abort().catch(() => undefined);
+      await removeEntry(folder, name);
+    },
+  };
+}
+
+export async function removeEntry(folder: FileSystemDirectoryHandle, name: string): Promise<void> {
+  try {
+    await folder.removeEntry(name);
+  } catch (error) {
+    // Already gone, or still being written, in which case its writer removes it.
+    const expected = ['NotFoundError', 'NoModificationAllowedError'];
+    if (!(error instanceof DOMException && expected.includes(error.name))) throw error;
+  }
+}
