@@ -1,5 +1,6 @@
 import { deleteDB, type IDBPDatabase, openDB } from 'idb';
 import type * as Phone from './backup-folders';
+import { nullOn } from './web/dom-errors';
 import { openFileSink, removeEntry } from './web/file-sink';
 import { fileSourceOf } from './web/file-source';
 
@@ -46,11 +47,4 @@ async function withHandles<Result>(work: (handles: Handles) => Promise<Result>):
     upgrade: (created) => created.createObjectStore('handles'),
   });
   return work(handles).finally(() => handles.close());
-}
-
-function nullOn(name: string): (error: unknown) => null {
-  return (error) => {
-    if (error instanceof DOMException && error.name === name) return null;
-    throw error;
-  };
 }

@@ -2,6 +2,7 @@ import type { PortableSqlStore } from '../core/backup/ports';
 import type { SqlConnection, SqlResult, SqlRow } from '../core/ports';
 import { type Keying, withPassphrase, withRawKey } from './sql-keying';
 import { FILE_SUFFIXES, databaseFolder, onceReleased } from './web/database-files';
+import { nullOn } from './web/dom-errors';
 import { openFileSink } from './web/file-sink';
 import { fileSourceOf } from './web/file-source';
 import { startSqlWorker } from './web/sql-client';
@@ -35,7 +36,8 @@ export const sqlStore: PortableSqlStore = {
 
   async remove(name) {
     const folder = await databaseFolder();
-    for (const suffix of await suffixesOf(name)) await onceReleased(() => folder.removeEntry(name + suffix));
+    for (const suffix of await suffixesOf(name))
+      await onceReleased(() => folder.removeEntry(name + suffix).catch(nullOn('NotFoundError')));
   },
 
   list: async () =>

@@ -19,11 +19,16 @@ export async function testOwner(overrides: Partial<Device> = {}) {
     device,
     folder,
     dump: () => dumpLibrary(library),
-    restore: (path: string, options?: Parameters<typeof restoreFile>[3]) => restoreFile(library, device, path, options),
+    restore: (path: string, options?: Parameters<typeof restoreFile>[3]) =>
+      restoreFile(library, device, path, options),
     /** Gives the backup's path. */
     async backUp(options: Partial<BackupOptions> = {}) {
       const path = join(folder, randomUUID());
-      await exportBackup(library, device, await createFileSink(path), { includesFiles: true, passphrase: null, ...options });
+      await exportBackup(library, device, await createFileSink(path), {
+        includesFiles: true,
+        passphrase: null,
+        ...options,
+      });
       return path;
     },
   };

@@ -7,13 +7,28 @@ type Row = Record<string, unknown>;
 export type Dump = Record<(typeof OWNERS_TABLES)[number] | 'preferences', Row[]>;
 
 export const OWNERS_TABLES = [
-  'items', 'bodies', 'addresses', 'pictures', 'collections', 'tags', 'itemTags', 'dismissedTags', 'aiSettings',
-  'highlights', 'notes', 'readingEvents',
+  'items',
+  'bodies',
+  'addresses',
+  'pictures',
+  'collections',
+  'tags',
+  'itemTags',
+  'dismissedTags',
+  'aiSettings',
+  'highlights',
+  'notes',
+  'readingEvents',
 ] as const;
 
 /** These are about one device's row ids and fetch queue. */
 const LOCAL_COLUMNS = ['id', 'fetchTries', 'fetchAfter', 'fetchUrgent', 'allowPrivate'];
-const REFERENCES: Record<string, string> = { itemId: 'items', tagId: 'tags', collectionId: 'collections', parentId: 'collections' };
+const REFERENCES: Record<string, string> = {
+  itemId: 'items',
+  tagId: 'tags',
+  collectionId: 'collections',
+  parentId: 'collections',
+};
 
 /**
  * Every column of what the owner saved, with uuids for row ids and hashes for files. It shares no code
@@ -21,8 +36,11 @@ const REFERENCES: Record<string, string> = { itemId: 'items', tagId: 'tags', col
  */
 export async function dumpLibrary(library: Library): Promise<Dump> {
   const tables: Record<string, Row[]> = {};
-  for (const table of OWNERS_TABLES) tables[table] = (await sql<Row>`SELECT * FROM ${sql.table(table)}`.execute(library.db)).rows;
-  const uuids = new Map(Object.entries(tables).flatMap(([table, rows]) => rows.map((row) => [`${table} ${row.id}`, row.uuid])));
+  for (const table of OWNERS_TABLES)
+    tables[table] = (await sql<Row>`SELECT * FROM ${sql.table(table)}`.execute(library.db)).rows;
+  const uuids = new Map(
+    Object.entries(tables).flatMap(([table, rows]) => rows.map((row) => [`${table} ${row.id}`, row.uuid])),
+  );
 
   for (const row of Object.values(tables).flat()) {
     for (const [column, value] of Object.entries(row)) {

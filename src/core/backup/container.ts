@@ -128,5 +128,7 @@ function explain(cause: unknown): never {
   if (hasCode(cause, 'wrong-key'))
     throw new AppError('wrong-passphrase', 'This passphrase does not open the backup.');
   // SQLCipher authenticates each page, and says of a changed one what it says of a missing one.
-  throw cause instanceof AppError ? cause : damaged('part of it is missing or has changed', cause);
+  throw cause instanceof AppError && cause.code !== 'damaged'
+    ? cause
+    : damaged('part of it is missing or has changed', cause);
 }

@@ -13,11 +13,18 @@ async function setUp(passphrase: string | null = null) {
   await fillLibrary(from.library);
   await addItem(to.library, { text: 'Mine' });
   const path = await from.backUp({ passphrase });
-  const state = async () => [await to.dump(), await to.library.files.usedBytes(), await to.device.sqlStore.list()];
+  const state = async () => [
+    await to.dump(),
+    await to.library.files.usedBytes(),
+    await to.device.sqlStore.list(),
+  ];
   const before = await state();
   async function refusalOf(content: string | Uint8Array, tried = passphrase) {
     writeFileSync(path, content);
-    const outcome = await to.restore(path, { passphrase: tried }).then(() => 'restored', ({ code, message }: AppError) => `${code}: ${message}`);
+    const outcome = await to.restore(path, { passphrase: tried }).then(
+      () => 'restored',
+      ({ code, message }: AppError) => `${code}: ${message}`,
+    );
     expect(await state()).toEqual(before);
     return outcome;
   }
@@ -27,7 +34,7 @@ async function setUp(passphrase: string | null = null) {
 test('a backup that is cut off anywhere is refused', async () => {
   const { good, refusalOf } = await setUp();
   const lineEnds = [...good.keys()].filter((at) => good[at] === 10).slice(0, -1);
-  for (const length of [...lineEnds, ...fc.sample(fc.nat(good.length - 2), { seed: 1, numRuns: 40 })])
+  for (const length of [...lineEnds, ...(await fc.sample(fc.nat(good.length - 2), { seed: 1, numRuns: 40 }))])
     expect(await refusalOf(good.subarray(0, length))).toMatch(/^backup-cut-off/);
 });
 
@@ -35,7 +42,9 @@ test('a backup with any one bit changed is refused', async () => {
   const { good, refusalOf } = await setUp();
   await fc.assert(
     fc.asyncProperty(fc.noBias(fc.nat(good.length - 1)), fc.nat(7), async (at, bit) => {
-      expect(await refusalOf(good.with(at, good[at]! ^ (1 << bit)))).toMatch(/^backup-(damaged|cut-off|newer)/);
+      expect(await refusalOf(good.with(at, good[at]! ^ (1 << bit)))).toMatch(
+        /^backup-(damaged|cut-off|newer)/,
+      );
     }),
     { seed: 2, numRuns: 200 },
   );
@@ -43,12 +52,16 @@ test('a backup with any one bit changed is refused', async () => {
 
 test('a newer backup is refused as such, wherever it says its version', async () => {
   const { refusalOf } = await setUp();
-  expect(await refusalOf('{"$format":"read-later-backup","counts":"new","items":[7],"version":2}')).toMatch(/^backup-newer.*Update the app/);
+  expect(await refusalOf('{"$format":"read-later-backup","counts":"new","items":[7],"version":2}')).toMatch(
+    /^backup-newer.*Update the app/,
+  );
 });
 
 test('a backup that lost a line is refused', async () => {
   const { good, refusalOf } = await setUp();
-  expect(await refusalOf(good.toString().replace(/^.*More in winter.*\n/m, ''))).toMatch(/“highlights” has changed/);
+  expect(await refusalOf(good.toString().replace(/^.*More in winter.*\n/m, ''))).toMatch(
+    /“highlights” has changed/,
+  );
 });
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- these edits break the types on purpose
@@ -89,7 +102,9 @@ test('a passphrase fits however a keyboard composes it', async () => {
   const [from, to] = [await testOwner(), await testOwner()];
   await addItem(from.library);
   const path = await from.backUp({ passphrase: PASSPHRASE });
-  expect(await to.restore(path, { passphrase: `${PASSPHRASE.normalize('NFD')} ` })).toMatchObject({ added: 1 });
+  expect(await to.restore(path, { passphrase: `${PASSPHRASE.normalize('NFD')} ` })).toMatchObject({
+    added: 1,
+  });
 });
 
 test('a new passphrase must be long, and must not look like a raw key', () => {
@@ -98,12 +113,19 @@ test('a new passphrase must be long, and must not look like a raw key', () => {
   expect(faultOfPassphrase(`x'${'ab'.repeat(32)}'`)).toMatch(/can’t start/);
 });
 
-test.each([null, PASSPHRASE])('a cancelled backup leaves no file, with the passphrase %s', async (passphrase) => {
-  const { library, folder, backUp } = await testOwner();
-  await fillLibrary(library);
-  const before = readdirSync(folder);
-  const stopper = new AbortController();
-  const backingUp = backUp({ passphrase, signal: stopper.signal, onProgress: ({ share }) => share > 0.3 && stopper.abort() });
-  await expect(backingUp).rejects.toMatchObject({ code: 'cancelled' });
-  expect(readdirSync(folder)).toEqual(before);
-});
+test.each([null, PASSPHRASE])(
+  'a cancelled backup leaves no file, with the passphrase %s',
+  async (passphrase) => {
+    const { library, folder, backUp } = await testOwner();
+    await fillLibrary(library);
+    const before = readdirSync(folder);
+    const stopper = new AbortController();
+    const backingUp = backUp({
+      passphrase,
+      signal: stopper.signal,
+      onProgress: ({ share }) => share > 0.3 && stopper.abort(),
+    });
+    await expect(backingUp).rejects.toMatchObject({ code: 'cancelled' });
+    expect(readdirSync(folder)).toEqual(before);
+  },
+);

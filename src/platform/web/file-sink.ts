@@ -1,5 +1,6 @@
 import type { FileSink } from '../../core/ports';
 import { explainWriteFailure } from '../write-failure';
+import { nullOn } from './dom-errors';
 
 /** Makes a new file, which stays empty until it is finished. */
 export async function openFileSink(folder: FileSystemDirectoryHandle, name: string): Promise<FileSink> {
@@ -20,11 +21,6 @@ export async function openFileSink(folder: FileSystemDirectoryHandle, name: stri
 }
 
 export async function removeEntry(folder: FileSystemDirectoryHandle, name: string): Promise<void> {
-  try {
-    await folder.removeEntry(name);
-  } catch (error) {
-    // Already gone, or still being written, in which case its writer removes it.
-    const expected = ['NotFoundError', 'NoModificationAllowedError'];
-    if (!(error instanceof DOMException && expected.includes(error.name))) throw error;
-  }
+  // Already gone, or still being written, in which case its writer removes it.
+  await folder.removeEntry(name).catch(nullOn('NotFoundError', 'NoModificationAllowedError'));
 }

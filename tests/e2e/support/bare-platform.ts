@@ -27,7 +27,16 @@ export async function openBarePlatform(page: Page): Promise<void> {
 
 /** The page's SqlStore, driven from the test. */
 export function sqlStoreOf(page: Page): PortableSqlStore {
-  const methods = ['open', 'openWithPassphrase', 'readFile', 'writeFile', 'exists', 'rename', 'remove', 'list'];
+  const methods = [
+    'open',
+    'openWithPassphrase',
+    'readFile',
+    'writeFile',
+    'exists',
+    'rename',
+    'remove',
+    'list',
+  ];
   return remote(page, 0, methods) as PortableSqlStore;
 }
 
@@ -40,7 +49,10 @@ function remote(page: Page, id: number, methods: string[]): object {
           const result = await Reflect.get(window.held[id]!, method)(...args);
           const methods = Object.keys(result ?? {}).filter((key) => typeof result[key] === 'function');
           if (methods.length === 0) return { value: result };
-          return { value: JSON.parse(JSON.stringify(result)), held: { id: window.held.push(result) - 1, methods } };
+          return {
+            value: JSON.parse(JSON.stringify(result)),
+            held: { id: window.held.push(result) - 1, methods },
+          };
         } catch (error) {
           const { code, message } = error as AppError;
           return { failure: { code, message } };

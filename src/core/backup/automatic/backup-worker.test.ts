@@ -30,7 +30,12 @@ async function setUp() {
     },
     remove: async (name) => rmSync(join(path, name), { force: true }),
   };
-  const folders: BackupFolders = { supported: true, pick: async () => null, open: async () => (faults.closed ? null : folder), forget: async () => {} };
+  const folders: BackupFolders = {
+    supported: true,
+    pick: async () => null,
+    open: async () => (faults.closed ? null : folder),
+    forget: async () => {},
+  };
   const itemId = await addItem(owner.library, { title: 'Worth keeping' });
   await turnOnAutomaticBackups(owner.library, { token: path, name: 'Backups' }, PASSPHRASE);
   writeFileSync(join(owner.folder, 'scratch-1-1.db'), 'left by an earlier launch');
@@ -39,7 +44,16 @@ async function setUp() {
     worker.stop();
     await worker.cancel();
   });
-  return { ...owner, clock, worker, faults, path, itemId, names: () => readdirSync(path).sort(), status: () => readBackupStatus(owner.library) };
+  return {
+    ...owner,
+    clock,
+    worker,
+    faults,
+    path,
+    itemId,
+    names: () => readdirSync(path).sort(),
+    status: () => readBackupStatus(owner.library),
+  };
 }
 
 test('a backup that is due is made shortly after launch, and it restores', async () => {
@@ -62,7 +76,11 @@ test('one is due after the chosen time, but not while the library is empty or ba
   const isDueAfter = (ms: number) => (clock.advance(ms), isBackupDue(library));
   expect([await isDueAfter(12 * HOUR), await isDueAfter(11 * HOUR)]).toEqual([false, true]);
   await changeSchedule(library, { everyDays: 7 });
-  expect([await isDueAfter(5 * DAY), await isDueAfter(DAY), await isDueAfter(-400 * DAY)]).toEqual([false, true, true]);
+  expect([await isDueAfter(5 * DAY), await isDueAfter(DAY), await isDueAfter(-400 * DAY)]).toEqual([
+    false,
+    true,
+    true,
+  ]);
 
   await deleteItems(library, [itemId]);
   expect(await isBackupDue(library)).toBe(false);
@@ -82,7 +100,10 @@ test('the newest three are kept, none goes before a new one has been read back, 
   faults.flipsABit = true;
   await backUp();
   expect(names()).toEqual(before);
-  expect(await status()).toMatchObject({ lastBackupAt, automatic: { failure: expect.stringContaining('did not keep') } });
+  expect(await status()).toMatchObject({
+    lastBackupAt,
+    automatic: { failure: expect.stringContaining('did not keep') },
+  });
 
   faults.flipsABit = false;
   await backUp();
@@ -93,7 +114,9 @@ test('the newest three are kept, none goes before a new one has been read back, 
 test('the file of a backup that ended with the app is removed by the next', async () => {
   const { library, worker, path, names } = await setUp();
   writeFileSync(join(path, 'half'), 'half');
-  await library.write((tx) => tx.insertInto('automaticBackups').values({ fileId: 'half', madeAt: 0 }).execute());
+  await library.write((tx) =>
+    tx.insertInto('automaticBackups').values({ fileId: 'half', madeAt: 0 }).execute(),
+  );
   await worker.backUpNow();
   expect(names()).toEqual([expect.stringMatching(/^read-later-2027-01-0\d-\d{6}\.sqlcipher$/)]);
 });

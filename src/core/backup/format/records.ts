@@ -34,8 +34,8 @@ export const Header = z.object({
 });
 export type Header = z.output<typeof Header>;
 
-/** The lock belongs to a device: another may have no way to open it. */
-export const Prefs = Preferences.omit({ appLock: true });
+/** These belong to a device: another has other voices, and may have no way to open a lock. */
+export const Prefs = Preferences.omit({ appLock: true, ttsVoices: true });
 
 export const Checksums = z.record(text, text).optional();
 

@@ -61,17 +61,37 @@ test('a link, tag and collection that were made again by hand join those of the 
   const { library, restore, dump } = await testOwner();
   await createCollection(library, 'garden');
   const tagIds = [await findOrCreateTag(library, 'épices'), await findOrCreateTag(library, 'mine')];
-  const itemId = await addItem(library, { type: 'link', url, title: url, titleSource: 'placeholder', fetchState: 'pending', tagIds });
+  const itemId = await addItem(library, {
+    type: 'link',
+    url,
+    title: url,
+    titleSource: 'placeholder',
+    fetchState: 'pending',
+    tagIds,
+  });
   await library.write((tx) => tx.insertInto('addresses').values({ itemId, key: url }).execute());
 
   expect(await restore(path)).toEqual({ added: 10, updated: 1, unchanged: 0 });
   const merged = await dump();
   const herbs = merged.collections.find(({ name }) => name === 'Herbs');
   expect(merged.items.filter((item) => item.url === url)).toMatchObject([
-    { type: 'article', title: 'Growing Basil Indoors', fetchState: 'done', favorite: 1, progress: 0.4, collectionId: herbs?.uuid },
+    {
+      type: 'article',
+      title: 'Growing Basil Indoors',
+      fetchState: 'done',
+      favorite: 1,
+      progress: 0.4,
+      collectionId: herbs?.uuid,
+    },
   ]);
-  expect(merged.collections.filter((row) => row !== herbs)).toMatchObject([{ name: 'garden', uuid: herbs?.parentId }]);
-  expect(merged.tags.map(({ name, color }) => `${name} ${color}`).sort()).toEqual(['indoors null', 'mine null', 'épices green']);
+  expect(merged.collections.filter((row) => row !== herbs)).toMatchObject([
+    { name: 'garden', uuid: herbs?.parentId },
+  ]);
+  expect(merged.tags.map(({ name, color }) => `${name} ${color}`).sort()).toEqual([
+    'indoors null',
+    'mine null',
+    'épices green',
+  ]);
   expect([merged.itemTags.length, merged.highlights.length, merged.pictures.length]).toEqual([3, 2, 1]);
 
   expect(await restore(path)).toEqual({ added: 0, updated: 0, unchanged: 11 });
@@ -85,7 +105,10 @@ test('a highlight from the backup finds its place in a text that was fetched aga
     await writeBody(tx, changed, articleId, bodyOfText('It wants six hours of "sun"'));
   });
   await restore(path);
-  expect((await dump()).highlights.find(({ color }) => color === 'green')).toMatchObject({ startOffset: 9, endOffset: 18 });
+  expect((await dump()).highlights.find(({ color }) => color === 'green')).toMatchObject({
+    startOffset: 9,
+    endOffset: 18,
+  });
 });
 
 test('the owner’s deleted tag comes back on its items, but a rejected suggestion does not', async () => {
@@ -101,7 +124,9 @@ test('a backup without files restores the rest and fetches nothing, and a full o
   const light = await backUp({ includesFiles: false });
   await restore(light);
   const { items, pictures, bodies } = await dump();
-  expect(items.filter((item) => item.filePath || item.thumbnailPath || item.fetchState === 'pending')).toEqual([]);
+  expect(
+    items.filter((item) => item.filePath || item.thumbnailPath || item.fetchState === 'pending'),
+  ).toEqual([]);
   expect([items.length, pictures, bodies]).toEqual([11, [], before.bodies]);
 
   await restore(path);
@@ -121,16 +146,23 @@ test('this device keeps the preferences that were set on it, and never takes a l
 test('HTML is rebuilt from the allow-list, and no backup opens the private network', async () => {
   const { path } = await backedUpOwner();
   const { checksums, ...backup } = JSON.parse(readFileSync(path, 'utf8'));
-  const contentHtml = '<script>steal()</script><p onclick="steal()">Basil wants <a href="javascript:steal()">six hours</a></p>';
+  const contentHtml =
+    '<script>steal()</script><p onclick="steal()">Basil wants <a href="javascript:steal()">six hours</a> of "sun" a day</p>';
   Object.assign(backup.items[0], { contentHtml, allowPrivate: 1 });
   writeFileSync(path, JSON.stringify(backup));
 
   const { library, restore, dump } = await testOwner();
   await restore(path);
   const { bodies, highlights } = await dump();
-  expect(bodies).toContainEqual({ itemId: backup.items[0].id, html: '<p>Basil wants six hours</p>\n', text: 'Basil wants six hours\n' });
+  expect(bodies).toContainEqual({
+    itemId: backup.items[0].id,
+    html: '<p>Basil wants six hours of "sun" a day</p>\n',
+    text: 'Basil wants six hours of "sun" a day\n',
+  });
   expect(highlights.find(({ color }) => color === 'green')).toMatchObject({ startOffset: 12 });
-  expect(await library.db.selectFrom('items').select('id').where('allowPrivate', '=', 1).execute()).toEqual([]);
+  expect(await library.db.selectFrom('items').select('id').where('allowPrivate', '=', 1).execute()).toEqual(
+    [],
+  );
 });
 
 test('a cancelled restore leaves whole items, and running it again adds the rest', async () => {
