@@ -1,0 +1,32 @@
+// The phone tests. Each runs twice: as iOS and as Android.
+const presets = [require('jest-expo/ios/jest-preset'), require('jest-expo/android/jest-preset')];
+
+const SCRIPTS = '\\.[jt]sx?$';
+// Like Metro, Babel takes every package. These are large and need none of it.
+const PLAIN_COMMONJS = [
+  '@babel',
+  '@jest',
+  '@testing-library',
+  'better-sqlite3-multiple-ciphers',
+  'lodash',
+  'react',
+  'react-reconciler',
+];
+// A project may not set the first three. To load the last, Jest would pass its own packages through Babel.
+const UNUSED_OPTIONS = ['maxWorkers', 'passWithNoTests', 'watchPlugins', 'snapshotResolver'];
+
+module.exports = {
+  testTimeout: 180_000,
+  maxWorkers: 2,
+  projects: presets.map((preset) => {
+    const [babelJest, options] = preset.transform[SCRIPTS];
+    const babel = [babelJest, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+    return {
+      ...Object.fromEntries(Object.entries(preset).filter(([name]) => !UNUSED_OPTIONS.includes(name))),
+      roots: ['<rootDir>/tests/phones'],
+      transform: { ...preset.transform, [SCRIPTS]: babel, '\\.mjs$': babel },
+      transformIgnorePatterns: [`/node_modules/(${PLAIN_COMMONJS.join('|')})/`],
+      setupFilesAfterEnv: ['<rootDir>/tests/phones/support/setup.ts'],
+    };
+  }),
+};

@@ -1,0 +1,39 @@
+// Puts each file of ../native in the place of the native module of its name. Other native modules keep
+// jest-expo's mocks, whose functions do nothing.
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { TurboModuleRegistry } from 'react-native';
+import '@shopify/flash-list/jestSetup';
+import './life-cycle';
+import { discardPhone, resetPhone } from './phone';
+
+const core = jest.requireMock('expo-modules-core');
+const modules = new Map<string, object>();
+
+function standInFor(name: string) {
+  const file = join(__dirname, '../native', `${name}.ts`);
+  if (!modules.has(name) && existsSync(file)) {
+    const members = Object.getOwnPropertyDescriptors(jest.requireActual(file).default);
+    modules.set(name, Object.defineProperties(new core.NativeModule(), members));
+  }
+  return modules.get(name);
+}
+
+for (const [registry, method] of [
+  [core, 'requireNativeModule'],
+  [core, 'requireOptionalNativeModule'],
+  [TurboModuleRegistry, 'getEnforcing'],
+]) {
+  const original = registry[method];
+  registry[method] = (name: string) => standInFor(name) ?? original(name);
+}
+
+// Timers end with the app's process. Here a long one, such as a cache's, would keep Jest running.
+const timers: NodeJS.Timeout[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply: (start, self, args) => timers[timers.push(Reflect.apply(start, self, args)) - 1],
+});
+afterAll(() => timers.forEach(clearTimeout));
+
+beforeEach(resetPhone);
+afterAll(discardPhone);
