@@ -108,3 +108,11 @@ test('a write that fails takes no concurrent write with it', async () => {
   const [, kept] = await Promise.allSettled([failing, addItem(library)]);
   expect(await readItem(library, kept.value)).not.toBeNull();
 });
+
+test('opening writes nothing, so that it also works on a full disk', async () => {
+  const device = testDevice();
+  await (await testLibrary(device)).close();
+  await testLibrary(device);
+  const logs = readdirSync(device.folder).filter((name) => name.endsWith('-wal'));
+  expect(logs.map((name) => readFileSync(join(device.folder, name)).length)).toEqual([0, 0]);
+});

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 
 type Tab = 'Dashboard' | 'Library' | 'Search' | 'Collections' | 'Settings';
 
@@ -29,5 +29,23 @@ export async function openTab(page: Page, tab: Tab): Promise<void> {
 /** Opens an item from the Library, waiting for its title if the fetch is still running. */
 export async function openItem(page: Page, title: string): Promise<void> {
   await openTab(page, 'Library');
-  await page.getByText(title).filter({ visible: true }).last().click();
+  await row(page, title).click();
+}
+
+export function button(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** The rows on the screen in front that have this text. */
+export function row(page: Page, text: string): Locator {
+  return page.getByRole('button').filter({ hasText: text });
+}
+
+/** One of the Library's filters. */
+export function chip(page: Page, group: 'Type' | 'Origin' | 'Show', name: string): Locator {
+  return page.getByRole('group', { name: group }).getByRole('checkbox', { name });
+}
+
+export function readerOf(page: Page): FrameLocator {
+  return page.locator('iframe').filter({ visible: true }).contentFrame();
 }
