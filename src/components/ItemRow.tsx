@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +9,7 @@ import { Chip } from '../ui/Chip';
 import { Hairline } from '../ui/Hairline';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Tick } from '../ui/Tick';
 import { LAYOUT, MARGIN } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
 import { useTheme } from '../ui/use-theme';
@@ -52,7 +51,7 @@ export const ItemRow = memo(function ItemRow({
         onLongPress={onLongPress && (() => onLongPress(item))}
         style={styles.row}
       >
-        {isSelecting && <Icon icon={selected ? CircleCheck : Circle} tone={selected ? 'accent' : 'muted'} />}
+        {isSelecting && <Tick checked={selected} />}
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {markedTitle ?? item.title}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
+import { Tick } from './Tick';
 import { LAYOUT, MARGIN } from './tokens';
 import { Touch, type TouchProps } from './Touch';
 
@@ -61,7 +62,12 @@ export function Row({
           {value}
         </Text>
       ) : null}
-      {end ?? (checked && <Icon icon={Check} size={20} tone="accent" />)}
+      {end ??
+        (role === 'checkbox' ? (
+          <Tick checked={checked} />
+        ) : (
+          checked && <Icon icon={Check} size={20} tone="accent" />
+        ))}
       {leadsOn && <Icon icon={ChevronRight} size={18} tone="muted" mirrored />}
     </>
   );

@@ -1,8 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LAYOUT } from './tokens';
+import { HAIRLINE, LAYOUT } from './tokens';
 import { TopBar, type TopBarProps } from './TopBar';
 import { useTheme } from './use-theme';
 
@@ -18,6 +18,7 @@ interface Props extends TopBarProps {
 export function Screen({ scrolls = true, footer, children, ...bar }: Props): ReactNode {
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const [isScrolled, setScrolled] = useState(false);
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const edges = {
     paddingTop: top,
@@ -29,7 +30,16 @@ export function Screen({ scrolls = true, footer, children, ...bar }: Props): Rea
       <View style={[LAYOUT.fill, LAYOUT.column, edges]}>
         <TopBar {...bar} />
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={50}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+            style={{
+              borderTopWidth: HAIRLINE,
+              borderColor: isScrolled ? colors.hairline : colors.background,
+            }}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (

@@ -7,7 +7,8 @@ import { LAYOUT, RADIUS, TARGET } from './tokens';
 import { Touch } from './Touch';
 import { useTheme } from './use-theme';
 
-const ABOVE_BARS = 72;
+/** Clears the tabs, and the player or the selection's actions above them. */
+const ABOVE_BARS = 144;
 
 /** Only a toast's action takes a tap: the rest lets it through to the screen. */
 export function Toasts(): ReactNode {

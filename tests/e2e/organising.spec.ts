@@ -3,8 +3,9 @@ import type { Library } from '../../src/core/db/library';
 import { findOrCreateTag } from '../../src/core/tags/tags';
 import { addItem } from '../support/add-item';
 import { BASIL } from '../support/articles';
+import { articleOf } from './support/reader-steps';
 import { openWith } from './support/seed';
-import { button, chip, openItem, openTab, readerOf, row, saveLink } from './support/steps';
+import { button, chip, openItem, openTab, row, saveLink } from './support/steps';
 import { test } from './support/test';
 
 const longPress = (page: Page, title: string) => row(page, title).click({ delay: 900 });
@@ -93,7 +94,7 @@ test('acceptance 9: tag colour', async ({ page, site }) => {
   await page.getByRole('searchbox').fill('windowsill');
   await expect(row(page, BASIL.title).getByText('weekend')).toHaveCSS('color', GREEN);
   await row(page, BASIL.title).click();
-  await expect(readerOf(page).getByText('weekend')).toHaveCSS('color', GREEN);
+  await expect(articleOf(page).getByText('weekend')).toHaveCSS('color', GREEN);
 });
 
 test('acceptance 12: streak', async ({ page, site }) => {
@@ -103,7 +104,7 @@ test('acceptance 12: streak', async ({ page, site }) => {
     await page.reload();
     await expect(page.getByLabel(`Week streak: ${streak}`)).toBeVisible();
     await openItem(page, BASIL.title);
-    await readerOf(page).getByText(BASIL.paragraphs[3]).scrollIntoViewIfNeeded();
+    await articleOf(page).getByText(BASIL.paragraphs[3]).scrollIntoViewIfNeeded();
     await page.clock.runFor(15_000);
     await page.goBack();
     await openTab(page, 'Dashboard');

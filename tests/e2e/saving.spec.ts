@@ -1,16 +1,7 @@
 import { expect } from '@playwright/test';
 import { BASIL, TIDES } from '../support/articles';
-import {
-  button,
-  chip,
-  confirmShare,
-  openItem,
-  openTab,
-  readerOf,
-  row,
-  saveLink,
-  share,
-} from './support/steps';
+import { articleOf } from './support/reader-steps';
+import { button, chip, confirmShare, openItem, openTab, row, saveLink, share } from './support/steps';
 import { readStorage } from './support/stored-bytes';
 import { test } from './support/test';
 
@@ -25,8 +16,8 @@ test('acceptance 1: empty app, save a link', async ({ page, site }) => {
   await chip(page, 'Origin', 'Share').click();
   await expect(row(page, BASIL.title)).toContainText(BASIL.siteName);
   await row(page, BASIL.title).click();
-  await expect(readerOf(page).getByText(BASIL.paragraphs[2])).toBeVisible();
-  await expect(readerOf(page).getByText('Subscribe today')).toHaveCount(0);
+  await expect(articleOf(page).getByText(BASIL.paragraphs[2])).toBeVisible();
+  await expect(articleOf(page).getByText('Subscribe today')).toHaveCount(0);
 });
 
 test.describe('without a network', () => {
@@ -47,7 +38,7 @@ test.describe('without a network', () => {
     await context.setOffline(false);
     await page.goto('/');
     await openItem(page, BASIL.title);
-    await expect(readerOf(page).getByText(BASIL.paragraphs[2])).toBeVisible();
+    await expect(articleOf(page).getByText(BASIL.paragraphs[2])).toBeVisible();
   });
 
   test('an article and its picture can be read with the server stopped', async ({
@@ -64,8 +55,8 @@ test.describe('without a network', () => {
 
     await page.reload();
     await openItem(page, BASIL.title);
-    await expect(readerOf(page).getByText(BASIL.paragraphs[2])).toBeVisible();
-    await expect(readerOf(page).getByAltText(BASIL.picture.caption)).toHaveJSProperty('naturalWidth', 720);
+    await expect(articleOf(page).getByText(BASIL.paragraphs[2])).toBeVisible();
+    await expect(articleOf(page).getByAltText(BASIL.picture.caption)).toHaveJSProperty('naturalWidth', 720);
   });
 });
 
@@ -89,7 +80,7 @@ test('a share works while the app is open in another tab, which can take the lib
 test('no stored byte shows a title, an address or the text', async ({ page, site }) => {
   await saveLink(page, site.url(BASIL.path));
   await openItem(page, BASIL.title);
-  await expect(readerOf(page).getByText(BASIL.paragraphs[2])).toBeVisible();
+  await expect(articleOf(page).getByText(BASIL.paragraphs[2])).toBeVisible();
   await share(page, { url: site.url(TIDES.path), title: TIDES.title });
   await expect(button(page, 'Save')).toBeVisible();
 

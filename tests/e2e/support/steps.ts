@@ -1,4 +1,4 @@
-import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 type Tab = 'Dashboard' | 'Library' | 'Search' | 'Collections' | 'Settings';
 
@@ -44,8 +44,4 @@ export function row(page: Page, text: string): Locator {
 /** One of the Library's filters. */
 export function chip(page: Page, group: 'Type' | 'Origin' | 'Show', name: string): Locator {
   return page.getByRole('group', { name: group }).getByRole('checkbox', { name });
-}
-
-export function readerOf(page: Page): FrameLocator {
-  return page.locator('iframe').filter({ visible: true }).contentFrame();
 }
