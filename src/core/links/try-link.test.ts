@@ -74,6 +74,16 @@ describe('a page', () => {
     expect(await fetch('/page')).toMatchObject({ title });
   });
 
+  test.each([
+    ['Growing Basil Ind…', 'Growing Basil Indoors'],
+    ['For the kitchen sill', 'For the kitchen sill'],
+  ])('imported as "%s" is called "%s"', async (imported, title) => {
+    const { site, addImported, once } = await startFetching();
+    site.serve('/page', articlePage({ head: '<title>Growing Basil Indoors</title>' }));
+    const id = await addImported('http://news.example/page', { title: imported, titleSource: 'import' });
+    await once(id, { fetchState: 'done', title });
+  });
+
   test('full of scripts stays a link that says so, and takes pasted text', async () => {
     const { site, fetch, once, library, network } = await startFetching();
     site.serve(
@@ -183,6 +193,7 @@ describe('a refetch', () => {
       '<title>Loading</title><div id="root"></div><script src="a.js"></script>',
     ],
     ['an article with the front page', articlePage(), { status: 301, headers: { location: '/' } }],
+    ['an article with another one', articlePage(), articlePage({ paragraphs: TIDES.paragraphs })],
     ['an article with a picture', articlePage(), typed('image/png', PNG)],
     ['a PDF with a page', typed('application/pdf', PDF), articlePage()],
     ['a PDF with a line of text', typed('application/pdf', PDF), typed('text/plain', 'Expired')],
@@ -198,7 +209,7 @@ describe('a refetch', () => {
     site.serve('/page', articlePage());
     const { id } = await fetch('/page');
     await retitleItem(library, id, 'Mine');
-    site.serve('/page', articlePage({ paragraphs: TIDES.paragraphs }));
+    site.serve('/page', articlePage({ paragraphs: [...BASIL.paragraphs, ...TIDES.paragraphs] }));
     await fetchAgain(library, [id]);
     await once(id, { fetchState: 'done', title: 'Mine' });
     expect((await readBody(library, id))!.text).toContain(TIDES.paragraphs[1]);

@@ -1,5 +1,6 @@
 import type { Library, Topic } from '../db/library';
 import { startWorker } from '../db/worker';
+import { hasCode } from '../errors';
 import { createPacer } from '../pace';
 import { indexBatch } from './index-batch';
 import { scrubIndex } from './scrub-index';
@@ -31,7 +32,12 @@ export function startIndexer(library: Library): () => void {
 
 /** Indexes what has just changed, and returns how many items a long backlog leaves waiting. */
 export async function catchUpIndex(library: Library, signal?: AbortSignal): Promise<number> {
-  if (!(await indexFor(library, CATCH_UP_MS, signal))) return 0;
+  const isBehind = await indexFor(library, CATCH_UP_MS, signal).catch((error: unknown) => {
+    // On a full disk the owner needs search all the more, to find what to delete.
+    if (hasCode(error, 'storage-full', 'storage-failed')) return true;
+    throw error;
+  });
+  if (!isBehind) return 0;
   const parts = await library.db
     .selectFrom('searchQueue')
     .select(({ fn }) => fn.countAll<number>().as('count'))
@@ -47,10 +53,14 @@ export async function indexFor(library: Library, ms: number, signal?: AbortSigna
   const pace = createPacer(signal);
   const end = Date.now() + ms;
   let more = true;
+  let batchCount = 0;
   try {
-    while (Date.now() < end && (more = await indexBatch(library))) await pace();
+    while (Date.now() < end && (more = await indexBatch(library))) {
+      batchCount++;
+      await pace();
+    }
   } finally {
-    await library.write((_tx, changed) => Promise.resolve(changed('search-index')));
+    if (batchCount > 0) await library.write((_tx, changed) => Promise.resolve(changed('search-index')));
   }
   return more;
 }

@@ -46,10 +46,10 @@ export async function readMatches(run: SearchRun, phrases: readonly Phrase[]): P
 
 /** The `id` column of a selection. One JSON array is much cheaper to hand over than a row for each. */
 export async function readIds(
-  { library, pace }: Omit<SearchRun, 'lastId'>,
+  { library, pace }: Pick<SearchRun, 'library'> & Partial<SearchRun>,
   selection: RawBuilder<unknown>,
 ): Promise<number[]> {
-  await pace();
+  await pace?.();
   const { rows } = await sql<{ ids: string }>`SELECT json_group_array(id) AS ids FROM (${selection})`.execute(
     library.db,
   );

@@ -25,7 +25,9 @@ export interface Query {
 export const QUERY_MAX_LENGTH = 500;
 const MAX_PARTS = 40;
 
-const PART = /(-?)(?:(tag|site):\s?)?(?:"([^"]*)("?)|([^\s"]*))/g;
+const PART = /(-(?!-))?(?:(tag|site):\s?)?(?:"([^"]*)("?)|([^\s"]*))/g;
+/** These part words even without a space, unlike the signs in "x-ray" and "1,000". */
+const LIST_SIGN = /[、。،;]|,(?!\d)/;
 const CONTRACTION = /'(?:s|t|d|m|re|ve|ll)\W*$/;
 
 /** Reads words, "phrases", -exclusions, tag: and site:. Nothing is an error: stray signs are passed over. */
@@ -34,7 +36,7 @@ export function parseQuery(text: string): Query {
   const folded = fold(text.slice(0, QUERY_MAX_LENGTH)).replace(/(?<=[א-ת])"(?=[א-ת])/g, "'");
   const parts = [...folded.matchAll(PART)].filter(([part]) => part !== '').slice(0, MAX_PARTS);
 
-  for (const [, minus, operator, inQuotes, closingQuote, bare = ''] of parts) {
+  for (const [part, minus, operator, inQuotes, closingQuote, bare = ''] of parts) {
     const value = (inQuotes ?? bare).trim();
     const negated = minus === '-';
     if (operator === 'tag') {
@@ -42,13 +44,17 @@ export function parseQuery(text: string): Query {
       continue;
     }
     const address = withoutScheme(value);
-    const tokens = tokenize(operator === 'site' ? joinHyphens(address.replace(/\/.*/, '')) : address);
-    const last = tokens.at(-1);
-    if (last === undefined) continue;
-    const open = !negated && !closingQuote && !isUnspaced(last) && !CONTRACTION.test(value);
-    if (operator === 'site') query.sites.push({ tokens, open, negated });
-    else if (negated) query.excluded.push({ tokens, open });
-    else query.terms.push({ tokens, open, quoted: inQuotes !== undefined });
+    const quoted = inQuotes !== undefined;
+    for (const piece of quoted ? [address] : address.split(LIST_SIGN, MAX_PARTS)) {
+      const tokens = tokenize(operator === 'site' ? joinHyphens(piece.replace(/[/:].*/, '')) : piece);
+      const last = tokens.at(-1);
+      if (last === undefined) continue;
+      const open = !negated && !closingQuote && !isUnspaced(last) && !CONTRACTION.test(piece);
+      if (operator === 'site')
+        query.sites.push({ tokens, open: open && (tokens.length === 1 || folded.endsWith(part)), negated });
+      else if (negated) query.excluded.push({ tokens, open });
+      else query.terms.push({ tokens, open, quoted });
+    }
   }
   return query;
 }

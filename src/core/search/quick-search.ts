@@ -1,94 +1,91 @@
 import { type RawBuilder, sql } from 'kysely';
+import { anyOf } from '../db/json-rows';
 import type { Library } from '../db/library';
+import { isTelling } from './clues';
 import { readFilters } from './filters';
-import { anyPhrase, matching, needsPositions } from './match';
+import { anyPhrase, matching, needsPositions, readIds } from './match';
 import type { Phrase, Query, Term } from './parse-query';
 import type { IndexTable } from './tables';
-import { spellingsOf } from './word-forms';
 
 export const PAGE_SIZE = 20;
 
-/** While typing, a phrase is looked for among this many of the last items that have all its words. */
-const PHRASE_CANDIDATES = 300;
-/** The longest prefix that `searchPrefixes` keeps. In a phrase, a shorter one would be slow to gather. */
+/** While typing, a phrase is looked for among the last items that have all its words, within this many ids. */
+const PHRASE_CANDIDATES = 200;
+const PHRASE_ID_SPAN = 5000;
+/** The longest prefix that `searchPrefixes` keeps. Any other has to be gathered from all items first. */
 const INDEXED_PREFIX = 4;
 
 /**
  * The first results for a keystroke: matches in titles, then in other details, then in the text,
- * the last saved first. It may miss matches, which `settleSearch` then finds.
+ * the last saved first. It looks for no other forms of a word, and `settleSearch` finds what it misses.
  */
 export async function quickSearch(library: Library, query: Query, archived: boolean): Promise<number[]> {
-  const filters = await readFilters(library, query);
-  if (query.excluded.length > 0)
-    filters.push({ ids: matching('searchDetails', anyPhrase(query.excluded)), negated: true });
+  const select = (selection: RawBuilder<unknown>): Promise<number[]> => readIds({ library }, selection);
   // The plus keeps SQLite from running the match once for each id of a filter.
-  const inFilters = filters.map(
-    ({ ids, negated }) => sql`AND +id ${sql.raw(negated ? 'NOT IN' : 'IN')} (${ids})`,
+  const inFilters = (await readFilters(library, query)).map(
+    ({ ids, negated }) => sql`+id ${sql.raw(negated ? 'NOT IN' : 'IN')} (${ids}) AND`,
   );
   const visible = sql`archived = ${archived ? 1 : 0} AND deletedAt IS NULL`;
-  const select = async (selection: RawBuilder<unknown>): Promise<number[]> =>
-    ((await selection.execute(library.db)).rows as { id: number }[]).map(({ id }) => id);
-
-  if (query.terms.length === 0) {
-    return select(sql`SELECT id FROM items WHERE ${visible} ${sql.join(inFilters, sql` `)}
-      ORDER BY createdAt DESC, id DESC LIMIT ${PAGE_SIZE}`).then((ids) =>
-      withoutExcluded(library, ids, query),
-    );
-  }
-
-  const newest = (table: IndexTable, expression: string, firstId = 0): Promise<number[]> =>
-    select(sql`SELECT id FROM (${matching(table, expression)} AND rowid >= ${firstId}) AS found
-      WHERE EXISTS (SELECT 1 FROM items WHERE items.id = +found.id AND ${visible}) ${sql.join(inFilters, sql` `)}
+  const newest = (table: IndexTable, expression: string, within = sql``): Promise<number[]> =>
+    select(sql`SELECT id FROM (${matching(table, expression)} ${within}) AS found
+      WHERE ${sql.join(inFilters, sql` `)} (SELECT ${visible} FROM items WHERE items.id = found.id)
       ORDER BY id DESC LIMIT ${PAGE_SIZE}`);
 
-  const spellings = query.terms.map(spellingsOf);
-  const allTerms = allOf(spellings);
-  const inText = async (): Promise<number[]> => {
-    if (!needsPositions(query.terms)) return newest('searchPrefixes', allTerms);
-    const words = allOf(
-      spellings.flatMap((phrases) => (needsPositions(phrases) ? phrases.flatMap(apart) : [phrases])),
-    );
+  async function inText(): Promise<number[]> {
+    // Nearly every text has the commonest words, and their lists are the longest to step through.
+    const terms = query.terms.some(isTelling) ? query.terms.filter(isTelling) : query.terms;
+    const words = terms.map((term) => (term === query.terms.at(-1) ? term : finished(term))).flatMap(apart);
+    if (!needsPositions(terms)) return newest('searchPrefixes', allOf(words));
     const candidates = await select(
-      sql`${matching('searchPrefixes', words)} ORDER BY id DESC LIMIT ${PHRASE_CANDIDATES}`,
+      sql`${matching('searchPrefixes', allOf(words))} ORDER BY id DESC LIMIT ${PHRASE_CANDIDATES}`,
     );
     if (candidates.length === 0) return [];
-    inFilters.push(sql`AND +id IN (${sql.join(candidates)})`);
-    const phrases = query.terms
-      .filter(({ tokens }) => tokens.length > 1)
-      .map((term) => [withoutShortEnd(term)]);
-    return newest('searchText', allOf(phrases), candidates.at(-1));
-  };
+    const phrases = terms.filter(({ tokens }) => tokens.length > 1).map(withoutOpenEnd);
+    const firstId = Math.max(...candidates) - PHRASE_ID_SPAN;
+    return newest('searchText', allOf(phrases), among(candidates.filter((id) => id >= firstId)));
+  }
 
   const found = new Set<number>();
-  for (const read of [
-    () => newest('searchDetails', `title: (${allTerms})`),
-    () => newest('searchDetails', allTerms),
-    inText,
-  ]) {
-    for (const id of await withoutExcluded(library, await read(), query)) found.add(id);
-    if (found.size >= PAGE_SIZE) break;
+  const add = (ids: number[]): void => ids.forEach((id) => found.add(id));
+  if (query.terms.length === 0) {
+    add(
+      await select(sql`SELECT id FROM items WHERE ${sql.join(inFilters, sql` `)} ${visible}
+      ORDER BY createdAt DESC, id DESC LIMIT ${PAGE_SIZE}`),
+    );
+  } else {
+    // Behind a filter each step may have to pass over all the matches, so titles get none of their own.
+    if (inFilters.length === 0) add(await newest('searchDetails', `title: (${allOf(query.terms)})`));
+    if (found.size < PAGE_SIZE) add(await newest('searchDetails', allOf(query.terms)));
+    if (found.size < PAGE_SIZE) add(await inText());
   }
-  return [...found].slice(0, PAGE_SIZE);
+  const ids = [...found].slice(0, PAGE_SIZE);
+  if (query.excluded.length === 0 || ids.length === 0) return ids;
+
+  // An item with all the words of an excluded phrase is left out for now, in whatever order they stand.
+  const expression = query.excluded.map((phrase) => `(${allOf(apart(phrase))})`).join(' OR ');
+  const excluded = await select(
+    sql`${matching('searchDetails', expression)} ${among(ids)} UNION ${matching('searchPrefixes', expression)} ${among(ids)}`,
+  );
+  return ids.filter((id) => !excluded.includes(id));
 }
 
-function allOf(terms: readonly (readonly Phrase[])[]): string {
-  return terms.map(anyPhrase).join(' AND ');
+function among(ids: number[]): RawBuilder<unknown> {
+  return sql`AND rowid BETWEEN ${Math.min(...ids)} AND ${Math.max(...ids)} AND +rowid IN ${anyOf(ids)}`;
 }
 
-function apart({ tokens, open }: Phrase): Phrase[][] {
-  return tokens.map((token, at) => [{ tokens: [token], open: open && at === tokens.length - 1 }]);
+function allOf(phrases: readonly Phrase[]): string {
+  return phrases.map((phrase) => anyPhrase([phrase])).join(' AND ');
 }
 
-function withoutShortEnd(term: Term): Phrase {
-  const short = term.open && (term.tokens.at(-1) ?? '').length <= INDEXED_PREFIX;
-  return short ? { tokens: term.tokens.slice(0, -1), open: false } : term;
+function apart({ tokens, open }: Phrase): Phrase[] {
+  return tokens.map((token, at) => ({ tokens: [token], open: open && at === tokens.length - 1 }));
 }
 
-/** Leaves out the items whose text has all the words of an exclusion, in whatever order. */
-async function withoutExcluded(library: Library, ids: number[], { excluded }: Query): Promise<number[]> {
-  if (excluded.length === 0 || ids.length === 0) return ids;
-  const expression = excluded.map((phrase) => `(${allOf(apart(phrase))})`).join(' OR ');
-  const { rows } = await sql<{ id: number }>`${matching('searchPrefixes', expression)}
-    AND rowid >= ${Math.min(...ids)} AND +rowid IN (${sql.join(ids)})`.execute(library.db);
-  return ids.filter((id) => !rows.some((row) => row.id === id));
+/** A long word that another follows is taken to be whole. */
+function finished({ tokens, open }: Term): Phrase {
+  return { tokens, open: open && (tokens.at(-1) ?? '').length <= INDEXED_PREFIX };
+}
+
+function withoutOpenEnd({ tokens, open }: Term): Phrase {
+  return { tokens: open ? tokens.slice(0, -1) : tokens, open: false };
 }

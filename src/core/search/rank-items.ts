@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 import type { Library } from '../db/library';
+import { listItemIds } from '../items/list-items';
 import { createPacer } from '../pace';
 import { cluesOf, isTelling, loosen } from './clues';
 import { readFilters } from './filters';
 import { toItemSet } from './item-set';
 import { anyPhrase, matching, readIds, readMatches, type SearchRun } from './match';
 import type { Query, Term } from './parse-query';
+import { respell } from './respell';
 import { EXACT_RANKS, scoreItems } from './score';
 import { spellingsOf } from './word-forms';
 
@@ -14,6 +16,8 @@ export interface Ranking {
   matches: number[];
   /** Items that have some of the words, best first. Empty when the matches are answer enough. */
   nearest: number[];
+  /** What the nearest items were looked for by: the query's terms, taken apart and respelled. */
+  nearTerms: Term[];
   /** An item's BM25 score, or 0. Those of matches and of nearest items are not comparable. */
   scoreOf: (id: number) => number;
   /** The items that pass the filters, exclusions and quoted phrases, whatever other words they have. */
@@ -34,14 +38,8 @@ export async function rankItems(
   signal?: AbortSignal,
 ): Promise<Ranking> {
   const pace = createPacer(signal);
-  const readShelf = (flag: boolean): Promise<number[]> =>
-    readIds(
-      { library, pace },
-      sql`SELECT id FROM items WHERE archived = ${flag ? 1 : 0} AND deletedAt IS NULL
-      ORDER BY createdAt DESC, id DESC`,
-    );
-  let here = await readShelf(archived);
-  let elsewhere = await readShelf(!archived);
+  let here = await listItemIds(library, { archived });
+  let elsewhere = await listItemIds(library, { archived: !archived });
   const itemCount = here.length + elsewhere.length;
   const [lastId = 0] = await readIds({ library, pace }, sql`SELECT coalesce(max(id), 0) AS id FROM items`);
   const run: SearchRun = { library, lastId, pace };
@@ -68,20 +66,27 @@ export async function rankItems(
   if (query.terms.length > 0 && here.length > 1) await favourTitles(run, query.terms, scores);
   const matches = bestFirst(here, scores);
 
-  const looseTerms = loosen(query.terms);
   const isQuestion = query.terms.filter(isTelling).length >= QUESTION_WORDS;
   const wantsNearest = isQuestion ? matches.length < FEW_MATCHES : matches.length + elsewhere.length === 0;
   let nearest: number[] = [];
-  if (wantsNearest && looseTerms.length > 1) {
+  const nearTerms = wantsNearest ? [...loosen(query.terms), ...(await respell(run, query.terms))] : [];
+  if (nearTerms.length > 0) {
     const others = eligible.filter((id) => !matches.includes(id));
-    const nearScores = await scoreItems(run, cluesOf(looseTerms), others, itemCount);
+    const nearScores = await scoreItems(run, cluesOf(nearTerms), others, itemCount);
     nearest = bestFirst(
       others.filter((id) => nearScores[id]),
       nearScores,
     ).slice(0, EXACT_RANKS);
     for (const id of nearest) scores[id] = nearScores[id] ?? 0;
   }
-  return { matches, nearest, scoreOf: (id) => scores[id] ?? 0, eligible, elsewhereCount: elsewhere.length };
+  return {
+    matches,
+    nearest,
+    nearTerms,
+    scoreOf: (id) => scores[id] ?? 0,
+    eligible,
+    elsewhereCount: elsewhere.length,
+  };
 }
 
 /** A title with all the words is what the owner most often has in mind, also when they are unfinished. */

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { sleep } from '../clock';
-import { giveSpaceBack } from '../db/free-space';
+import { emptyLog } from '../db/free-space';
 import type { Library } from '../db/library';
 import { throwIfCancelled } from '../errors';
 import { INDEX_TABLES, type IndexTable } from './tables';
@@ -23,7 +23,7 @@ export async function scrubIndex(library: Library, signal?: AbortSignal): Promis
         await sleep(library.clock, Date.now() - start);
       }
     }
-    await giveSpaceBack(library.db, signal);
+    await emptyLog(library.db);
     await library.write((tx) => tx.deleteFrom('searchScrubs').where('id', '=', id).execute());
   }
 }

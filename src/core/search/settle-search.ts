@@ -1,6 +1,6 @@
 import type { Library } from '../db/library';
 import { catchUpIndex } from './indexer';
-import { isEmptyQuery, parseQuery, type Query } from './parse-query';
+import { isEmptyQuery, parseQuery, type Query, type Term } from './parse-query';
 import { rankItems, type Ranking } from './rank-items';
 
 export interface SearchResults {
@@ -8,6 +8,7 @@ export interface SearchResults {
   matches: number[];
   /** Items that come close, listed after the matches and labelled as such. */
   nearest: number[];
+  nearTerms: Term[];
   elsewhereCount: number;
   /** How many items the index has yet to catch up with. */
   waitingCount: number;
@@ -25,6 +26,8 @@ export interface SearchOptions {
   /** Searches the Archive instead of the rest. */
   archived?: boolean;
   blend?: Blend;
+  /** Gets the results by words, which need not wait for the blend. */
+  onRanked?: (results: SearchResults) => void;
   signal?: AbortSignal;
 }
 
@@ -32,12 +35,15 @@ export interface SearchOptions {
 export async function settleSearch(
   library: Library,
   text: string,
-  { archived = false, blend, signal }: SearchOptions = {},
+  { archived = false, blend, onRanked, signal }: SearchOptions = {},
 ): Promise<SearchResults> {
   const query = parseQuery(text);
-  if (isEmptyQuery(query)) return { matches: [], nearest: [], elsewhereCount: 0, waitingCount: 0 };
+  if (isEmptyQuery(query))
+    return { matches: [], nearest: [], nearTerms: [], elsewhereCount: 0, waitingCount: 0 };
   const waitingCount = await catchUpIndex(library, signal);
   const ranking = await rankItems(library, query, archived, signal);
-  const { matches, nearest } = blend ? await blend({ text, query, ranking, signal }) : ranking;
-  return { matches, nearest, elsewhereCount: ranking.elsewhereCount, waitingCount };
+  const { matches, nearest, nearTerms, elsewhereCount } = ranking;
+  const byWords = { matches, nearest, nearTerms, elsewhereCount, waitingCount };
+  onRanked?.(byWords);
+  return { ...byWords, ...(await blend?.({ text, query, ranking, signal })) };
 }

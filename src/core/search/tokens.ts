@@ -4,11 +4,12 @@ import { fold } from './fold';
  * Thai, Lao, Myanmar, Khmer, kana, Han and Hangul. Their words are not set apart by spaces, so each
  * character is a token, and a word is searched as a phrase.
  */
-const UNSPACED =
+export const UNSPACED =
   '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3005-\\u3007\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af';
-const UNSPACED_START = new RegExp(`^[${UNSPACED}\\ud800-\\udfff]`);
-const OWN_TOKEN = new RegExp(`[${UNSPACED}\\u{20000}-\\u{3ffff}\\u{1f300}-\\u{1faff}]`, 'gu');
-const SEPARATOR = /[^\p{L}\p{N}\p{M}\u{1f300}-\u{1faff}]/gu;
+const EMOJI = '\\u2600-\\u27bf\\u{1f300}-\\u{1faff}';
+const UNSPACED_START = new RegExp(`^[${UNSPACED}\\u2600-\\u27bf\\ud800-\\udfff]`);
+const OWN_TOKEN = new RegExp(`[${UNSPACED}\\u{20000}-\\u{3ffff}${EMOJI}]`, 'gu');
+const SEPARATOR = new RegExp(`[^\\p{L}\\p{N}\\p{M}${EMOJI}]`, 'gu');
 const NOT_ASCII_RUN = /[\u0080-\uffff]+/g;
 
 /** The signs in C++ and C#. In their full-width forms, the tokenizer takes them for letters. */

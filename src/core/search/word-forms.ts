@@ -3,8 +3,12 @@ import type { Phrase, Term } from './parse-query';
 
 /** Articles, conjunctions and prepositions that are written as part of the next word. */
 const CLITICS = [
-  { script: /^[\u0621-\u064a]{2}/, article: /^ال(?=...)/, prefixes: 'ال و ب ل ف ك وال بال فال كال لل ولل' },
-  { script: /^[א-ת]{2}/, article: /^ה(?=...)/, prefixes: 'ה ו ב ל מ ש כ וה וב ול מה שה שב כש' },
+  {
+    script: /^[\u0621-\u064a]{2}/,
+    article: /^ال(?=...)/,
+    prefixes: 'ال و ب ل ف ك وب ول وال بال وبال فال كال لل ولل',
+  },
+  { script: /^[א-ת]{2}/, article: /^ה(?=...)/, prefixes: 'ה ו ב ל מ ש כ וה וב ול מה שה שב של כש כשה ומ ומה' },
 ];
 
 const ENGLISH_ENDING = /(?:ies|ied|ing|es|ed|s|e|y)$/;

@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { addItem, testLibrary } from '../../../tests/support/library';
+import type { Library } from '../db/library';
+import { addHighlight, removeHighlight } from '../highlights/highlights';
+import { retitleItem } from '../items/change-items';
+import { deleteItems, purgeItems } from '../items/delete-items';
+import { savePosition } from '../reading/save-reading';
+import { findOrCreateTag, renameTag } from '../tags/tags';
+import { indexFor, startIndexer } from './indexer';
+import { settleSearch } from './settle-search';
+import { INDEX_TABLES } from './tables';
+
+async function find(library: Library, text: string) {
+  await indexFor(library, Infinity);
+  return (await settleSearch(library, text)).matches;
+}
+
+/** The decrypted bytes that the index is made of. */
+async function readIndex({ db }: Library) {
+  const selections = Object.values(INDEX_TABLES)
+    .flat()
+    .map((table) => `SELECT block FROM ${table}_data UNION ALL SELECT term FROM ${table}_idx`);
+  const { rows } = await sql.raw<{ block: Uint8Array }>(selections.join(' UNION ALL ')).execute(db);
+  return rows.map(({ block }) => Buffer.from(block).toString('latin1')).join();
+}
+
+test('follows changes to what an item is found by', async () => {
+  const library = await testLibrary();
+  const tagId = await findOrCreateTag(library, 'birds');
+  const id = await addItem(library, { title: 'Herons', text: 'They stand still.', tagIds: [tagId] });
+  await addHighlight(library, id, { start: 0, end: 4, color: 'blue', comment: 'patience' });
+  expect(await find(library, 'herons birds patience')).toEqual([id]);
+
+  await retitleItem(library, id, 'Egrets');
+  await renameTag(library, tagId, 'waders');
+  await removeHighlight(library, 1);
+  expect(await find(library, 'egrets waders still')).toEqual([id]);
+  for (const gone of ['herons', 'birds', 'patience']) expect(await find(library, gone)).toEqual([]);
+
+  await savePosition(library, id, { progress: 0.5, anchor: 5 });
+  expect(await library.db.selectFrom('searchQueue').selectAll().execute()).toEqual([]);
+});
+
+test.each([0, 12])('a deleted item’s words leave the index, beside %i others', async (otherCount) => {
+  const library = await testLibrary();
+  const secrets = ['quinceberry', 'xylograph'];
+  for (const secret of secrets) await addItem(library, { title: secret, text: secret });
+  // Enough distinct words that rewriting the index takes several steps.
+  for (let other = 0; other < otherCount; other++) {
+    const words = Array.from({ length: 8000 }, (_, at) => `a${other}b${at * 7919}`);
+    await addItem(library, { text: `kept ${words.join(' ')}` });
+  }
+  await indexFor(library, Infinity);
+  onTestFinished(startIndexer(library));
+
+  for (const [at, secret] of secrets.entries()) {
+    expect((await readIndex(library)).includes(secret)).toBe(true);
+    await deleteItems(library, [at + 1]);
+    await purgeItems(library, [at + 1]);
+    await expect
+      .poll(async () => (await readIndex(library)).includes(secret.slice(1)), { timeout: 20_000 })
+      .toBe(false);
+  }
+  expect(await find(library, 'kept')).toHaveLength(otherCount);
+});
+
+test('a full disk leaves search working, and it says what is not indexed yet', async () => {
+  const library = await testLibrary();
+  const id = await addItem(library, { text: 'herons' });
+  await indexFor(library, Infinity);
+  await addItem(library, { text: Array.from({ length: 20_000 }, (_, at) => at * 7919).join(' ') });
+  await sql`PRAGMA max_page_count = 1`.execute(library.db);
+  expect(await settleSearch(library, 'herons')).toMatchObject({ matches: [id], waitingCount: 1 });
+});

@@ -1,0 +1,96 @@
+import { isTelling } from './clues';
+import { escapePattern, foldWithOffsets, type TextRange } from './find-folded';
+import { fold } from './fold';
+import type { Phrase, Term } from './parse-query';
+import { isUnspaced, spellToken, UNSPACED } from './tokens';
+import { spellingsOf } from './word-forms';
+
+/** The folded letters of scripts with spaces. `\p{L}` would take too long to compile at each keystroke. */
+const LETTER =
+  'a-z\\d\\u0180-\\u02af\\u0370-\\u052f\\u0561-\\u0587\\u05d0-\\u05ea\\u0620-\\u064a\\u066e-\\u06d3' +
+  '\\u0900-\\u0963\\u0966-\\u0dff\\u10a0-\\u135a';
+/** Words this near each other fit in one snippet. */
+const NEAR = 70;
+const PLACES_WEIGHED = 8;
+
+export interface Place extends TextRange {
+  /** How many of the terms stand within the range. */
+  termCount: number;
+}
+
+/** Finds a query's words in a text as the index does: folded, from their start, and in their other forms. */
+export interface Marker {
+  termCount: number;
+  /** Every match in a short text, in order. */
+  mark(text: string): TextRange[];
+  /** The first place where the most terms stand together. */
+  findBestPlace(text: string): Place | null;
+}
+
+export function createMarker(terms: readonly Term[]): Marker {
+  const telling = terms.filter(isTelling);
+  const sources = (telling.length > 0 ? telling : [...terms])
+    .sort((a, b) => b.tokens.join().length - a.tokens.join().length)
+    .map((term) => spellingsOf(term).map(patternOf).join('|'));
+  const patterns = [...new Set(sources)].map((source) => new RegExp(source, 'g'));
+  const anyTerm = new RegExp(sources.join('|') || '[]', 'g');
+
+  return {
+    termCount: patterns.length,
+    mark(text) {
+      const { folded, toOriginal } = foldWithOffsets(text);
+      return findAll(anyTerm, folded, Infinity).map(toOriginal);
+    },
+    findBestPlace(text) {
+      if (patterns.length === 0) return null;
+      // Lower case alone finds most matches, and is many times quicker than folding with offsets.
+      const lower = text.toLowerCase();
+      const place = lower.length === text.length ? findBest(patterns, lower) : null;
+      if (place || fold(text).search(anyTerm) < 0) return place;
+      const { folded, toOriginal } = foldWithOffsets(text);
+      const foldedPlace = findBest(patterns, folded);
+      return foldedPlace && { ...foldedPlace, ...toOriginal(foldedPlace) };
+    },
+  };
+}
+
+/** Looks around the matches of the longest term that the text has, which is likely its rarest. */
+function findBest(patterns: RegExp[], folded: string): Place | null {
+  let best: Place | null = null;
+  for (const [at, pattern] of patterns.entries()) {
+    const others = patterns.slice(at + 1);
+    for (const match of findAll(pattern, folded, others.length > 0 ? PLACES_WEIGHED : 1)) {
+      const place = { ...match, termCount: 1 };
+      const from = Math.max(0, match.start - NEAR);
+      const around = folded.slice(from, match.end + NEAR);
+      for (const { start, end } of others.flatMap((other) => findAll(other, around, 1))) {
+        // Whether a word starts at the very edge cannot be seen from here.
+        if (start === 0 && from > 0) continue;
+        place.start = Math.min(place.start, from + start);
+        place.end = Math.max(place.end, from + end);
+        place.termCount++;
+      }
+      if (place.termCount > others.length) return place;
+      if (place.termCount > (best?.termCount ?? 0)) best = place;
+    }
+    if (best) break;
+  }
+  return best;
+}
+
+function findAll(pattern: RegExp, text: string, most: number): TextRange[] {
+  const ranges: TextRange[] = [];
+  pattern.lastIndex = 0;
+  for (let match; ranges.length < most && (match = pattern.exec(text));) {
+    ranges.push({ start: match.index, end: pattern.lastIndex });
+  }
+  return ranges;
+}
+
+/** The look-behind follows the first token, since a pattern that starts with letters is scanned for quickly. */
+function patternOf({ tokens, open }: Phrase): string {
+  const [first = '', ...rest] = tokens.map((token) => escapePattern(spellToken(token)));
+  const start = isUnspaced(first) ? first : `${first}(?<![${LETTER}]${first})`;
+  const end = open ? `[${LETTER}]*` : isUnspaced(tokens.at(-1) ?? '') ? '' : `(?![${LETTER}])`;
+  return [start, ...rest].join(`[^${LETTER}${UNSPACED}]{0,20}`) + end;
+}

@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+import { anyOf } from '../db/json-rows';
+import type { Library } from '../db/library';
+import { createPacer } from '../pace';
+import type { TextRange } from './find-folded';
+import { readableAddress } from './index-batch';
+import type { Marker, Place } from './marks';
+
+const SNIPPET_LENGTH = 140;
+const LEAD_IN = 36;
+/** While typing, only the start of a text is looked through: about 2,000 words. */
+const QUICK_LENGTH = 12_000;
+
+export interface Snippet {
+  text: string;
+  marks: TextRange[];
+  source: Passage['source'];
+  /** The highlight's or note's id. */
+  sourceId: number;
+  /** Where in its source the match starts. */
+  offset: number;
+}
+
+interface Passage {
+  itemId: number;
+  source: 'highlight' | 'note' | 'text' | 'summary' | 'details' | 'address';
+  sourceId: number;
+  text: string;
+}
+
+/** For each item, the passage that best shows why it was found or, failing that, what it is about. */
+export async function readSnippets(
+  library: Library,
+  itemIds: readonly number[],
+  marker: Marker,
+  { quick, signal }: { quick: boolean; signal?: AbortSignal },
+): Promise<Map<number, Snippet>> {
+  const pace = quick ? null : createPacer(signal);
+  const best = new Map<number, { passage: Passage; place: Place }>();
+  for (const passage of await readPassages(library, itemIds)) {
+    const termCount = best.get(passage.itemId)?.place.termCount ?? -1;
+    if (termCount === marker.termCount) continue;
+    if (passage.source === 'address') passage.text = readableAddress(passage.text);
+    let place = marker.findBestPlace(passage.text);
+    const mayGoOn = passage.source === 'text' && passage.text.length >= QUICK_LENGTH;
+    if (pace && mayGoOn && (place?.termCount ?? 0) < marker.termCount) {
+      await pace();
+      passage.text = await readWholeText(library, passage.itemId);
+      place = marker.findBestPlace(passage.text);
+    }
+    if (passage.source === 'summary') place ??= { start: 0, end: 0, termCount: 0 };
+    if (place && place.termCount > termCount) best.set(passage.itemId, { passage, place });
+  }
+  return new Map([...best].map(([id, { passage, place }]) => [id, cutOut(passage, place, marker)]));
+}
+
+/** In the order in which they are preferred. */
+async function readPassages({ db }: Library, itemIds: readonly number[]): Promise<Passage[]> {
+  const { rows } = await sql<Passage>`
+    WITH listed AS ${anyOf(itemIds)}, passages (itemId, source, sourceId, text) AS (
+      SELECT itemId, 'highlight', id, concat_ws(' — ', text, comment) FROM highlights WHERE itemId IN listed
+      UNION ALL SELECT itemId, 'note', id, body FROM notes WHERE itemId IN listed
+      UNION ALL SELECT itemId, 'text', 0, substr(text, 1, ${QUICK_LENGTH}) FROM bodies WHERE itemId IN listed
+      UNION ALL SELECT id, 'summary', 0, coalesce(summary, excerpt) FROM items
+        WHERE id IN listed AND coalesce(summary, excerpt) IS NOT NULL
+      UNION ALL SELECT id, 'details', 0, concat_ws(' · ', author, nullif(fileName, title), nullif(codeValue, title),
+        (SELECT name FROM collections WHERE id = collectionId)) FROM items WHERE id IN listed
+      UNION ALL SELECT id, 'address', 0, url FROM items WHERE id IN listed AND type != 'link' AND url IS NOT NULL)
+    SELECT * FROM passages`.execute(db);
+  return rows;
+}
+
+async function readWholeText({ db }: Library, itemId: number): Promise<string> {
+  const body = await db.selectFrom('bodies').select('text').where('itemId', '=', itemId).executeTakeFirst();
+  return body?.text ?? '';
+}
+
+function cutOut({ text, source, sourceId }: Passage, place: Place, marker: Marker): Snippet {
+  const leadIn = Math.max(0, Math.min(LEAD_IN, SNIPPET_LENGTH - LEAD_IN - (place.end - place.start)));
+  const from = Math.max(0, place.start - leadIn);
+  const to = Math.max(place.end, from + SNIPPET_LENGTH);
+  // Whole words, and whole surrogate pairs where there are no spaces. A paragraph's start needs no "…".
+  const before = text.slice(from, place.start);
+  const start =
+    from === 0 || before.includes('\n')
+      ? before.replace(/^.*\n/s, '')
+      : `…${before.replace(/^\S{0,15}\s|^[\udc00-\udfff]/, '')}`;
+  const after = text.slice(place.end, to);
+  const end = to >= text.length ? after : `${after.replace(/\s+\S{0,15}$|[\ud800-\udbff]$/, '')}…`;
+  const shown = (start + text.slice(place.start, place.end) + end).replace(/\s+/g, ' ').trim();
+  return { text: shown, marks: marker.mark(shown), source, sourceId, offset: place.start };
+}
