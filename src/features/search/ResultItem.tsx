@@ -1,0 +1,62 @@
+import { memo, type ReactNode } from 'react';
+import { Text } from 'react-native';
+import { ItemRow } from '../../components/ItemRow';
+import type { TextRange } from '../../core/search/find-folded';
+import type { ResultRow } from '../../core/search/result-window';
+import { useNavigator } from '../../state/routes';
+import { useTheme } from '../../ui/use-theme';
+
+interface Props {
+  row: ResultRow;
+  onOpen: () => void;
+}
+
+export const ResultItem = memo(function ResultItem({
+  row: { item, titleMarks, snippet },
+  onOpen,
+}: Props): ReactNode {
+  const { navigate } = useNavigator();
+  const { colors } = useTheme();
+  const isNoteOnItem = snippet?.source === 'note' && item.type !== 'note';
+  const label = isNoteOnItem ? 'Note' : snippet?.source === 'highlight' ? 'Highlight' : null;
+
+  function openAtMatch(): void {
+    onOpen();
+    const itemId = item.id;
+    if (isNoteOnItem) navigate('Note', { itemId, noteId: snippet.sourceId });
+    else if (snippet?.source === 'highlight') navigate('Item', { itemId, highlightId: snippet.sourceId });
+    else if (snippet?.source === 'text') {
+      const words = snippet.marks.map(({ start, end }) => snippet.text.slice(start, end));
+      navigate('Item', { itemId, words, matchOffset: snippet.offset });
+    } else navigate('Item', { itemId });
+  }
+
+  return (
+    <ItemRow
+      item={item}
+      onPress={openAtMatch}
+      markedTitle={<Marked text={item.title} marks={titleMarks} />}
+      snippet={
+        snippet && (
+          <>
+            {label && <Text style={{ color: colors.muted }}>{`${label} · `}</Text>}
+            <Marked {...snippet} />
+          </>
+        )
+      }
+    />
+  );
+});
+
+function Marked({ text, marks }: { text: string; marks: TextRange[] }): ReactNode {
+  const backgroundColor = useTheme().markers.yellow;
+  return [
+    ...marks.flatMap(({ start, end }, at) => [
+      text.slice(marks[at - 1]?.end ?? 0, start),
+      <Text key={start} style={{ backgroundColor }}>
+        {text.slice(start, end)}
+      </Text>,
+    ]),
+    text.slice(marks.at(-1)?.end ?? 0),
+  ];
+}
