@@ -1,4 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
+import { anyOf } from '../db/json-rows';
 import type { Library } from '../db/library';
 import type { Phrase } from './parse-query';
 import type { IndexTable } from './tables';
@@ -25,6 +26,17 @@ export function matching(table: IndexTable, expression: string): RawBuilder<{ id
   return sql`SELECT rowid AS id FROM ${sql.table(table)}(${expression}) WHERE true`;
 }
 
+/** Narrows a `matching` to these ids. */
+export function among(ids: readonly number[]): RawBuilder<unknown> {
+  // The plus keeps SQLite from running the match once for each id.
+  return sql`${between(Math.min(...ids), Math.max(...ids))} AND +rowid IN ${anyOf(ids)}`;
+}
+
+/** iOS binds every number as a real, and FTS5 skips ahead only to an integer. */
+function between(firstId: number, lastId: number): RawBuilder<unknown> {
+  return sql`AND rowid BETWEEN CAST(${firstId} AS INTEGER) AND CAST(${lastId} AS INTEGER)`;
+}
+
 export function needsPositions(phrases: readonly Phrase[]): boolean {
   return phrases.some(({ tokens }) => tokens.length > 1);
 }
@@ -38,7 +50,7 @@ export async function readMatches(run: SearchRun, phrases: readonly Phrase[]): P
   // Each statement would gather a prefix's words anew, over all items.
   const step = phrases.some(({ open }) => open) ? run.lastId : IDS_A_PHRASE_STEP;
   for (let first = 1; first <= run.lastId; first += step) {
-    const range = sql`AND rowid BETWEEN ${first} AND ${first + step - 1}`;
+    const range = between(first, first + step - 1);
     lists.push(await readIds(run, sql`${matching('searchText', expression)} ${range}`));
   }
   return lists;

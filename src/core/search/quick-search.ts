@@ -1,9 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
-import { anyOf } from '../db/json-rows';
 import type { Library } from '../db/library';
 import { isTelling } from './clues';
 import { readFilters } from './filters';
-import { anyPhrase, matching, needsPositions, readIds } from './match';
+import { among, anyPhrase, matching, needsPositions, readIds } from './match';
 import type { Phrase, Query, Term } from './parse-query';
 import type { IndexTable } from './tables';
 
@@ -67,10 +66,6 @@ export async function quickSearch(library: Library, query: Query, archived: bool
     sql`${matching('searchDetails', expression)} ${among(ids)} UNION ${matching('searchPrefixes', expression)} ${among(ids)}`,
   );
   return ids.filter((id) => !excluded.includes(id));
-}
-
-function among(ids: number[]): RawBuilder<unknown> {
-  return sql`AND rowid BETWEEN ${Math.min(...ids)} AND ${Math.max(...ids)} AND +rowid IN ${anyOf(ids)}`;
 }
 
 function allOf(phrases: readonly Phrase[]): string {

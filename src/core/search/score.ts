@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { anyOf } from '../db/json-rows';
 import type { Clue } from './clues';
 import { type ItemSet, toItemSet } from './item-set';
-import { anyPhrase, matching, readIds, readMatches, type SearchRun } from './match';
+import { among, anyPhrase, matching, readIds, readMatches, type SearchRun } from './match';
 import type { Phrase } from './parse-query';
 
 /** BM25's k1: how slowly further occurrences stop counting. */
@@ -98,7 +97,7 @@ async function readFrequencies(run: SearchRun, phrase: Phrase, ids: number[]): P
     WITH found AS MATERIALIZED (
       SELECT rowid AS id, CAST(1.2e9 * bm25(searchText, 1e-6) / bm25(searchText, 1e9) AS INTEGER) AS frequency
       FROM searchText(${anyPhrase([phrase])})
-      WHERE rowid BETWEEN ${ids[0]} AND ${ids.at(-1)} AND +rowid IN ${anyOf(ids)})
+      WHERE true ${among(ids)})
     SELECT '[' || json_group_array(id) || ',' || json_group_array(frequency) || ']' AS lists FROM found`.execute(
     run.library.db,
   );

@@ -25,7 +25,6 @@ interface Props {
 export function ResultsHeading({ results, onChange, onOpen }: Props): ReactNode {
   const { search, collections, tags, counts } = results;
   const { navigate } = useNavigator();
-  if (results.isBlank) return null;
   return (
     <>
       <Group title="Collections" entries={collections} firstCount={2} search={search}>

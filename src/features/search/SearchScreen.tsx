@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { type ComponentRef, type ReactNode, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
-import { QUERY_MAX_LENGTH } from '../../core/search/parse-query';
+import { isEmptyQuery, parseQuery, QUERY_MAX_LENGTH } from '../../core/search/parse-query';
 import { rememberSearch } from '../../core/search/recent-searches';
 import type { Search } from '../../core/search/result-window';
 import { Loaded } from '../../components/Loaded';
@@ -67,7 +67,7 @@ export function SearchScreen(): ReactNode {
           />
         )}
       </View>
-      {search.text.trim() === '' ? (
+      {isEmptyQuery(parseQuery((shown.data?.search ?? search).text)) ? (
         <SearchStart onRecall={(text) => change({ text })} onStart={startWith} />
       ) : ranking.error ? (
         <Loaded query={ranking}>{() => null}</Loaded>
