@@ -1,23 +1,17 @@
-import { webAddress } from './addresses';
+import { type Description, describePage } from './about/describe-page';
+import { chooseTitle } from './about/title';
+import { readLinkedText } from './linked-text';
+import { findNextPage, findRedirect } from './onward';
 import { decodePage } from './parse/decode-page';
-import { parseHtml } from './parse/parse-html';
-import { elementsNamed, labelOf, squash } from './parse/tree';
+import { type Page, readPage } from './read-page';
+import type { Block } from './select/blocks';
 import { selectArticle } from './select/select-article';
 import { type Steps, runPaced } from './steps';
+import { type Wall, recogniseWall } from './walls';
 import { type Article, writeArticle } from './write/write-article';
 
-/** What stands between the owner and the article. */
-export type Wall = 'consent' | 'challenge' | 'paywall' | 'script-shell' | 'parked' | 'sign-in';
-
-export interface ExtractedPage extends Article {
-  title: string | null;
-  siteName: string | null;
-  author: string | null;
-  publishedAt: number | null;
-  language: string | null;
-  direction: 'ltr' | 'rtl' | null;
-  coverUrl: string | null;
-  excerpt: string | null;
+export interface ExtractedPage extends Article, Description {
+  /** With a wall, there is no text. */
   wall: Wall | null;
   /** Where a meta refresh or a wrapper page leads. */
   redirectTo: string | null;
@@ -38,25 +32,23 @@ export function extractPage(page: FetchedPage): Promise<ExtractedPage> {
 }
 
 function* extract({ bytes, url, contentType }: FetchedPage): Steps<ExtractedPage> {
-  const tree = yield* parseHtml(decodePage(bytes, contentType));
-  const meta = (name: string): string | undefined =>
-    elementsNamed(tree, 'meta').find(({ attributes }) => (attributes.property ?? attributes.name) === name)
-      ?.attributes.content;
-  const [title] = elementsNamed(tree, 'title');
-  yield* selectArticle(tree);
-  const article = yield* writeArticle(tree, url);
+  const page = yield* readPage(decodePage(bytes, contentType), url);
+  const title = chooseTitle(page);
+  return yield* finishPage(page, title, yield* selectArticle(page, title));
+}
+
+/** The steps after the article's blocks have been chosen. */
+export function* finishPage(page: Page, title: string | null, kept: Block[]): Steps<ExtractedPage> {
+  const shown = yield* writeArticle(page.tree, page.base);
+  const found = (yield* readLinkedText(page, shown)) ?? shown;
+  const wall = recogniseWall(page, found);
+  const article = wall ? { html: '', text: '', wordCount: 0, pictures: [] } : found;
+  yield;
   return {
     ...article,
-    title: meta('og:title') ?? (title ? labelOf(title) : null),
-    siteName: meta('og:site_name') ?? null,
-    author: meta('author') ?? null,
-    publishedAt: Date.parse(meta('article:published_time') ?? '') || null,
-    language: elementsNamed(tree, 'html')[0]?.attributes.lang ?? null,
-    direction: null,
-    coverUrl: webAddress(meta('og:image'), url),
-    excerpt: squash(article.text.slice(0, 200)) || null,
-    wall: null,
-    redirectTo: null,
-    nextPageUrl: null,
+    ...describePage(page, title, article === shown ? kept : [], article),
+    wall,
+    redirectTo: findRedirect(page, found.wordCount),
+    nextPageUrl: article === shown ? findNextPage(page, kept) : null,
   };
 }

@@ -32,3 +32,12 @@ export function* inBatches<Item>(
     yield;
   }
 }
+
+export function* mapInBatches<Item, Result>(
+  items: readonly Item[],
+  convert: (item: Item, index: number) => Result,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  yield* inBatches(items, (item, index) => results.push(convert(item, index)));
+  return results;
+}

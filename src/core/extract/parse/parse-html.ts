@@ -1,53 +1,46 @@
-import { Parser } from 'htmlparser2';
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
+import { type Handler, Parser, Tokenizer } from 'htmlparser2';
 import type { Steps } from '../steps';
-import { skipInert } from './skip-inert';
+import { tagSet } from './tags';
+import { tokenize } from './tokenize';
 import type { Element, Tree } from './tree';
 
-const CHARACTERS_PER_STEP = 16_384;
 /** Deeper elements become siblings, which bounds every climb and recursion over the tree. */
 const MAX_DEPTH = 120;
-const NEVER_READ = new Set([
-  'script',
-  'style',
-  'svg',
-  'select',
-  'textarea',
-  'datalist',
-  'noframes',
-  'noembed',
-]);
-const LINKED_DATA = /^<script[^>]{0,300}application\/ld\+json[^>]*>/i;
+const NEVER_READ = tagSet('style svg select textarea datalist noframes noembed');
+
+/** Leaves the work to `tokenize`, which can pause. */
+class IdleTokenizer extends Tokenizer {
+  override write(): void {}
+}
 
 export function* parseHtml(html: string): Steps<Tree> {
-  const root = createElement('#root', {}, null, 0);
-  const tree: Tree = { root, elements: [root], linkedData: [], hasScripts: false };
-  const parser = createTreeParser(tree);
-  for (const { markup, inert } of skipInert(html)) {
-    for (let start = 0; start < markup.length; start += CHARACTERS_PER_STEP) {
-      parser.write(markup.slice(start, start + CHARACTERS_PER_STEP));
-      yield;
-    }
-    tree.hasScripts ||= /^<script/i.test(inert);
-    const openingTag = LINKED_DATA.exec(inert)?.[0];
-    if (openingTag) tree.linkedData.push(inert.slice(openingTag.length, inert.lastIndexOf('<')));
-  }
+  const root = createElement('#root', null, 0);
+  const tree: Tree = { root, elements: [root], byTag: new Map() };
+  const parser = new Parser(createTreeBuilder(tree), {
+    Tokenizer: IdleTokenizer,
+    decodeEntities: false,
+    detachStrings: false,
+  });
+  parser.write(html);
+  yield* tokenize(html, parser);
   parser.end();
   root.lastIndex = tree.elements.length - 1;
   return tree;
 }
 
-function createTreeParser({ root, elements }: Tree): Parser {
+function createTreeBuilder({ root, elements, byTag }: Tree): Partial<Handler> {
   let current = root;
   let depth = 0;
   let unreadDepth = 0;
+  let closedEarly = 0;
   const closeCurrent = (): void => {
     current.lastIndex = elements.length - 1;
     current = current.parent ?? root;
     depth--;
   };
-  let closedEarly = 0;
-  return new Parser({
-    onopentag(tag, attributes) {
+  return {
+    onopentagname(tag) {
       if (unreadDepth > 0 || NEVER_READ.has(tag)) {
         unreadDepth++;
         return;
@@ -56,31 +49,33 @@ function createTreeParser({ root, elements }: Tree): Parser {
         closeCurrent();
         closedEarly++;
       }
-      const element = createElement(tag, attributes, current, elements.length);
+      const element = createElement(tag, current, elements.length);
       current.children.push(element);
       elements.push(element);
+      if (!byTag.get(tag)?.push(element)) byTag.set(tag, [element]);
       current = element;
       depth++;
+    },
+    onattribute(name, value) {
+      if (unreadDepth === 0)
+        current.attributes[name] ??= value.includes('&') ? decodeHTMLAttribute(value) : value;
     },
     onclosetag() {
       if (unreadDepth > 0) unreadDepth--;
       else if (depth < MAX_DEPTH && closedEarly > 0) closedEarly--;
       else closeCurrent();
     },
-    ontext(text) {
+    ontext(source) {
       if (unreadDepth > 0) return;
-      const last = current.children[current.children.length - 1];
+      const text = !current.dropped && source.includes('&') ? decodeHTML(source) : source;
+      const last = current.children.at(-1);
       if (last?.tag === null) last.text += text;
       else current.children.push({ tag: null, text, dropped: false });
     },
-  });
+  };
 }
 
-function createElement(
-  tag: string,
-  attributes: Element['attributes'],
-  parent: Element | null,
-  index: number,
-): Element {
-  return { tag, attributes, children: [], parent, index, lastIndex: index, dropped: false };
+/** Scripts are in the tree only for the data that some hold. */
+function createElement(tag: string, parent: Element | null, index: number): Element {
+  return { tag, attributes: {}, children: [], parent, index, lastIndex: index, dropped: tag === 'script' };
 }

@@ -24,13 +24,11 @@ export interface Tree {
   root: Element;
   /** In document order, from the root on. */
   elements: Element[];
-  /** The source of each JSON-LD script. */
-  linkedData: string[];
-  hasScripts: boolean;
+  byTag: Map<string, Element[]>;
 }
 
-export function elementsNamed(tree: Tree, tag: string): Element[] {
-  return tree.elements.filter((element) => element.tag === tag);
+export function elementsNamed(tree: Tree, tag: string): readonly Element[] {
+  return tree.byTag.get(tag) ?? [];
 }
 
 export function descendants(tree: Tree, element: Element, limit = Infinity): Element[] {
@@ -39,6 +37,16 @@ export function descendants(tree: Tree, element: Element, limit = Infinity): Ele
 
 export function contains(outer: Element, inner: Element): boolean {
   return outer.index <= inner.index && inner.index <= outer.lastIndex;
+}
+
+/** The element itself or the nearest one around it that passes the test, at most `levels` up. */
+export function closest(
+  element: Element,
+  levels: number,
+  test: (element: Element) => boolean,
+): Element | null {
+  if (test(element)) return element;
+  return element.parent && levels > 0 ? closest(element.parent, levels - 1, test) : null;
 }
 
 /** The class and id, which say what the page's author took an element to be. */
@@ -57,6 +65,7 @@ export function labelOf(element: Element): string {
   let label = '';
   let nodesLeft = MAX_LABEL_NODES;
   const read = (node: Node): boolean => {
+    if (node.dropped) return --nodesLeft > 0;
     if (node.tag === null) label += node.text.slice(0, 2000);
     else if (node.tag === 'br' || node.tag === 'div' || node.tag === 'p') label += ' ';
     return --nodesLeft > 0 && (node.tag === null || node.children.every(read));
@@ -70,6 +79,8 @@ export interface Visitor {
   enter(element: Element): boolean;
   leave(element: Element): void;
   text(node: Text): void;
+  /** Called for a dropped element. */
+  pass?(element: Element): void;
 }
 
 const NODES_PER_STEP = 400;
@@ -88,7 +99,7 @@ export function* walk(root: Element, visitor: Visitor): Steps<void> {
       element = element.parent ?? root;
       position = resumeAt.pop() ?? 0;
     } else if (node.dropped) {
-      continue;
+      if (node.tag !== null) visitor.pass?.(node);
     } else if (node.tag === null) {
       visitor.text(node);
     } else if (visitor.enter(node)) {

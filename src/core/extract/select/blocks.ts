@@ -14,6 +14,8 @@ export interface Block {
   /** The amount of text, in Latin letters' worth. Zero for a lone picture. */
   size: number;
   linkSize: number;
+  /** Where its last link leads. */
+  href: string;
   boldSize: number;
   italicSize: number;
 }
@@ -41,7 +43,7 @@ class Splitter implements Visitor {
   /** The listing or data table being read, which is never split. */
   private whole: Element | null = null;
   private isAfterBreak = false;
-  private links = 0;
+  private href: string | undefined;
   private bolds = 0;
   private italics = 0;
 
@@ -93,7 +95,10 @@ class Splitter implements Visitor {
     block.nodes.push(node);
     block.text += node.text;
     block.size += size;
-    if (this.links > 0) block.linkSize += size;
+    if (this.href !== undefined) {
+      block.linkSize += size;
+      block.href = this.href;
+    }
     if (this.bolds > 0) block.boldSize += size;
     if (this.italics > 0) block.italicSize += size;
     this.isAfterBreak = false;
@@ -106,13 +111,23 @@ class Splitter implements Visitor {
 
   private beginBlock(holder: Element): Block {
     const owner = this.owners[this.owners.length - 1] as Element;
-    this.block = { owner, holder, nodes: [], text: '', size: 0, linkSize: 0, boldSize: 0, italicSize: 0 };
+    this.block = {
+      owner,
+      holder,
+      nodes: [],
+      text: '',
+      size: 0,
+      linkSize: 0,
+      href: '',
+      boldSize: 0,
+      italicSize: 0,
+    };
     this.blocks.push(this.block);
     return this.block;
   }
 
   private countInline({ tag, attributes }: Element, step: number): void {
-    if (tag === 'a') this.links += attributes.href === undefined ? 0 : step;
+    if (tag === 'a') this.href = step > 0 ? attributes.href : undefined;
     else if (tag === 'strong' || tag === 'b') this.bolds += step;
     else if (tag === 'em' || tag === 'i') this.italics += step;
   }

@@ -15,7 +15,7 @@ const WORDS = {
   menu: `nav navi navbar navigation menu* submenu megamenu mainmenu subnav topnav dropdown breadcrumb* pagination
     pager toolbar skip topbar`,
   header: 'header masthead banner hero',
-  footer: 'footer* foot contentinfo colophon copyright legal disclaimer disclosure bottom',
+  footer: 'footer* foot contentinfo colophon copyright legal disclaimer disclosure',
   sidebar: 'aside sidebar* side complementary rail secondary',
   widget: 'widget* module box infobox',
   comments: 'comment comments commentlist kommentar* disqus respond reply replies reviews discussion',
@@ -47,11 +47,24 @@ export function maskOf(...hints: Hint[]): number {
   return hints.reduce((mask, hint) => mask | (1 << HINTS.indexOf(hint)), 0);
 }
 
+export const CLUTTER = maskOf(
+  'menu',
+  'footer',
+  'sidebar',
+  'comments',
+  'related',
+  'share',
+  'advert',
+  'signUp',
+  'overlay',
+);
+
 const MASKS = new Map(HINTS.flatMap((hint) => WORDS[hint].split(/\s+/).map((word) => [word, maskOf(hint)])));
 const STEMS = [...MASKS.keys()].filter((word) => word.endsWith('*')).map((word) => word.slice(0, -1));
 const STEM = new RegExp(`^(?:${STEMS.join('|')})`);
 /** Classes that tell an article's subject or state, or that hold only under a condition. */
-const NOT_A_NAME = /^(?:tag|category|has|no|not|with|without|is|overflow|format)-|[:[]/;
+const NOT_A_NAME =
+  /^(?:tag|category|has|no|not|with|without|is|overflow|format|border|bg|font|shadow|min|max|col|group|peer)[-/]|[:[]|^(?:text|btn)-(?:primary|secondary|body)/;
 const HIDING_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 const HIDDEN = maskOf('hidden');
 

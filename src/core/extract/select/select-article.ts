@@ -1,52 +1,34 @@
-import { type Tree, contains } from '../parse/tree';
-import type { Steps } from '../steps';
-import { splitIntoBlocks } from './blocks';
-import { createHintReader, maskOf } from './hints';
+import { findHeadline } from '../about/title';
+import aloneWeights from '../model/block-alone.json';
+import contextWeights from '../model/block-in-context.json';
+import { createJudge } from '../model/network';
+import type { Page } from '../read-page';
+import { type Steps, mapInBatches } from '../steps';
+import { createBlockMeasurer } from './block-features';
+import type { Block } from './blocks';
+import { createContextMeasurer } from './context-features';
+import { keepLikely } from './keep-likely';
+import { type Region, outlineBlocks } from './outline';
 
-const CLUTTER = maskOf(
-  'menu',
-  'footer',
-  'sidebar',
-  'comments',
-  'related',
-  'share',
-  'advert',
-  'signUp',
-  'byline',
-  'overlay',
-  'control',
-  'form',
-  'hidden',
-);
+const judgeAlone = createJudge(aloneWeights);
+const judgeInContext = createJudge(contextWeights);
 
-/** Drops all but the container that holds the most prose and the least clutter. */
-export function* selectArticle(tree: Tree): Steps<void> {
-  const { elements } = tree;
-  const blocks = yield* splitIntoBlocks(tree);
-  const total = (valueOf: (block: (typeof blocks)[number]) => number): number[] => {
-    const sums = elements.map(() => 0);
-    for (const block of blocks) sums[block.holder.index] = (sums[block.holder.index] ?? 0) + valueOf(block);
-    for (const { parent, index } of [...elements].reverse())
-      if (parent) sums[parent.index] = (sums[parent.index] ?? 0) + (sums[index] ?? 0);
-    return sums;
-  };
-  const prose = total((block) => block.size - block.linkSize);
-  const hintsOf = createHintReader();
-  const isClutter: boolean[] = [];
-  for (const element of elements) {
-    const isSmall = (prose[element.index] ?? 0) < (prose[0] ?? 0) / 2;
-    isClutter.push(
-      !!isClutter[element.parent?.index ?? 0] || (isSmall && (hintsOf(element) & CLUTTER) !== 0),
-    );
-  }
-  const scores = total(({ holder, size, linkSize }) =>
-    isClutter[holder.index] ? -size / 4 : size - 2 * linkSize - Math.min(size, 25),
-  );
-  const best = elements.reduce((a, b) =>
-    (scores[b.index] ?? 0) > Math.max(200, scores[a.index] ?? 0) ? b : a,
-  );
-  for (const { holder, owner, nodes } of blocks) {
-    if (!contains(best, holder) || isClutter[holder.index] || owner.tag === 'h1')
-      for (const node of nodes) node.dropped = true;
-  }
+/** Judges each block alone and then among its neighbours, drops the unlikely, and returns the rest. */
+export function* selectArticle(page: Page, title: string | null): Steps<Block[]> {
+  const { blocks, claims } = page;
+  const subject = { url: page.url, claims, title, headline: findHeadline(blocks, title) };
+  const outline = yield* outlineBlocks(blocks, subject.headline);
+  const measure = yield* createBlockMeasurer(outline, subject);
+  const alone = yield* mapInBatches(blocks, (block, index) => {
+    const features = measure(block, index);
+    return features
+      ? judgeAlone(Object.values(features).concat((outline.homes[index] as Region).strengths))
+      : 0;
+  });
+  const measureContext = yield* createContextMeasurer(outline, alone);
+  const chances = yield* mapInBatches(blocks, (block, index) => {
+    const features = measureContext(block, index);
+    return features ? judgeInContext(Object.values(features)) : 0;
+  });
+  return yield* keepLikely(page, outline, subject, chances);
 }

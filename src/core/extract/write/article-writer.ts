@@ -6,6 +6,8 @@ interface Block extends BlockRule {
   attributes: string;
   isWritten: boolean;
   isEmpty: boolean;
+  /** The empty cells that a row begins with. They are written only if the row is. */
+  emptyCells?: string;
 }
 
 interface Inline {
@@ -64,10 +66,12 @@ export class ArticleWriter {
 
   closeBlocks(depth: number): void {
     while (this.blocks.length > depth) {
-      const { tag } = this.block;
+      const { tag, attributes } = this.block;
       const isCell = tag === 'td' || tag === 'th';
       // An empty cell still holds its column's place.
-      if (isCell) this.writeBlocks();
+      const row = this.blocks[this.blocks.length - 2] as Block;
+      if (isCell && row.isWritten) this.writeBlocks();
+      else if (isCell) row.emptyCells = `${row.emptyCells ?? ''}<${tag}${attributes}></${tag}>`;
       this.closeLine();
       if (this.blocks.pop()?.isWritten) {
         this.html += tag === 'pre' ? '</code></pre>' : `</${tag}>`;
@@ -185,7 +189,7 @@ export class ArticleWriter {
       if (block.isWritten || !outer) return;
       if (!outer.isEmpty && outer.tag === 'tr') this.write('\t', '\t');
       else if (!outer.isEmpty) this.separate('\n');
-      this.html += `<${block.tag}${block.attributes}>${block.tag === 'pre' ? '<code>' : ''}`;
+      this.html += `<${block.tag}${block.attributes}>${block.tag === 'pre' ? '<code>' : (block.emptyCells ?? '')}`;
       block.isWritten = true;
       outer.isEmpty = false;
     });

@@ -63,6 +63,10 @@ class WritingVisitor implements Visitor {
     this.endings.pop()?.();
   }
 
+  pass({ tag }: Element): void {
+    if (BLOCK_TAGS.has(tag) && !this.writer.isInCode) this.writer.endLine();
+  }
+
   /** Writes an element that is not walked into, and returns whether it was one. */
   private writeWhole(element: Element): boolean {
     const { tag } = element;

@@ -18,7 +18,7 @@ export function writeMath(element: Element, isRoot = true): { html: string; text
     html = escapeText(text);
   } else {
     for (const child of element.children) {
-      if (child.tag === null || child.tag.startsWith('annotation')) continue;
+      if (child.tag === null || child.dropped || child.tag.startsWith('annotation')) continue;
       const written = writeMath(child, false);
       html += written.html;
       text += written.text;

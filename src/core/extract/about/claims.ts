@@ -1,0 +1,76 @@
+import { decodeHTML } from 'entities/decode';
+import { type Tree, elementsNamed, squash } from '../parse/tree';
+import { withoutControls } from '../write/escape';
+
+type Thing = Record<string, unknown>;
+
+/** What a page tells machines about itself. */
+export interface Claims {
+  /** The first of these meta tags that has a value. Names are in lower case. */
+  meta: (...names: string[]) => string | null;
+  /** Everything that its JSON-LD describes. */
+  things: Thing[];
+  /** The thing that is the article, or else the page. Empty if there is none. */
+  work: Thing;
+}
+
+const MAX_THINGS = 200;
+const MAX_LINE_LENGTH = 2048;
+const ARTICLE_TYPES = /Article|Posting|Report|Recipe/;
+
+export function readClaims(tree: Tree): Claims {
+  const tags = new Map<string, string>();
+  for (const { attributes } of elementsNamed(tree, 'meta')) {
+    const { property, name, itemprop, content } = attributes;
+    for (const key of [property, name, itemprop, attributes['http-equiv']]) {
+      if (key && content?.trim() && !tags.has(key.toLowerCase())) tags.set(key.toLowerCase(), content);
+    }
+  }
+  const things = elementsNamed(tree, 'script')
+    .filter(({ attributes }) => attributes.type?.includes('ld+json'))
+    .slice(0, MAX_THINGS)
+    .flatMap(({ children: [source] }) => (source?.tag === null ? parseThings(source.text) : []))
+    .slice(0, MAX_THINGS);
+  return {
+    meta: (...names) => lineOf(names.map((name) => tags.get(name)).find(Boolean)),
+    things,
+    work: findThing(things, ARTICLE_TYPES) ?? findThing(things, /Page/) ?? {},
+  };
+}
+
+export function isArticle({ meta, things }: Claims): boolean {
+  return meta('og:type') === 'article' || !!findThing(things, ARTICLE_TYPES);
+}
+
+export function findThing(things: Thing[], type: RegExp): Thing | undefined {
+  return things.find((thing) =>
+    [thing['@type']].flat().some((name) => typeof name === 'string' && type.test(name)),
+  );
+}
+
+/** JSON-LD allows one thing or a list of them anywhere. */
+export function thingsIn(value: unknown): Thing[] {
+  return [value].flat().filter((one): one is Thing => typeof one === 'object' && one !== null);
+}
+
+/** A claimed value as one line of text. Publishing tools often escape twice, or leave emphasis in. */
+export function lineOf(value: unknown): string | null {
+  if (typeof value !== 'string') return null;
+  const text = value.slice(0, MAX_LINE_LENGTH).replace(/&#?\w+;/g, (entity) => decodeHTML(entity));
+  return (
+    squash(withoutControls(text).replace(/<(em|i|b|strong|span|p)\b[^<>]*>([^<]*)<\/\1>/g, '$2')) || null
+  );
+}
+
+function parseThings(source: string): Thing[] {
+  let data: unknown;
+  try {
+    // Raw line breaks inside strings are a common fault, which search engines forgive.
+    data = JSON.parse(source.replace(/[\t\n\r]/g, ' '));
+  } catch {
+    return [];
+  }
+  return thingsIn(data)
+    .flatMap((thing) => [thing, ...thingsIn(thing['@graph'])])
+    .flatMap((thing) => [thing, ...thingsIn(thing.mainEntity).slice(0, 1)]);
+}

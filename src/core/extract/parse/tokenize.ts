@@ -1,0 +1,92 @@
+import { QuoteType, type TokenizerCallbacks } from 'htmlparser2';
+import type { Steps } from '../steps';
+
+const TAGS_PER_STEP = 200;
+const TAG_NAME = /<\/?[a-zA-Z][^ \t\n\r\f/>]*/y;
+const ATTRIBUTE_NAME = /[^][^ \t\n\r\f/>=]*/y;
+const EQUALS = /[ \t\n\r\f]*=[ \t\n\r\f]*/y;
+const UNQUOTED_VALUE = /[^ \t\n\r\f>]*/y;
+const DRAWING = /<svg/iy;
+const COMMENT_END = /--!?>/g;
+/** Where each element ends whose content is not read as markup. Drawings may nest, which ends the shortcut. */
+const RAW_TEXT_ENDS = new Map([
+  ...'script style textarea title xmp iframe noembed noframes'
+    .split(' ')
+    .map((tag) => [tag, new RegExp(`</${tag}[\\s/>]`, 'iy')] as const),
+  ['svg', /<\/svg[\s/>]/iy],
+]);
+
+/**
+ * Finds tags, attributes and text for htmlparser2's parser. Its own tokenizer reads a character at a
+ * time, which without a JIT took half of the extractor's time; this one leaps with native searches.
+ * Entities are left as they are.
+ */
+export function* tokenize(html: string, parser: TokenizerCallbacks): Steps<void> {
+  let textStart = 0;
+  let count = 0;
+  for (let at = html.indexOf('<'); at >= 0; at = html.indexOf('<', textStart > at ? textStart : at + 1)) {
+    if (++count % TAGS_PER_STEP === 0) yield;
+    const nameEnd = endOf(TAG_NAME, html, at);
+    const second = html[at + 1];
+    if (!nameEnd && second !== '!' && second !== '?' && second !== '/') continue;
+    if (at > textStart) parser.ontext(textStart, at);
+    if (!nameEnd) {
+      textStart =
+        (html.startsWith('<!--', at) ? endOf(COMMENT_END, html, at + 2) : html.indexOf('>', at) + 1) ||
+        html.length;
+    } else if (second === '/') {
+      parser.onclosetag(at + 2, nameEnd);
+      textStart = html.indexOf('>', nameEnd) + 1 || html.length;
+    } else {
+      parser.onopentagname(at + 1, nameEnd);
+      textStart = readAttributes(html, nameEnd, parser);
+      const tag = html.slice(at + 1, nameEnd).toLowerCase();
+      if (!RAW_TEXT_ENDS.has(tag)) continue;
+      if (html[textStart - 2] === '/') parser.onclosetag(at + 1, nameEnd);
+      else at = endOfRawText(html, textStart, tag) - 1;
+    }
+  }
+  if (textStart < html.length) parser.ontext(textStart, html.length);
+}
+
+/** Reads the rest of an opening tag, and returns where it ends. */
+function readAttributes(html: string, start: number, parser: TokenizerCallbacks): number {
+  for (let at = start; at < html.length;) {
+    const next = html[at] as string;
+    if (next === '>') {
+      if (html[at - 1] === '/') parser.onselfclosingtag(at);
+      else parser.onopentagend(at);
+      return at + 1;
+    }
+    if (next <= ' ' || next === '/') {
+      at++;
+      continue;
+    }
+    parser.onattribname(at, (at = endOf(ATTRIBUTE_NAME, html, at)));
+    const valueStart = html[at + 1] === '"' && html[at] === '=' ? at + 1 : endOf(EQUALS, html, at);
+    const quote = valueStart ? html[valueStart] : '';
+    if (quote === '"' || quote === "'") {
+      at = html.indexOf(quote, valueStart + 1) + 1;
+      if (at === 0) break;
+      parser.onattribdata(valueStart + 1, at - 1);
+    } else if (valueStart) parser.onattribdata(valueStart, (at = endOf(UNQUOTED_VALUE, html, valueStart)));
+    parser.onattribend(QuoteType.Double, at);
+  }
+  return html.length;
+}
+
+function endOfRawText(html: string, start: number, tag: string): number {
+  const ending = RAW_TEXT_ENDS.get(tag) as RegExp;
+  const opening = tag === 'svg' ? '<' : '</';
+  for (let at = html.indexOf(opening, start); at >= 0; at = html.indexOf(opening, at + 1)) {
+    if (endOf(ending, html, at)) return at;
+    if (tag === 'svg' && endOf(DRAWING, html, at)) break;
+  }
+  return tag === 'svg' ? start : html.length;
+}
+
+/** Where a match that is sought from `start` ends, or 0. */
+function endOf(pattern: RegExp, html: string, start: number): number {
+  pattern.lastIndex = start;
+  return pattern.test(html) ? pattern.lastIndex : 0;
+}

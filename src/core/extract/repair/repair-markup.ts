@@ -1,0 +1,58 @@
+import { BLOCK_TAGS, isHeading } from '../parse/tags';
+import { type Element, type Tree, closest, descendants, elementsNamed, labelOf } from '../parse/tree';
+import { type Steps, inBatches } from '../steps';
+import { repairListing } from './listings';
+import { repairFormula, repairNoscript, repairTex } from './stand-ins';
+
+const UNSEEN_CLASS =
+  /(?:^|\s)(?:sr-only|(?:u-)?visually-?hidden|screen-?reader(?:-text|-only)?|hidden|noprint|material-(?:icons|symbols)\S*|\S*editsection)(?:\s|$)/i;
+const SHOWN_WHEN_WIDE = /:(?:inline|block|flex|grid)/;
+const MAX_ORNAMENT_ELEMENTS = 12;
+
+/** Turns markup that relies on scripts and styles into what a visitor would have seen. */
+export function* repairMarkup(tree: Tree): Steps<void> {
+  const repairs: [string, (tree: Tree, element: Element) => void][] = [
+    ['span', dropIfUnseen],
+    ['i', dropIfUnseen],
+    ['sup', dropIfUnseen],
+    ['button', dropIfOrnament],
+    ['a', dropIfPermalink],
+    ['noscript', repairNoscript],
+    ['math', repairFormula],
+    ['script', repairTex],
+    ['pre', repairListing],
+  ];
+  for (const [tag, repair] of repairs)
+    yield* inBatches(elementsNamed(tree, tag), (element) => repair(tree, element));
+}
+
+/** Hidden blocks are left for the selection to judge, since scripts often reveal the article itself. */
+function dropIfUnseen(tree: Tree, element: Element): void {
+  const { class: classes, style, hidden } = element.attributes;
+  const isUnseen =
+    hidden !== undefined ||
+    (style && /display:\s*none/.test(style)) ||
+    (classes && UNSEEN_CLASS.test(classes) && !SHOWN_WHEN_WIDE.test(classes));
+  if (isUnseen && isSlight(tree, element)) element.dropped = true;
+}
+
+/** A button may also be a word of a sentence, a picture that zooms, or the question that unfolds an answer. */
+function dropIfOrnament(tree: Tree, button: Element): void {
+  const isInText = closest(button, 2, ({ tag }) => tag === 'p' || isHeading(tag));
+  if (isSlight(tree, button)) {
+    const label = labelOf(button);
+    button.dropped = isInText ? /^copy\b/i.test(label) : !label.endsWith('?');
+  }
+}
+
+function dropIfPermalink(_: Tree, link: Element): void {
+  if (link.attributes.href?.includes('#') && /^(?:[#¶§\u200b]|🔗|permalink)$/i.test(labelOf(link)))
+    link.children = [];
+}
+
+function isSlight(tree: Tree, element: Element): boolean {
+  return (
+    element.lastIndex - element.index <= MAX_ORNAMENT_ELEMENTS &&
+    !descendants(tree, element).some(({ tag }) => BLOCK_TAGS.has(tag) || tag === 'math' || tag === 'img')
+  );
+}
