@@ -38,6 +38,8 @@ const JSON_FORMATS = [
 const CSV_FORMATS = [readLaterCsv, pocketCsv, instapaperCsv, readwiseCsv, wallabagCsv, raindropCsv];
 const TITLED_PAGE_FORMATS = [pocketHtml, instapaperHtml, readLaterHtml];
 
+/** Excel, LibreOffice and Numbers keep their documents as zips. */
+const WORKBOOK_PART = /^(?:xl\/workbook\.xml|content\.xml|Index\/Document\.iwa)$/;
 const BYTES_A_READ = 4_000_000;
 
 /** Tells an export's format from its content, never from its name. Throws an error that names the cause. */
@@ -56,6 +58,8 @@ export async function openExport(source: FileSource, pace: () => Promise<void>):
 function readZip(zip: Zip): ExportFile {
   const file = readPocketZip(zip) ?? readOmnivoreZip(zip);
   if (file) return file;
+  if (zip.find(WORKBOOK_PART).length > 0)
+    refuse('This is a spreadsheet. Save it as CSV, and choose that file.');
   // Safari's zip also holds passwords, cards and history, so no CSV or JSON in it is ever unpacked.
   for (const [path, bytes] of zip.read(zip.find(/\.html?$/i))) {
     const page = readPage(decodeText(bytes));
@@ -96,8 +100,8 @@ function readJson(json: unknown): ExportFile | null {
 }
 
 function readPage(html: string): ExportFile | null {
-  // A bookmark's own unescaped text must not pass for the page's title.
-  const head = html.slice(0, /<a\s/i.exec(html)?.index);
+  // Up to the first link's text, which may be unescaped and must not pass for the page's title.
+  const head = html.slice(0, html.indexOf('>', /<a\s/i.exec(html)?.index ?? html.length));
   const format =
     TITLED_PAGE_FORMATS.find(({ sign }) => sign.test(head)) ?? (netscapeHtml.sign.test(html) && netscapeHtml);
   return format ? { format, entries: pageEntries(format, html) } : null;

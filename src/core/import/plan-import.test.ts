@@ -96,7 +96,20 @@ test('a column named Link or Address counts when it holds web addresses', async 
   await expect(plan('Name,Address\nAda,1 High Street')).rejects.toMatchObject({ code: 'unknown-format' });
 });
 
+test('knows a Pocket export whose header or title was retyped', async () => {
+  for (const file of [
+    'URL,Time Added,Status\nhttps://example.org/,1700000000,archive',
+    '<title>Mine</title><h1>Read Archive</h1><ul><li><a href="https://example.org/" time_added="1700000000">',
+  ]) {
+    expect(await linksOf(file)).toMatchObject([{ createdAt: 1.7e12, archived: true }]);
+  }
+});
+
 describe('refuses', () => {
+  test('a workbook, and says what to do', async () => {
+    await expect(plan(zipOf({ 'xl/workbook.xml': '' }))).rejects.toThrow('Save it as CSV');
+  });
+
   const deepJson = `{"roots":{"other":${'{"name":"a","children":['.repeat(500)}${']}'.repeat(500)}}}`;
   test.each([
     ['Chrome’s passwords', 'name,url,username,password\na,https://example.org/,b,secret', 'passwords'],

@@ -1,6 +1,96 @@
-import type { ReactNode } from 'react';
+import { format } from 'date-fns/format';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import Table from 'lucide-react-native/icons/table';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { exportBookmarks } from '../../core/export/export-bookmarks';
+import { exportCsv } from '../../core/export/export-csv';
+import { createFileSink } from '../../platform/save-file';
+import { useNavigator } from '../../state/routes';
+import { useAction } from '../../state/use-action';
+import { Button } from '../../ui/Button';
+import { countOf } from '../../ui/format';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { showToast } from '../../ui/toast';
+import { LAYOUT } from '../../ui/tokens';
+
+const KINDS = [
+  {
+    row: {
+      icon: Bookmark,
+      label: 'Bookmarks (HTML)',
+      detail: 'Your links with their collections, tags, notes and highlights, for browsers and other apps',
+    },
+    write: exportBookmarks,
+    extension: 'html',
+    mimeType: 'text/html',
+    noun: 'link',
+  },
+  {
+    row: {
+      icon: Table,
+      label: 'Spreadsheet (CSV)',
+      detail: 'A row for each item, with its title, address, tags, collection and date',
+    },
+    write: exportCsv,
+    extension: 'csv',
+    mimeType: 'text/csv',
+    noun: 'item',
+  },
+];
 
 export function ExportScreen(): ReactNode {
-  return <Screen title="Export" />;
+  const { navigate } = useNavigator();
+  const act = useAction();
+  const [running, setRunning] = useState<AbortController | null>(null);
+  const [share, setShare] = useState(0);
+  useEffect(() => () => running?.abort(), [running]);
+
+  function start({ write, extension, mimeType, noun }: (typeof KINDS)[number]): void {
+    const stopper = new AbortController();
+    setShare(0);
+    setRunning(stopper);
+    act(async (library) => {
+      try {
+        const name = `read-later-${format(library.clock.now(), 'yyyy-MM-dd')}.${extension}`;
+        const sink = await createFileSink({ name, mimeType, destination: 'save' });
+        const count = await write(library, sink, { signal: stopper.signal, onProgress: setShare });
+        if (count !== null) showToast(`Exported ${countOf(count, noun)}`);
+      } finally {
+        setRunning(null);
+      }
+    });
+  }
+
+  return (
+    <Screen title="Export">
+      <Section title="Everything">
+        <Row
+          icon={DatabaseBackup}
+          label="Backup (JSON)"
+          detail="The whole library with its articles and files, to restore in Read Later"
+          leadsOn
+          onPress={() => navigate('Backups')}
+        />
+      </Section>
+      <Section
+        title="For other apps"
+        note="These two files are not encrypted, and hold no articles or files."
+      >
+        {KINDS.map((kind) => (
+          <Row key={kind.extension} {...kind.row} disabled={running !== null} onPress={() => start(kind)} />
+        ))}
+      </Section>
+      {running && (
+        <View style={LAYOUT.block}>
+          <ProgressBar label="Exporting" value={share} />
+          <Button kind="plain" label="Cancel" onPress={() => running.abort()} />
+        </View>
+      )}
+    </Screen>
+  );
 }

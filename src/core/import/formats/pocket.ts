@@ -21,7 +21,7 @@ export const pocketCsv: CsvFormat = {
 export const pocketHtml: PageFormat = {
   id: 'pocket-html',
   label: 'Pocket',
-  sign: /<title>\s*Pocket Export\s*</i,
+  sign: /<title>\s*Pocket Export\s*<|\stime_added="/i,
   toEntry: ({ attributes, text, heading }) => ({
     url: attributes.href ?? '',
     title: text,

@@ -8,25 +8,25 @@ const PYTHON_ESCAPE = /\\(x[\da-fA-F]{2}|u[\da-fA-F]{4}|U00(?:0[\da-fA-F]|10)[\d
 export const readwiseCsv: CsvFormat = {
   id: 'readwise-csv',
   label: 'Readwise Reader',
-  signs: ['document tags'],
+  signs: ['document_tags'],
   Row: z
     .object({
       url: Text,
       title: Text,
-      'document tags': Text.transform(parsePythonList),
-      'saved date': Text,
-      'reading progress': Text.transform(parseProgress),
+      document_tags: Text.transform(parsePythonList),
+      saved_date: Text,
+      reading_progress: Text.transform(parseProgress),
       location: Text.transform((location) => location.trim().toLowerCase()),
     })
     .transform((row): Entry => {
-      const tags = row['document tags'].filter((tag) => tag.trim().toLowerCase() !== 'favorite');
+      const tags = row.document_tags.filter((tag) => tag.trim().toLowerCase() !== 'favorite');
       return {
         url: row.url,
         title: row.title,
         tags,
-        favorite: tags.length < row['document tags'].length,
-        savedAt: row['saved date'],
-        progress: row['reading progress'],
+        favorite: tags.length < row.document_tags.length,
+        savedAt: row.saved_date,
+        progress: row.reading_progress,
         archived: row.location === 'archive',
         skip: row.location === 'feed' ? 'feed' : undefined,
       };

@@ -49,10 +49,10 @@ export const wallabagJson = arrayFormat(
 export const wallabagCsv: CsvFormat = {
   id: 'wallabag-csv',
   label: 'Wallabag',
-  signs: ['mime type'],
+  signs: ['mime_type'],
   Row: z
-    .object({ url: Text, title: Text, content: Text, tags: tagList(','), 'creation date': Text })
-    .transform(({ url, title, tags, content, 'creation date': dayFirst }) => ({
+    .object({ url: Text, title: Text, content: Text, tags: tagList(','), creation_date: Text })
+    .transform(({ url, title, tags, content, creation_date: dayFirst }) => ({
       url,
       title,
       tags,

@@ -5,7 +5,7 @@ import { countLineBreaks } from './lines';
 export interface CsvFormat extends Format {
   /** The columns that, beside the address, tell this format from the others. */
   signs: string[];
-  /** Reads an object of cells by lower-case column name. */
+  /** Reads an object of cells by column name, in snake case. */
   Row: z.ZodType<Entry>;
 }
 

@@ -7,10 +7,10 @@ const DELIMITERS = [',', ';', '\t'];
 /** A spreadsheet may put a title or a `sep=` row above the header. */
 const HEADER_LINES = 5;
 /** These may as well head a column of streets, so they count only above a web address. */
-const OTHER_ADDRESS_COLUMN = /^(?:link|href|uri|address|web ?site|web address|(?:link|page|article) url)$/;
+const OTHER_ADDRESS_COLUMN = /^(?:link|href|uri|address|web_?site|web_address|(?:link|page|article)_url)$/;
 const ADDRESS_ROWS = 5;
 const PASSWORD_COLUMN =
-  /^(?:login[_ ])?(?:password|passwort|kennwort|mot de passe|contraseña|senha|wachtwoord)$/;
+  /^(?:login_)?(?:password|passwort|kennwort|mot_de_passe|contraseña|senha|wachtwoord)$/;
 
 /** Finds the header that has an address column, which it names `url`. Throws `passwords`. */
 export function findTable(text: string): Table | null {
@@ -20,7 +20,7 @@ export function findTable(text: string): Table | null {
     if (linesTried++ === HEADER_LINES) break;
     for (const delimiter of DELIMITERS) {
       const cells = readRows(line.text, delimiter).next().value?.cells ?? [];
-      const columns = cells.map((cell) => cell.replaceAll('"', '').trim().toLowerCase());
+      const columns = cells.map(columnName);
       refusePasswords(columns);
       const table = { columns, delimiter, body: text.slice(line.end), firstLine: line.number + 1 };
       if (columns.includes('url')) return table;
@@ -29,6 +29,15 @@ export function findTable(text: string): Table | null {
     }
   }
   return null;
+}
+
+/** “Time Added” and “time_added” are one column. */
+function columnName(cell: string): string {
+  return cell
+    .replaceAll('"', '')
+    .trim()
+    .toLowerCase()
+    .replace(/[\s-]+/g, '_');
 }
 
 function hasAddress({ body, delimiter }: Table, column: number): boolean {

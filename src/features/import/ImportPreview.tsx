@@ -1,0 +1,109 @@
+import Archive from 'lucide-react-native/icons/archive';
+import FileText from 'lucide-react-native/icons/file-text';
+import Folder from 'lucide-react-native/icons/folder';
+import Highlighter from 'lucide-react-native/icons/highlighter';
+import Star from 'lucide-react-native/icons/star';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Tag from 'lucide-react-native/icons/tag';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { WifiOnlyRow } from '../../components/FetchBacklog';
+import type { ImportedLink } from '../../core/import/clean-entry';
+import type { ImportPlan } from '../../core/import/plan-import';
+import { usePreferences } from '../../state/preferences';
+import { Button } from '../../ui/Button';
+import { countOf, formatNumber } from '../../ui/format';
+import { Hairline } from '../../ui/Hairline';
+import type { Glyph } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+import { LAYOUT } from '../../ui/tokens';
+import { SkippedEntries } from './SkippedEntries';
+import { Tally } from './Tally';
+
+const EXTRAS: { label: string; icon: Glyph; countIn: (link: ImportedLink) => number | boolean }[] = [
+  { label: 'Saved articles', icon: FileText, countIn: ({ saved }) => saved !== undefined },
+  { label: 'Links with tags', icon: Tag, countIn: ({ tags }) => tags.length > 0 },
+  { label: 'Links in collections', icon: Folder, countIn: ({ folders }) => folders.length > 0 },
+  { label: 'Highlights', icon: Highlighter, countIn: ({ highlights }) => highlights.length },
+  { label: 'Notes', icon: StickyNote, countIn: ({ note }) => note !== null },
+  { label: 'Favourites', icon: Star, countIn: ({ favorite }) => favorite },
+  { label: 'Archived links', icon: Archive, countIn: ({ archived }) => archived },
+];
+
+interface Props {
+  fileName: string;
+  plan: ImportPlan;
+  onConfirm: () => void;
+  onPick: () => void;
+}
+
+export function ImportPreview({ fileName, plan, onConfirm, onPick }: Props): ReactNode {
+  const { format, links, duplicates, skipped } = plan;
+  const [{ fetchPaused }, change] = usePreferences();
+  const hasNew = links.length > 0;
+  const entryCount = links.length + duplicates + skipped.length;
+  const extras = useMemo(
+    () =>
+      EXTRAS.map(({ countIn, ...row }) => ({
+        ...row,
+        count: links.reduce((sum, link) => sum + Number(countIn(link)), 0),
+      })).filter(({ count }) => count > 0),
+    [links],
+  );
+
+  const footer = (
+    <>
+      <Hairline />
+      <View style={LAYOUT.block}>
+        {hasNew && <Button label={`Import ${countOf(links.length, 'link')}`} onPress={onConfirm} />}
+        <Button kind={hasNew ? 'plain' : 'primary'} label="Choose another file" onPress={onPick} />
+      </View>
+    </>
+  );
+  return (
+    <Screen title="Import" footer={footer}>
+      <Tally
+        heading={format.label}
+        detail={`${countOf(entryCount, 'entry', 'entries')} in ${fileName}${hasNew ? '' : '. There is nothing new to import.'}`}
+        counts={{ New: links.length, Duplicates: duplicates, Skipped: skipped.length }}
+      />
+      {hasNew && <UnreadDates dates={plan.unreadDates} />}
+      {extras.length > 0 && (
+        <Section title="What comes along">
+          {extras.map(({ label, icon, count }) => (
+            <Row key={label} label={label} icon={icon} value={formatNumber(count)} />
+          ))}
+        </Section>
+      )}
+      {hasNew && (
+        <Section title="Afterwards">
+          <SwitchRow
+            label="Fetch the articles"
+            detail="For reading offline. It runs while the app is open."
+            value={!fetchPaused}
+            onChange={(fetches) => change({ fetchPaused: !fetches })}
+          />
+          <WifiOnlyRow />
+        </Section>
+      )}
+      <SkippedEntries skipped={skipped} />
+    </Screen>
+  );
+}
+
+function UnreadDates({ dates }: { dates: ImportPlan['unreadDates'] }): ReactNode {
+  const [first] = dates;
+  if (!first) return null;
+  return (
+    <View style={LAYOUT.block}>
+      <Text tone="danger">
+        {countOf(dates.length, 'date')} could not be read, such as “{first.text}” ({first.place}), and will be
+        set to today. If a spreadsheet changed the file, import the original instead.
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FetchBacklog } from '../../components/FetchBacklog';
+import { hasCode } from '../../core/errors';
+import type { ImportPlan } from '../../core/import/plan-import';
+import type { ImportReport } from '../../core/import/run-import';
+import { describeFailure } from '../../state/failure';
+import { useNavigator } from '../../state/routes';
+import { Button } from '../../ui/Button';
+import { Hairline } from '../../ui/Hairline';
+import { Screen } from '../../ui/Screen';
+import { LAYOUT } from '../../ui/tokens';
+import { SkippedEntries } from './SkippedEntries';
+import { Tally } from './Tally';
+
+interface Props {
+  plan: ImportPlan;
+  report: ImportReport;
+  onPick: () => void;
+}
+
+export function ImportResult({ plan, report, onPick }: Props): ReactNode {
+  const { navigate } = useNavigator();
+  const { imported, duplicates, remaining } = report;
+  const counts = { Imported: imported, Duplicates: duplicates, Skipped: plan.skipped.length };
+
+  const footer = (
+    <>
+      <Hairline />
+      <View style={LAYOUT.block}>
+        <Button label="Open the Library" onPress={() => navigate('LibraryTab')} />
+        <Button kind="plain" label="Choose another file" onPress={onPick} />
+      </View>
+    </>
+  );
+  return (
+    <Screen title="Import" footer={footer}>
+      {remaining > 0 ? (
+        <Tally heading="Import stopped" detail={whatNext(report)} counts={{ ...counts, Left: remaining }} />
+      ) : (
+        <Tally heading="Import finished" detail={whereTheyAre(plan)} counts={counts} />
+      )}
+      <FetchBacklog />
+      <SkippedEntries skipped={plan.skipped} />
+    </Screen>
+  );
+}
+
+function whereTheyAre({ links }: ImportPlan): string {
+  return links.some(({ archived }) => archived)
+    ? 'Your links are in the Library. Those that you had archived are under Archived.'
+    : 'Your links are in the Library.';
+}
+
+function whatNext({ failure }: ImportReport): string {
+  const again = 'Import the same file again to add the rest. Nothing is added twice.';
+  if (hasCode(failure, 'storage-full')) return `The storage is full, so free some first. ${again}`;
+  return failure ? `${describeFailure(failure)} ${again}` : again;
+}

@@ -1,0 +1,97 @@
+import { readFileSync } from 'node:fs';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { BASIL, TIDES } from '../support/articles';
+import { openTab } from './support/steps';
+import { test } from './support/test';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const visible = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
+
+async function openImport(page: Page) {
+  await page.goto('/');
+  await openTab(page, 'Settings');
+  await button(page, 'Import').click();
+}
+
+async function choose(page: Page, content: string | Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^Choose a(nother)? file/).click();
+  await (await chooser).setFiles({ name: 'export', mimeType: 'text/plain', buffer: Buffer.from(content) });
+}
+
+async function expectCounts(page: Page, ...counts: string[]) {
+  for (const name of counts) await expect(page.getByRole('group', { name })).toBeVisible();
+}
+
+async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+}
+
+test('previews an export, reports every row, and fetches its links once resumed and allowed', async ({
+  page,
+  site,
+}) => {
+  await openImport(page);
+  await choose(page, `name,url,username,password\nSite,${site.url('/')},me,secret`);
+  await expect(page.getByText('This file holds passwords')).toBeVisible();
+
+  await choose(
+    page,
+    [
+      'title,url,time_added,tags,status',
+      `${BASIL.title.slice(0, 10)},${site.url(BASIL.path)},1700000000,garden|herbs,unread`,
+      `Again,${site.url(BASIL.path)}#top,1700000000,,unread`,
+      `My own name for it,${site.url(TIDES.path)},1.65E+09,,unread`,
+      'Blank,about:blank,1700000000,,unread',
+    ].join('\n'),
+  );
+  await expect(page.getByRole('heading', { name: 'Pocket' })).toBeVisible();
+  await expectCounts(page, 'New: 2', 'Duplicates: 1', 'Skipped: 1');
+  await expect(page.getByText('“1.65E+09” (line 4)')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('switch', { name: 'Fetch the articles' }).click();
+  await button(page, 'Import 2 links').click();
+
+  await expectCounts(page, 'Imported: 2', 'Duplicates: 1', 'Skipped: 1');
+  await expect(page.getByText('Not a web address (line 5)')).toBeVisible();
+  await expect(visible(page, 'Paused · 2 links to go')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Resume').click();
+  await expect(visible(page, '2 links lead to a private network')).toBeVisible();
+  expect(site.requests).toEqual([]);
+
+  await button(page, 'Allow').click();
+  await expect(page.getByRole('heading', { name: 'Imported links' })).toBeHidden();
+  await button(page, 'Open the Library').click();
+  await expect(button(page, new RegExp(`^${BASIL.title}`))).toBeVisible();
+  await expect(button(page, /^My own name for it/)).toBeVisible();
+});
+
+test('exports a spreadsheet and a bookmarks file, and knows each again', async ({ page, site }) => {
+  await openImport(page);
+  await choose(page, `url,title,folder\n${site.url('/sum')},=1+1,Home/Repairs`);
+  await button(page, 'Import 1 link').click();
+  await button(page, 'Don’t fetch').click();
+  await expect(page.getByRole('heading', { name: 'Imported links' })).toBeHidden();
+
+  for (const [kind, holds, format] of [
+    [/^Spreadsheet/, `"'=1+1","${site.url('/sum')}","link"`, 'Read Later CSV'],
+    [/^Bookmarks/, '<H3>Repairs</H3>', 'Read Later bookmarks'],
+  ] as const) {
+    await button(page, 'Back').click();
+    await button(page, 'Export').click();
+    const download = page.waitForEvent('download');
+    await button(page, kind).click();
+    const file = readFileSync(await (await download).path());
+    expect(file.toString()).toContain(holds);
+
+    await button(page, 'Back').click();
+    await button(page, 'Import').click();
+    await choose(page, file);
+    await expect(page.getByRole('heading', { name: format })).toBeVisible();
+    await expectCounts(page, 'New: 0', 'Duplicates: 1');
+  }
+  expect(site.requests).toEqual([]);
+});
