@@ -34,7 +34,7 @@ export async function buildSandboxedPage(folder, { allowWasm = false, ...esbuild
     "form-action 'none'",
   ].join('; ');
   const html = [
-    '<!doctype html><html><head><meta charset="utf-8">',
+    '<!doctype html><html lang="en"><head><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<meta http-equiv="x-dns-prefetch-control" content="off">',
     '<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, viewport-fit=cover">',

@@ -1,5 +1,5 @@
 import { directParagraphs } from './direction';
-import { article, create } from './elements';
+import { article, create, header } from './elements';
 import { markNewArticle } from './marks';
 import { preparePictures } from './pictures';
 import type { Article, Heading } from './protocol';
@@ -14,7 +14,7 @@ export function showArticle({ html, language }: Article): void {
   const fragment = parseHtml(html);
   preparePictures(fragment);
   article.replaceChildren(fragment);
-  document.documentElement.lang = language ?? '';
+  article.lang = header.lang = language ?? '';
   directParagraphs(article);
   mapText();
   markNewArticle();

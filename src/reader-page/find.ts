@@ -1,9 +1,10 @@
 import { findFolded, type TextRange } from '../core/search/find-folded';
+import { topOffset } from './anchor';
 import { setMarks } from './marks';
 import { lookAt } from './position';
 import type { FindQuery } from './protocol';
 import { send } from './send';
-import { articleText, offsetBelow } from './text-map';
+import { articleText } from './text-map';
 
 /** One letter can match tens of thousands of times, so only the matches around the current one are drawn. */
 const DRAWN_EACH_SIDE = 150;
@@ -11,28 +12,16 @@ const DRAWN_EACH_SIDE = 150;
 let matches: TextRange[] = [];
 let current = 0;
 
-export function find(query: FindQuery | null): void {
-  const needles = !query ? [] : 'words' in query ? query.words : [query.phrase];
+export function find({ needles, from }: FindQuery): void {
+  // While a word is being typed, the match stays where it is for as long as it fits.
+  const start = from ?? matches[current]?.start ?? topOffset();
   matches = findFolded(articleText(), needles);
-  const from = query && 'words' in query ? firstPlaceOf(query.words[0] ?? '') : offsetBelow(0);
-  showMatch(
-    Math.max(
-      0,
-      matches.findIndex(({ end }) => end > from),
-    ),
-  );
+  const next = matches.findIndex(({ end }) => end > start);
+  showMatch(Math.max(0, next));
 }
 
 export function findNext(step: 1 | -1): void {
   if (matches.length > 0) showMatch((current + step + matches.length) % matches.length);
-}
-
-/** Prefers the word on its own to the same letters inside a longer one. */
-function firstPlaceOf(word: string): number {
-  const text = articleText();
-  const places = findFolded(text, [word]);
-  const whole = places.find(({ start, end }) => !/\p{L}/u.test(text.charAt(start - 1) + text.charAt(end)));
-  return (whole ?? places[0])?.start ?? 0;
 }
 
 function showMatch(index: number): void {

@@ -1,5 +1,7 @@
-import { keepingPlace, setTopInset } from './position';
+import { keepingPlace, setTopInset } from './anchor';
 import type { FontFile, Look } from './protocol';
+
+const addedFiles = new Set<string>();
 
 export function applyLook({ fontSize, lineHeight, fontFamily, isDark, colors, insets }: Look): void {
   const variables = {
@@ -21,8 +23,10 @@ export function applyLook({ fontSize, lineHeight, fontFamily, isDark, colors, in
 
 /** Decodes the files before adding them, so that no text is ever drawn in a stand-in and then set again. */
 export async function addFont(family: string, files: FontFile[]): Promise<void> {
+  const fresh = files.filter(({ base64 }) => !addedFiles.has(base64));
+  fresh.forEach(({ base64 }) => addedFiles.add(base64));
   const faces = await Promise.all(
-    files.map(({ base64, ...descriptors }) =>
+    fresh.map(({ base64, ...descriptors }) =>
       new FontFace(family, `url(data:font/woff2;base64,${base64})`, descriptors).load(),
     ),
   );

@@ -1,15 +1,17 @@
 import { listenToApp } from '../sandbox-page/connect';
+import { keepingPlace, watchWidth } from './anchor';
 import { listHeadings, showArticle } from './article';
+import { watchEdges } from './bars';
 import { article, create, footer, header } from './elements';
 import { find, findNext } from './find';
 import { closePicture } from './lightbox';
 import { addFont, applyLook } from './look';
 import { setMarks } from './marks';
 import { showPicture } from './pictures';
-import { follow, keepingPlace, lookAt, readFrom, startAt, watchPosition } from './position';
+import { follow, lookAt, readFrom, startAt, watchPosition } from './position';
 import { watchPresses } from './presses';
 import type { ToPage } from './protocol';
-import { watchSelection } from './selection';
+import { hasSelection, watchSelection } from './selection';
 import { send } from './send';
 import { showFooter, showHeader } from './surroundings';
 import './page.css';
@@ -18,7 +20,9 @@ import './marks.css';
 
 const main = create('main', { hidden: true }, header, article, footer);
 document.body.append(main);
+watchWidth();
 watchPosition();
+watchEdges();
 watchSelection();
 watchPresses();
 listenToApp(handle);
@@ -52,6 +56,8 @@ function handle(message: ToPage): void | Promise<void> {
     case 'find-next':
       return findNext(message.step);
     case 'spoken':
+      // Redrawing the text would take away what the owner is selecting.
+      if (message.range && hasSelection()) return;
       setMarks('spoken', message.range ? [{ ...message.range, className: 'spoken' }] : []);
       if (message.range && message.follow) follow(message.range.start, message.range.end);
       return;

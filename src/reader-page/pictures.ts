@@ -1,6 +1,6 @@
 // The page never loads a picture's address. It asks the app for the bytes as the picture nears the view.
+import { keepingPlace } from './anchor';
 import { create } from './elements';
-import { keepingPlace } from './position';
 import { send } from './send';
 
 /** A picture up to this size sits in its line, like an emoji or a formula. */

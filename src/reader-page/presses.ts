@@ -1,3 +1,4 @@
+import { toggleBars } from './bars';
 import { article } from './elements';
 import { enlargePicture } from './lightbox';
 import { lookAt } from './position';
@@ -17,7 +18,7 @@ export function watchPresses(): void {
   // iOS sends no click from plain text to a listener on the window or the body.
   article.parentElement?.addEventListener('click', ({ target }) => {
     if (hadSelection || hasSelection() || !(target instanceof Element) || target.closest('button')) return;
-    if (!press(target)) send({ type: 'bars', show: 'toggle' });
+    if (!press(target)) toggleBars();
   });
   article.addEventListener('keydown', ({ key, target }) => {
     if (key === 'Enter' && target instanceof Element) press(target);

@@ -16,7 +16,7 @@ export type ToPage =
   | { type: 'read-from'; offset: number }
   /** Shows a passage without giving up the place where reading stopped. */
   | { type: 'look-at'; offset: number }
-  | { type: 'find'; query: FindQuery | null }
+  | { type: 'find'; query: FindQuery }
   | { type: 'find-next'; step: 1 | -1 }
   /** Marks what is being read aloud. With `follow`, keeps it in view unless the owner is scrolling. */
   | { type: 'spoken'; range: TextRange | null; follow: boolean }
@@ -120,5 +120,9 @@ export interface Heading {
   offset: number;
 }
 
-/** A phrase, found from the view onwards, or the words of a search, the best of them first. */
-export type FindQuery = { phrase: string } | { words: string[] };
+export interface FindQuery {
+  /** A phrase, or the words of a search. None clears the marks. */
+  needles: string[];
+  /** Where the match to show is looked for. By default, from the view onwards. */
+  from?: number;
+}

@@ -14,8 +14,8 @@ export function showHeader({ title, source, byline, notice, summary, tags }: Hea
   header.replaceChildren(
     ...(source ? [button('source', { kind: 'original' }, source)] : []),
     create('h1', {}, title),
-    create('p', { className: 'byline' }, create('bdi', { dir: 'ltr' }, byline)),
-    ...(notice ? [create('p', { className: 'byline', dir: 'ltr' }, notice)] : []),
+    create('p', { className: 'byline' }, create('bdi', { dir: 'ltr', lang: 'en' }, byline)),
+    ...(notice ? [create('p', { className: 'byline', dir: 'ltr', lang: 'en' }, notice)] : []),
     ...(chips.length > 0 ? [button('tags', { kind: 'tags' }, ...chips)] : []),
     ...(summary ? [createSummary(summary)] : []),
   );
@@ -29,7 +29,7 @@ function createSummary(summary: string): HTMLElement {
   return create(
     'section',
     { className: 'summary' },
-    create('h2', {}, 'Summary'),
+    create('h2', { lang: 'en' }, 'Summary'),
     create('p', { dir: directionOf(summary) }, summary),
   );
 }

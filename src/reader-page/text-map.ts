@@ -77,10 +77,12 @@ export function characterAt(offset: number): Range | null {
 
 /** The first character whose line lies mostly below `y` in the view. */
 export function offsetBelow(y: number): number {
-  return firstIndex(text.length, (offset) => {
+  const first = firstIndex(text.length, (offset) => {
     const box = characterAt(offset)?.getBoundingClientRect();
     return !box || box.top + box.height / 2 > y;
   });
+  const drawn = first > 0 && characterAt(first);
+  return drawn ? offsetAt(drawn.startContainer, drawn.startOffset) : first;
 }
 
 function textIn(node: ChildNode): Text {

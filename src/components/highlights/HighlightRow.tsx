@@ -6,8 +6,9 @@ import { COLOR_NAMES } from '../../core/highlights/highlights';
 import { formatDate } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { MARGIN } from '../../ui/tokens';
+import { MARGIN, RADIUS } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
+import { useTheme } from '../../ui/use-theme';
 import { Quote } from './Quote';
 
 interface Props {
@@ -18,15 +19,18 @@ interface Props {
 
 export function HighlightRow({ highlight, onPress, onEdit }: Props): ReactNode {
   const { text, color, comment, createdAt, startOffset } = highlight;
+  const { surface } = useTheme().colors;
   const facts = [COLOR_NAMES[color], formatDate(createdAt), startOffset === null && 'Not in the saved text'];
   return (
     <View style={styles.row}>
       <Touch onPress={onPress} style={styles.passage}>
         <Quote text={text} color={color} lines={8}>
           {comment ? (
-            <Text variant="label" numberOfLines={6}>
-              {comment}
-            </Text>
+            <View style={[styles.comment, { backgroundColor: surface }]}>
+              <Text variant="label" numberOfLines={6}>
+                {comment}
+              </Text>
+            </View>
           ) : null}
           <Text variant="quiet" tone="muted">
             {facts.filter(Boolean).join(' · ')}
@@ -40,5 +44,6 @@ export function HighlightRow({ highlight, onPress, onEdit }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingStart: MARGIN, paddingEnd: 8 },
+  comment: { paddingHorizontal: 10, paddingVertical: 8, borderRadius: RADIUS },
   passage: { flex: 1, paddingVertical: 12 },
 });

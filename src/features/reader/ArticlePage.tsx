@@ -1,4 +1,4 @@
-import { type ReactNode, type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import type { Highlight, Item } from '../../core/db/schema';
 import { SandboxedPage } from '../../platform/SandboxedPage';
 import { PAGE_HTML } from '../../reader-page/generated/page';
@@ -26,9 +26,10 @@ interface Props {
 /** The reader page, kept in step with the library. */
 export function ArticlePage(props: Props): ReactNode {
   const { item, target, html, highlights, insets, topOffset, page, onReady, onMessage } = props;
-  const { language } = item;
-  const sendPicture = usePictures(page, item.id);
-  const hasFont = useLook(page, insets);
+  const { title, language } = item;
+  const letters = useMemo(() => `${title}${html ?? ''}`, [title, html]);
+  const sendPicture = usePictures(page, item);
+  const hasFont = useLook(page, insets, letters);
   const hasHeader = useSurroundings(page, item);
   useEffect(
     () => highlights && page?.send({ type: 'highlights', highlights: highlights.flatMap(placed) }),
@@ -41,10 +42,10 @@ export function ArticlePage(props: Props): ReactNode {
   }, [page, isComplete, html, language, topOffset]);
 
   const visited = useRef<ItemTarget>(null);
-  const visit = useEffectEvent(({ words, highlightId }: ItemTarget) => {
+  const visit = useEffectEvent(({ words, matchOffset = 0, highlightId }: ItemTarget) => {
     const offset = highlights?.find(({ id }) => id === highlightId)?.startOffset;
     if (offset != null) page?.send({ type: 'look-at', offset });
-    else if (words?.length) page?.send({ type: 'find', query: { words } });
+    else if (words?.length) page?.send({ type: 'find', query: { needles: words, from: matchOffset } });
   });
   useEffect(() => {
     if (!page || !isComplete || visited.current === target) return;
@@ -59,7 +60,7 @@ export function ArticlePage(props: Props): ReactNode {
       backgroundColor={useTheme().colors.background}
       onReady={onReady}
       onMessage={(message) =>
-        message.type === 'need-picture' ? sendPicture(message.src) : onMessage(message)
+        message.type === 'need-picture' ? void sendPicture(message.src) : onMessage(message)
       }
     />
   );

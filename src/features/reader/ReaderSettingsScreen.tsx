@@ -11,12 +11,13 @@ import { type Page, useLook, useSent } from './use-page';
 const SAMPLE = {
   language: 'en',
   html: `<p>The train had left the last suburb behind when she opened the article she had saved in
-    <em>March</em>. There was no signal out here, and for once that did not matter.</p>`,
+    <em>March</em>. There was no signal out here, and for once that did not matter.</p>
+    <p>Fields went by, then a river, then more fields. She looked up only when the trolley came.</p>`,
 };
 
 export function ReaderSettingsScreen(): ReactNode {
   const [page, setPage] = useState<Page>(null);
-  const hasFont = useLook(page, { top: 0, bottom: 0, side: 0 });
+  const hasFont = useLook(page, { top: 0, bottom: 0, side: 0 }, SAMPLE.html);
   useSent(page, hasFont ? { type: 'article', article: SAMPLE, offset: 0 } : undefined);
   return (
     <Screen title="Reader defaults">

@@ -29,3 +29,11 @@ export const FONTS: Record<Preferences['fontFamily'], Font> = {
     load: () => import('../../reader-page/generated/atkinson-hyperlegible'),
   },
 };
+
+/** The files for Latin, and for whichever other alphabets the text uses. */
+export function filesFor(text: string, files: FontFile[]): FontFile[] {
+  const letters = `a${text.replace(/[\s!-~]+/g, '')}`;
+  return files.filter(({ unicodeRange }) =>
+    new RegExp(`[${unicodeRange.replace(/(?:,? ?U\+)?([\dA-F]+)/g, '\\u{$1}')}]`, 'u').test(letters),
+  );
+}

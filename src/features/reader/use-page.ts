@@ -5,7 +5,7 @@ import type { PageHandle } from '../../platform/sandboxed-page-props';
 import type { Look, ToPage } from '../../reader-page/protocol';
 import { usePreferences } from '../../state/preferences';
 import { useTheme } from '../../ui/use-theme';
-import { FONTS } from './fonts';
+import { filesFor, FONTS } from './fonts';
 
 /** Null until the reader page listens. A new one follows whenever the phone has killed its web view. */
 export type Page = PageHandle<ToPage> | null;
@@ -18,8 +18,8 @@ export function useSent(page: Page, message: ToPage | undefined): void {
   }, [page, json]);
 }
 
-/** Keeps the page in the owner's theme and type. True once an article can follow without being set twice. */
-export function useLook(page: Page, insets: Look['insets']): boolean {
+/** Keeps the page in the owner's theme and type. True once `text` can follow without being set twice. */
+export function useLook(page: Page, insets: Look['insets'], text: string): boolean {
   const [{ fontSize, lineHeight, fontFamily }] = usePreferences();
   const { isDark, colors, markers } = useTheme();
   const { family, fallback, load } = FONTS[fontFamily];
@@ -29,7 +29,10 @@ export function useLook(page: Page, insets: Look['insets']): boolean {
     // The text stays in the last font until the new one is there.
     placeholderData: (last) => last,
   });
-  useEffect(() => font.data && page?.send({ type: 'font', ...font.data }), [page, font.data]);
+  useEffect(
+    () => font.data && page?.send({ type: 'font', ...font.data, files: filesFor(text, font.data.files) }),
+    [page, font.data, text],
+  );
 
   useSent(page, {
     type: 'look',

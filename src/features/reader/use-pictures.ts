@@ -1,37 +1,33 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { useEffect, useRef } from 'react';
-import { startWorker } from '../../core/db/worker';
-import { hasCode } from '../../core/errors';
+import { useCallback, useEffect, useState } from 'react';
+import type { Item } from '../../core/db/schema';
 import { readPicture } from '../../core/files/pictures';
-import { readItem } from '../../core/items/read-item';
+import { showFailure } from '../../state/failure';
 import { useLibrary } from '../../state/library';
 import type { Page } from './use-page';
 
 /** Returns what answers the page's requests for pictures. One that is still being fetched follows later. */
-export function usePictures(page: Page, itemId: number): (src: string) => void {
+export function usePictures(page: Page, { id, fetchState }: Item): (src: string) => Promise<void> {
   const library = useLibrary();
-  const ask = useRef<(src: string) => void>(null);
+  const [owed] = useState(() => new Set<string>());
+
+  const answer = useCallback(
+    async (src: string) => {
+      owed.add(src);
+      const picture = await readPicture(library, id, src).catch(showFailure);
+      if (picture) owed.delete(src);
+      else if (fetchState === 'pending') return;
+      const dataUrl = picture ? `data:${picture.mimeType};base64,${toBase64(picture.bytes)}` : null;
+      page?.send({ type: 'picture', src, dataUrl });
+    },
+    [library, id, fetchState, page, owed],
+  );
 
   useEffect(() => {
-    const wanted = new Set<string>();
-    const worker = startWorker(library, [`pictures:${itemId}`, 'items'], async () => {
-      if (wanted.size === 0) return;
-      const mayStillCome = (await readItem(library, itemId))?.fetchState === 'pending';
-      for (const src of wanted) {
-        const picture = await readPicture(library, itemId, src).catch((error: unknown) => {
-          if (!hasCode(error, 'file-missing')) throw error;
-        });
-        const dataUrl = picture ? `data:${picture.mimeType};base64,${toBase64(picture.bytes)}` : null;
-        if (picture) wanted.delete(src);
-        if (picture || !mayStillCome) page?.send({ type: 'picture', src, dataUrl });
-      }
-    });
-    ask.current = (src) => {
-      wanted.add(src);
-      worker.wake();
-    };
-    return worker;
-  }, [library, itemId, page]);
+    const tryAgain = (): void => [...owed].forEach((src) => void answer(src));
+    tryAgain();
+    return library.subscribe((topics) => topics.has(`pictures:${id}`) && tryAgain());
+  }, [library, id, owed, answer]);
 
-  return (src) => ask.current?.(src);
+  return answer;
 }

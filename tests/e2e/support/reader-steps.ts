@@ -5,6 +5,8 @@ export function articleOf(page: Page): FrameLocator {
   return page.locator('iframe[title="Article"]').filter({ visible: true }).contentFrame();
 }
 
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
 /** Drags the mouse from the start of `from` to the end of `to`, each the first of its kind in the article. */
 export async function selectText(page: Page, from: string, to = from): Promise<void> {
   const article = articleOf(page).getByRole('article');
@@ -38,12 +40,11 @@ export async function selectText(page: Page, from: string, to = from): Promise<v
 
 export async function highlightText(page: Page, color: string, from: string, to = from): Promise<void> {
   await selectText(page, from, to);
-  const button = page.getByRole('button', { name: `Highlight in ${color}` });
-  await button.click();
-  await expect(button).toBeHidden();
+  await button(page, `Highlight in ${color}`).click();
+  await expect(page.getByRole('toolbar')).toBeHidden();
 }
 
 /** Presses a button of the reader's bars, which come back when one of them has the focus. */
 export async function pressInBar(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).press('Enter');
+  await button(page, name).press('Enter');
 }

@@ -29,15 +29,15 @@ export function BottomBar({ item, page, state, open, onArchive }: Props): ReactN
   const secondsLeft = (lengthSecOf(item) ?? 0) * (1 - percent / 100);
   return (
     <>
-      {returnTo ? (
+      {returnTo !== null && (
         <Button
           kind="secondary"
           icon={Undo2}
-          label="Return to where you were"
+          label={returnTo > 0 ? 'Return to where you were' : 'Go to the start'}
           onPress={() => page?.send({ type: 'read-from', offset: returnTo })}
           style={styles.return}
         />
-      ) : null}
+      )}
       <View style={{ backgroundColor: colors.hairline }}>
         <View style={{ height: 2, width: `${percent}%`, backgroundColor: colors.accent }} />
       </View>

@@ -27,11 +27,11 @@ export function FindBar({ page, found: { count, index }, words = [], onClose }: 
 
   function find(typed: string): void {
     setPhrase(typed);
-    page?.send({ type: 'find', query: { phrase: typed } });
+    page?.send({ type: 'find', query: { needles: [typed] } });
   }
 
   function close(): void {
-    page?.send({ type: 'find', query: null });
+    page?.send({ type: 'find', query: { needles: [] } });
     onClose();
   }
   useBackKey(close, useIsFocused());

@@ -41,7 +41,7 @@ export function LinkMenu({ link: { url, text }, onClose }: { link: Link; onClose
           onPress: () => act(() => openLink(url)),
         },
         parseWebAddress(url) && { icon: BookmarkPlus, label: 'Save for later', onPress: () => act(save) },
-        { icon: Copy, label: 'Copy', onPress: () => copyOut(url) },
+        { icon: Copy, label: 'Copy', detail: canOpenLink(url) ? null : detail, onPress: () => copyOut(url) },
       ]}
     />
   );

@@ -1,0 +1,68 @@
+// Holds the line that is being read still while the layout changes. Safari has no scroll anchoring.
+import { leaveBars } from './bars';
+import { article } from './elements';
+import { characterAt, offsetBelow } from './text-map';
+
+/** How much of the view's top the app's bar covers. */
+export let topInset = 0;
+
+/** A character, its distance from the top of the view, and the view in which that was measured. */
+let anchor = { offset: 0, y: 0, scrollY: 0, width: 0 };
+
+export function setTopInset(pixels: number): void {
+  topInset = pixels;
+}
+
+/** For a turn of the phone, and a browser that shows the frame again after another screen. */
+export function watchWidth(): void {
+  new ResizeObserver(() => article.offsetWidth !== anchor.width && restoreAnchor()).observe(article);
+}
+
+export function keepingPlace(change: () => void): void {
+  if (hasScrolled()) takeAnchor();
+  change();
+  restoreAnchor();
+}
+
+/** The text at the top of the view. */
+export function topOffset(): number {
+  if (hasScrolled()) takeAnchor();
+  return anchor.offset;
+}
+
+/** Whether the view has left the anchor. A change of width moves it too, and does not count. */
+export function hasScrolled(): boolean {
+  return scrollY !== anchor.scrollY && article.offsetWidth === anchor.width && !isHidden();
+}
+
+export function isHidden(): boolean {
+  return article.offsetWidth === 0;
+}
+
+export function jumpTo(y: number): void {
+  scrollTo(0, y);
+  leaveBars();
+  takeAnchor();
+}
+
+/** How far below the top of the view the text at `offset` is. */
+export function topOf(offset: number): number {
+  return characterAt(offset)?.getBoundingClientRect().top ?? article.getBoundingClientRect().bottom;
+}
+
+function takeAnchor(): void {
+  const offset = offsetBelow(topInset);
+  anchor = { offset, y: topOf(offset), scrollY, width: article.offsetWidth };
+}
+
+/** Keeps the same character, so that the text does not creep over many changes of size. */
+function restoreAnchor(): void {
+  anchor.width = article.offsetWidth;
+  if (isHidden()) return;
+  const shift = topOf(anchor.offset) - anchor.y;
+  if (anchor.scrollY > 0 && Math.abs(shift) >= 1) {
+    scrollBy(0, shift);
+    leaveBars();
+  }
+  anchor.scrollY = scrollY;
+}
