@@ -56,7 +56,11 @@ export async function dumpLibrary(library: Library): Promise<Dump> {
   return tables as Dump;
 }
 
-async function hashFile(library: Library, path: string) {
+export async function readSchema({ db }: Library) {
+  return (await sql<Row>`SELECT name, sql FROM sqlite_schema ORDER BY name`.execute(db)).rows;
+}
+
+export async function hashFile(library: Library, path: string) {
   const hash = createHash('sha256');
   for await (const chunk of library.files.chunks(path)) hash.update(chunk);
   return hash.digest('hex');

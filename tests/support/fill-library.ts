@@ -28,7 +28,7 @@ export function addLongText(library: Library) {
       titleSource: 'text',
       createdAt: 0,
     });
-    await writeBody(tx, changed, itemId, bodyOfText('word '.repeat(60_000)));
+    await writeBody(tx, changed, itemId, bodyOfText(`${'long'.repeat(25)} `.repeat(3000)));
   });
 }
 

@@ -4,6 +4,7 @@ import { type Kysely, sql } from 'kysely';
 import { connect, disconnect } from '../db/connect';
 import { AppError, hasCode } from '../errors';
 import { joinBytes } from '../files/bytes';
+import { fillSink } from '../files/fill-sink';
 import type { FileSink, FileSource } from '../ports';
 import { CIPHER_PAGE_BYTES } from './detect';
 import { cutOff, damaged } from './format/refusals';
@@ -60,7 +61,8 @@ export async function loadContainer(
 ): Promise<LockedContainer> {
   if (file.sizeBytes === 0 || file.sizeBytes % CIPHER_PAGE_BYTES !== 0) throw cutOff();
   const name = nextScratchName();
-  await fillSink(await sqlStore.writeFile(name), (write) => copyFile(file, write, task, 'opening'));
+  const copy = await sqlStore.writeFile(name);
+  await fillSink(copy, () => copyFile(file, (bytes) => copy.write(bytes), task, 'opening'));
   return {
     discard: () => sqlStore.remove(name),
     async unlock(passphrase) {
@@ -72,17 +74,6 @@ export async function loadContainer(
       });
     },
   };
-}
-
-/** Completes the file that `fill` writes, or removes it. False when the owner cancelled its dialog. */
-export async function fillSink(sink: FileSink, fill: (write: Write) => Promise<unknown>): Promise<boolean> {
-  try {
-    await fill((bytes) => sink.write(bytes));
-    return await sink.finish();
-  } catch (error) {
-    await Promise.allSettled([sink.abort()]);
-    throw error;
-  }
 }
 
 async function copyFile(file: FileSource, write: Write, task: Task, stage: Stage): Promise<void> {

@@ -1,8 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Library } from '../db/library';
+import { fillSink } from '../files/fill-sink';
 import type { FileSink } from '../ports';
 import { noteBackup } from './backup-status';
-import { fillSink, writeContainer } from './container';
+import { writeContainer } from './container';
 import { PROTECTED_EXTENSION } from './detect';
 import type { BackupDevice } from './ports';
 import type { Task } from './task';
@@ -23,7 +24,8 @@ export async function exportBackup(
 ): Promise<boolean> {
   const startedAt = library.clock.now();
   const saved = await writeBackup(library, device, sink, options);
-  if (saved) await noteBackup(library, startedAt);
+  // The backup is safe even when the device is too full to note its date.
+  if (saved) await Promise.allSettled([noteBackup(library, startedAt)]);
   return saved;
 }
 
@@ -34,8 +36,9 @@ export function writeBackup(
   sink: FileSink,
   { passphrase, ...options }: BackupOptions,
 ): Promise<boolean> {
-  const fill = (write: FileSink['write']): Promise<void> => writeJson(library, device, write, options);
-  return fillSink(sink, (write) =>
+  const fill = (into: FileSink['write']): Promise<void> => writeJson(library, device, into, options);
+  const write: FileSink['write'] = (bytes) => sink.write(bytes);
+  return fillSink(sink, () =>
     passphrase === null ? fill(write) : writeContainer(device, passphrase, fill, write, options),
   );
 }

@@ -1,0 +1,102 @@
+// What the owner does while faults strike. Steps keep no state, so one that was cut short can be run again.
+import { join } from 'node:path';
+import { saveCode } from '../../../src/core/capture/save-code';
+import { saveFiles } from '../../../src/core/capture/save-files';
+import { saveStagedShares } from '../../../src/core/capture/save-shares';
+import { readStagedShares, stageShare } from '../../../src/core/capture/stage-share';
+import { deleteCollection } from '../../../src/core/collections/collections';
+import type { Library } from '../../../src/core/db/library';
+import { CHUNK_BYTES } from '../../../src/core/files/file-store';
+import { sweepFiles } from '../../../src/core/files/sweep';
+import { addHighlight } from '../../../src/core/highlights/highlights';
+import { deleteItems, purgeDeletedItems, undeleteItems } from '../../../src/core/items/delete-items';
+import { pasteArticleText } from '../../../src/core/links/link-actions';
+import { saveLink } from '../../../src/core/links/save-link';
+import { addNote } from '../../../src/core/notes/notes';
+import { savePosition } from '../../../src/core/reading/save-reading';
+import { indexBatch } from '../../../src/core/search/index-batch';
+import { mergeTag } from '../../../src/core/tags/tags';
+import { createBackupDevice, restoreFile } from '../../../tools/node/backup-device';
+import { noise } from '../../support/fill-library';
+import { exportOf, importInto } from '../../support/importing';
+
+export const KEY = 'fa17'.repeat(16);
+export const BACKUP_NAME = 'backup.json';
+
+export interface Workload {
+  /** What the folder holds beforehand. `filled` is the library of fillLibrary, whose ids start at 1. */
+  start: 'nothing' | 'first schema' | 'filled' | 'empty, with a backup';
+  steps: ((library: Library, folder: string) => Promise<unknown>)[];
+  /** A step may be left part-way, between two items. Otherwise it happens wholly or not at all. */
+  goesItemByItem?: boolean;
+}
+
+const FILING = { collectionId: 2, tagIds: [1] };
+const NEW_LINK_ID = 12;
+const fileOf = (name: string, sizeBytes: number) => ({ ...exportOf(noise(name, sizeBytes)), name });
+const linksFrom = (first: number) =>
+  [
+    'url,title,tags,folder,note',
+    ...Array.from(
+      { length: 30 },
+      (_, n) => `https://example.org/${first + n},No. ${n},t${n % 7},A/B${n % 3},A note`,
+    ),
+  ].join('\n');
+
+export const WORKLOADS: Record<string, Workload> = {
+  saves: {
+    start: 'filled',
+    steps: [
+      (library) => saveLink(library, { url: 'https://example.org/tides', origin: 'share', ...FILING }),
+      (library) => pasteArticleText(library, NEW_LINK_ID, 'The moon pulls the sea. '.repeat(500)),
+      (library) => addHighlight(library, NEW_LINK_ID, { start: 4, end: 14, color: 'blue', comment: 'Twice' }),
+      (library) => savePosition(library, NEW_LINK_ID, { progress: 0.95, anchor: 900 }),
+      (library) => stageShare(library, { files: [fileOf('walk.mp4', CHUNK_BYTES + 999)] }),
+      (library) => stageShare(library, { text: 'Water on Sundays', files: [] }),
+      async (library) => saveStagedShares(library, await readStagedShares(library), FILING),
+      (library) => saveFiles(library, [fileOf('hills.png', 9000)], FILING),
+      (library) => saveCode(library, { value: 'A code', format: 'qr' }),
+      (library) => addNote(library, 'Sow in March', FILING),
+      tidyUp,
+    ],
+  },
+  imports: {
+    start: 'filled',
+    goesItemByItem: true,
+    steps: [
+      (library) => importInto(library, linksFrom(0)),
+      (library) => importInto(library, linksFrom(20)),
+      tidyUp,
+    ],
+  },
+  restores: {
+    start: 'empty, with a backup',
+    goesItemByItem: true,
+    steps: [
+      (library) => saveLink(library, { url: 'https://garden.example/basil', origin: 'share' }),
+      (library, folder) => restoreFile(library, createBackupDevice(folder), join(folder, BACKUP_NAME)),
+    ],
+  },
+  deletions: {
+    start: 'filled',
+    steps: [
+      (library) => deleteItems(library, [1, 2, 3, 4, 11]),
+      (library) => undeleteItems(library, [1, 2]),
+      tidyUp,
+      (library) => mergeTag(library, 1, 2),
+      (library) => deleteCollection(library, 1),
+      (library) => deleteCollection(library, 2),
+      (library) => deleteItems(library, [1]),
+      tidyUp,
+    ],
+  },
+  'the first launch': { start: 'nothing', steps: [] },
+  migrations: { start: 'first schema', steps: [] },
+};
+
+/** What the app does by itself after each launch. */
+export async function tidyUp(library: Library) {
+  await purgeDeletedItems(library);
+  await sweepFiles(library);
+  while (await indexBatch(library));
+}
