@@ -11,10 +11,10 @@ export type Reading = Pick<ReadingSession, 'moveTo' | 'stayActive'>;
  * Keeps an item's place and reading time while its screen is in front. When it is not, or while
  * `isSuspended`, what there was is saved and calls are ignored.
  */
-export function useReading(itemId: number, isSuspended = false): Reading {
+export function useReading(itemId: number, isSuspended = false, lastsInBackground = false): Reading {
   const library = useLibrary();
   const inForeground = useSyncExternalStore(onForegroundChange, isInForeground);
-  const isActive = useIsFocused() && inForeground && !isSuspended;
+  const isActive = useIsFocused() && (inForeground || lastsInBackground) && !isSuspended;
   const session = useRef<ReadingSession>(null);
   const active = useRef<ReadingSession>(null);
 

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { BASIL, serveArticles } from '../support/articles';
-import { articleOf, button, highlightText, pressInBar, selectText } from './support/reader-steps';
-import { openItem, openTab, saveLink } from './support/steps';
+import { articleOf, highlightText, pressInBar, selectText } from './support/reader-steps';
+import { button, openItem, openTab, saveLink } from './support/steps';
 import { test } from './support/test';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });

@@ -3,8 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { BASIL, TIDES } from '../support/articles';
 import { ANTHOLOGY, serveAnthology } from '../support/long-article';
 import type { Site } from '../support/site';
-import { articleOf, button, highlightText, pressInBar } from './support/reader-steps';
-import { openItem, saveLink } from './support/steps';
+import { articleOf, highlightText, pressInBar } from './support/reader-steps';
+import { button, openItem, saveLink } from './support/steps';
 import { test } from './support/test';
 
 const part = (page: Page, number: number) => articleOf(page).getByText(`Part ${number}.`);

@@ -1,6 +1,6 @@
 import type { Library } from '../db/library';
 
-const READ_FROM = 0.9;
+export const READ_FROM = 0.9;
 
 export interface Position {
   /** From 0 to 1. */

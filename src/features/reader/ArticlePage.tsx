@@ -13,11 +13,11 @@ interface Props {
   item: Item;
   target: ItemTarget;
   /** These two are undefined while they load, during which the page already starts. */
-  html: string | undefined;
+  body: { html: string; text: string } | undefined;
   highlights: Highlight[] | undefined;
   insets: Look['insets'];
   /** The text at the top of the view, where a new page or a new text takes up again. */
-  topOffset: RefObject<number>;
+  topOffset: RefObject<number | null>;
   page: Page;
   onReady: (page: Page) => void;
   onMessage: (message: FromPage) => void;
@@ -25,8 +25,9 @@ interface Props {
 
 /** The reader page, kept in step with the library. */
 export function ArticlePage(props: Props): ReactNode {
-  const { item, target, html, highlights, insets, topOffset, page, onReady, onMessage } = props;
+  const { item, target, body, highlights, insets, topOffset, page, onReady, onMessage } = props;
   const { title, language } = item;
+  const html = body?.html;
   const letters = useMemo(() => `${title}${html ?? ''}`, [title, html]);
   const sendPicture = usePictures(page, item);
   const hasFont = useLook(page, insets, letters);
@@ -37,9 +38,13 @@ export function ArticlePage(props: Props): ReactNode {
   );
 
   const isComplete = hasFont && hasHeader && html !== undefined && highlights !== undefined;
+  // An import brings progress without an anchor. What it has finished opens at its start.
+  const startOffset = useEffectEvent(
+    () => topOffset.current ?? item.anchor ?? Math.floor((item.progress % 1) * (body?.text.length ?? 0)),
+  );
   useEffect(() => {
-    if (isComplete) page?.send({ type: 'article', article: { html, language }, offset: topOffset.current });
-  }, [page, isComplete, html, language, topOffset]);
+    if (isComplete) page?.send({ type: 'article', article: { html, language }, offset: startOffset() });
+  }, [page, isComplete, html, language]);
 
   const visited = useRef<ItemTarget>(null);
   const visit = useEffectEvent(({ words, matchOffset = 0, highlightId }: ItemTarget) => {

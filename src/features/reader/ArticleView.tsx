@@ -50,7 +50,7 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
   const reading = useReading(itemId);
   const [page, setPage] = useState<Page>(null);
   const [state, dispatch] = useReducer(advance, { ...OPENING, percent: Math.round(item.progress * 100) });
-  const topOffset = useRef(item.anchor ?? 0);
+  const topOffset = useRef<number>(null);
   const openSheet = (sheet: OpenSheet | null): void => dispatch({ type: 'sheet', sheet });
 
   useBackKey(() => page?.send({ type: 'close-picture' }), useIsFocused() && state.isPictureOpen);
@@ -109,7 +109,7 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
         <ReaderBars {...{ item, page, state, dispatch }} words={target.words} onArchive={toggleArchived}>
           <ArticlePage
             {...{ item, target, page, topOffset }}
-            html={body.data?.html}
+            body={body.data}
             highlights={highlights.data}
             insets={{ top: TOP_BAR_HEIGHT, bottom: bottom + TOP_BAR_HEIGHT, side: Math.max(left, right) }}
             onReady={setPage}

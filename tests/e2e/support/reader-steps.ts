@@ -1,11 +1,10 @@
 import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { button } from './steps';
 
 /** The page of the article that is open: its title, tags, text and notes are all in here. */
 export function articleOf(page: Page): FrameLocator {
   return page.locator('iframe[title="Article"]').filter({ visible: true }).contentFrame();
 }
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Drags the mouse from the start of `from` to the end of `to`, each the first of its kind in the article. */
 export async function selectText(page: Page, from: string, to = from): Promise<void> {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { HighlightSheet } from '../../../components/highlights/HighlightSheet';
 import { ItemMenu } from '../../../components/ItemMenu';
 import { ItemTagPicker } from '../../../components/ItemTagPicker';
+import { LinkMenu } from '../../../components/LinkMenu';
 import { TextSheet } from '../../../components/TextSheet';
 import type { Highlight, Item } from '../../../core/db/schema';
 import { pasteArticleText } from '../../../core/links/link-actions';
@@ -19,7 +20,6 @@ import type { OpenSheet } from '../reader-state';
 import type { Page } from '../use-page';
 import { ContentsSheet } from './ContentsSheet';
 import { HighlightsSheet } from './HighlightsSheet';
-import { LinkMenu } from './LinkMenu';
 import { MarkdownSheet } from './MarkdownSheet';
 import { NewHighlightSheet } from './NewHighlightSheet';
 
@@ -28,7 +28,7 @@ interface Props {
   item: Item;
   highlights: Highlight[];
   /** A link without text has none. */
-  article?: { page: Page; text: string; headings: Heading[]; topOffset: RefObject<number> };
+  article?: { page: Page; text: string; headings: Heading[]; topOffset: RefObject<number | null> };
   open: (sheet: OpenSheet | null) => void;
 }
 
@@ -64,7 +64,7 @@ export function ReaderSheet({ sheet, item, highlights, article, open }: Props): 
         article && (
           <ContentsSheet
             headings={article.headings}
-            topOffset={article.topOffset.current}
+            topOffset={article.topOffset.current ?? 0}
             onGoTo={go('read-from')}
             onClose={onClose}
           />

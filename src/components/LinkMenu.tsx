@@ -3,16 +3,16 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import type { Library } from '../../../core/db/library';
-import { parseWebAddress } from '../../../core/links/address';
-import { saveLink } from '../../../core/links/save-link';
-import { canOpenLink, openLink } from '../../../platform/open-link';
-import type { Link } from '../../../reader-page/protocol';
-import { useNavigator } from '../../../state/routes';
-import { copyOut } from '../../../state/send-text';
-import { useAction } from '../../../state/use-action';
-import { Menu } from '../../../ui/Menu';
-import { showToast } from '../../../ui/toast';
+import type { Library } from '../core/db/library';
+import { parseWebAddress } from '../core/links/address';
+import { saveLink } from '../core/links/save-link';
+import { canOpenLink, openLink } from '../platform/open-link';
+import type { Link } from '../reader-page/protocol';
+import { useNavigator } from '../state/routes';
+import { copyOut } from '../state/send-text';
+import { useAction } from '../state/use-action';
+import { Menu } from '../ui/Menu';
+import { showToast } from '../ui/toast';
 
 const SHOWN_LENGTH = 200;
 
