@@ -1,0 +1,22 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useListening } from '../../state/listening';
+import { IconButton } from '../../ui/IconButton';
+import { TARGET } from '../../ui/tokens';
+import { useTheme } from '../../ui/use-theme';
+
+export function PlayButton({ isPlaying }: { isPlaying: boolean }): ReactNode {
+  const { pause, resume } = useListening();
+  return (
+    <IconButton
+      icon={isPlaying ? Pause : Play}
+      label={isPlaying ? 'Pause' : 'Play'}
+      onPress={isPlaying ? pause : resume}
+      size={18}
+      tone="background"
+      filled
+      style={{ backgroundColor: useTheme().colors.accent, borderRadius: TARGET / 2 }}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { TextRange } from '../search/find-folded';
+import { speakableText, withoutReferences, wordsOf } from './speakable-text';
+import { MAX_SENTENCE_LENGTH, splitSentences } from './split-sentences';
+
+/** Its range is in the reader's offsets. The title's is empty. */
+export interface Sentence extends TextRange {
+  words: string;
+  /** Set where its paragraph names a language of its own. */
+  language?: string;
+}
+
+/** An article as it is read aloud: the title, then every sentence that has something to say. */
+export interface Script {
+  length: number;
+  /** The sentence that holds `offset`, or else the next. Offset 0 is the title. */
+  at(offset: number): Sentence | undefined;
+  after(sentence: Sentence): Sentence | undefined;
+  before(offset: number): Sentence | undefined;
+}
+
+/** A line is split only when it is reached, so that a book starts as soon as a note does. */
+export function createScript(title: string, html: string, language: string): Script {
+  const { text, languages } = speakableText(html);
+  let line = { start: -1, end: -1, sentences: [] as Sentence[] };
+
+  function sentencesAround(offset: number): Sentence[] {
+    if (offset >= line.start && offset <= line.end) return line.sentences;
+    const start = offset === 0 ? 0 : text.lastIndexOf('\n', offset - 1) + 1;
+    const lineBreak = text.indexOf('\n', offset);
+    const end = lineBreak === -1 ? text.length : lineBreak;
+    const spoken = withoutReferences(text.slice(start, end));
+    const own = languages.get(start);
+    const sentences = splitSentences(spoken, own ?? language).map((range) => ({
+      start: start + range.start,
+      end: start + range.end,
+      words: wordsOf(spoken.slice(range.start, range.end)),
+      language: own,
+    }));
+    line = { start, end, sentences: sentences.filter(saysSomething) };
+    return line.sentences;
+  }
+
+  function from(offset: number): Sentence | undefined {
+    for (let at = offset; at < text.length; at = line.end + 1) {
+      const found = sentencesAround(at).find(({ end }) => end > offset);
+      if (found) return found;
+    }
+    return undefined;
+  }
+
+  const heading = {
+    start: 0,
+    end: 0,
+    words: wordsOf(withoutReferences(title)).slice(0, MAX_SENTENCE_LENGTH),
+  };
+  // A shared text is titled by its own first words.
+  const first = saysSomething(heading) && !text.startsWith(title.replace(/…$/, '')) ? heading : from(0);
+
+  return {
+    length: text.length,
+    at: (offset) => (offset > 0 ? from(offset) : first),
+    after: ({ end }) => from(end),
+    before(offset) {
+      for (let at = Math.min(offset, text.length); at >= 0; at = line.start - 1) {
+        const found = sentencesAround(at).findLast(({ end }) => end <= offset);
+        if (found) return found;
+      }
+      return first;
+    },
+  };
+}
+
+function saysSomething({ words }: Sentence): boolean {
+  return /[\p{L}\p{N}]/u.test(words);
+}

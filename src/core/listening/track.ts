@@ -1,0 +1,154 @@
+import type { Library } from '../db/library';
+import type { Preferences } from '../preferences/preferences';
+import { startReading } from '../reading/reading-session';
+import type { TextRange } from '../search/find-folded';
+import { createCatchUpClock } from './catch-up-clock';
+import { chooseVoice, voicesFor } from './choose-voice';
+import { narrate, type Place } from './narrate';
+import type { Reading } from './read-script';
+import type { Sentence } from './script';
+import type { Speech, Voice } from './speech';
+import { startingPlace } from './starting-place';
+
+export interface Playback {
+  itemId: number;
+  isPlaying: boolean;
+  /** Null until the text is loaded. */
+  sentence: TextRange | null;
+  progress: number;
+  voice: Voice | undefined;
+  /** All that could read this item, the best first. */
+  voices: Voice[];
+  problem: 'no-voice' | 'speech-failed' | null;
+}
+
+/** One item in the player. */
+export interface Track {
+  playback(): Playback;
+  /** Without an offset, it goes on from where the owner last listened or read. */
+  play(offset?: number): void;
+  /** Resolves once the position is saved. */
+  pause(): Promise<void>;
+  skip(step: 1 | -1): void;
+  /** Takes up a new rate or voice, from the word that is being said. */
+  retune(): void;
+}
+
+export interface TrackHost {
+  readSettings: () => Pick<Preferences, 'ttsRate' | 'ttsVoices'>;
+  onChange: () => void;
+  onFinish: () => void;
+  onError: (error: unknown) => void;
+}
+
+export function openTrack(library: Library, speech: Speech, itemId: number, host: TrackHost): Track {
+  const clock = createCatchUpClock(library.clock);
+  const session = startReading({ ...library, clock }, itemId, host.onError);
+  let playback: Playback = {
+    itemId,
+    isPlaying: false,
+    sentence: null,
+    progress: 0,
+    voice: undefined,
+    voices: [],
+    problem: null,
+  };
+  let loaded: (Reading & { place: Place; voices: Voice[] }) | undefined;
+  /** Ends the loading or the speaking that is under way. */
+  let halt = (): void => {};
+
+  function update(changes: Partial<Playback>): void {
+    playback = { ...playback, ...changes };
+    host.onChange();
+  }
+
+  async function load(offset: number | undefined): Promise<void> {
+    let isWanted = true;
+    halt();
+    halt = () => (isWanted = false);
+    update({ isPlaying: true, problem: null });
+    const [{ readScript }] = await Promise.all([import('./read-script'), session.pause()]);
+    const [reading, voices] = await Promise.all([readScript(library, itemId), speech.voices()]);
+    if (!isWanted) return;
+    const place = reading && startingPlace(reading, offset, loaded);
+    if (!place) return host.onFinish();
+    loaded = { ...reading, place, voices };
+    update({ voices: voicesFor(voices, reading.language) });
+    show(place);
+    retune();
+  }
+
+  function retune(): void {
+    if (!loaded) return;
+    halt();
+    const { script, place, voices, language } = loaded;
+    const { ttsRate, ttsVoices } = host.readSettings();
+    const voice = chooseVoice(voices, language, ttsVoices);
+    update({ voice, problem: null });
+    if (!voice) return void pause('no-voice');
+    if (!playback.isPlaying) return;
+
+    halt = narrate(speech, library.clock, {
+      script,
+      from: place,
+      rate: ttsRate,
+      voiceFor: (sentence) =>
+        (sentence.language && chooseVoice(voices, sentence.language, ttsVoices)) || voice,
+      onPlace: reach,
+      onEnd: (outcome) =>
+        outcome === 'done' ? finish() : void pause(outcome === 'failed' ? 'speech-failed' : null),
+    });
+  }
+
+  function show(place: Place): void {
+    if (!loaded) return;
+    loaded.place = place;
+    const { start, end } = place.sentence;
+    if (start === playback.sentence?.start && end === playback.sentence.end) return;
+    update({ sentence: { start, end }, progress: start / loaded.script.length });
+  }
+
+  function reach(place: Place): void {
+    show(place);
+    session.moveTo({ progress: playback.progress, anchor: place.sentence.start });
+    clock.catchUp();
+  }
+
+  function jumpTo(sentence: Sentence | undefined): void {
+    if (!sentence) return finish();
+    reach({ sentence, said: 0 });
+    if (playback.isPlaying) retune();
+    else void session.pause();
+  }
+
+  function finish(): void {
+    session.moveTo({ progress: 1, anchor: playback.sentence?.start ?? 0 });
+    host.onFinish();
+  }
+
+  /** Android cannot pause, so every system stops, and starts again at the word. */
+  function pause(problem: Playback['problem'] = null): Promise<void> {
+    halt();
+    update({ isPlaying: false, problem });
+    return session.pause();
+  }
+
+  return {
+    playback: () => playback,
+    pause: () => pause(playback.problem),
+    retune,
+
+    play(offset) {
+      load(offset).catch((error: unknown) => {
+        host.onError(error);
+        return pause();
+      });
+    },
+
+    skip(step) {
+      if (!loaded) return;
+      const { script, place } = loaded;
+      jumpTo(step === 1 ? script.after(place.sentence) : script.before(place.sentence.start));
+    },
+  };
+}
