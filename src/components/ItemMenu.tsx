@@ -1,9 +1,12 @@
+import { useAtomValue } from 'jotai';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import Download from 'lucide-react-native/icons/download';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Folder from 'lucide-react-native/icons/folder';
+import ListEnd from 'lucide-react-native/icons/list-end';
+import ListStart from 'lucide-react-native/icons/list-start';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -16,8 +19,10 @@ import { type ReactNode, useState } from 'react';
 import type { Item } from '../core/db/schema';
 import { moveItems, retitleItem, setFavorite, setRead } from '../core/items/change-items';
 import { fetchAgain } from '../core/links/link-actions';
+import { canListen } from '../core/listening/can-listen';
 import { openLink } from '../platform/open-link';
 import { useLibrary } from '../state/library';
+import { queueAtom, useListening } from '../state/listening';
 import { useCollectionTree } from '../state/queries';
 import { useNavigator } from '../state/routes';
 import { shareOut } from '../state/send-text';
@@ -44,6 +49,8 @@ export function ItemMenu({ item, onClose, extra = [] }: Props): ReactNode {
   const act = useAction();
   const { archive, restore, remove } = useItemActions();
   const shareFile = useShareFile();
+  const { playNext, addToQueue } = useListening();
+  const hasQueue = useAtomValue(queueAtom).length > 0;
   const navigator = useNavigator();
   const collection = useCollectionTree().data?.find(({ id }) => id === item.collectionId);
   const { id: itemId, url } = item;
@@ -81,6 +88,8 @@ export function ItemMenu({ item, onClose, extra = [] }: Props): ReactNode {
   };
   const entries: MenuEntries = [
     ...extra,
+    canListen(item) && { icon: ListStart, label: 'Play next', onPress: () => playNext(itemId) },
+    canListen(item) && hasQueue && { icon: ListEnd, label: 'Play last', onPress: () => addToQueue(itemId) },
     { icon: Pencil, label: 'Edit title', keepsOpen: true, onPress: () => setStep('title') },
     { icon: Tag, label: 'Tags', keepsOpen: true, onPress: () => setStep('tags') },
     {

@@ -6,6 +6,7 @@ import { type Device, openLibrary } from '../core/db/open-library';
 import { keyStore } from '../platform/key-store';
 import { sqlStore } from '../platform/sql';
 import { clearTemporaryFiles } from '../platform/temporary-file';
+import { stopListening } from '../state/listening';
 import { followPreferences } from '../state/preferences';
 import { createQueryClient } from '../state/query-client';
 import { startBackgroundWork } from './background-work';
@@ -38,6 +39,7 @@ export async function openSession(): Promise<Session> {
     store,
     queries,
     async close() {
+      await stopListening(store);
       stopFollowing();
       stopWork();
       await library.close();
