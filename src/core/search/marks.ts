@@ -42,11 +42,14 @@ export function createMarker(terms: readonly Term[]): Marker {
       return findAll(anyTerm, folded, Infinity).map(toOriginal);
     },
     findBestPlace(text) {
-      if (patterns.length === 0) return null;
       // Lower case alone finds most matches, and is many times quicker than folding with offsets.
-      const lower = text.toLowerCase();
-      const place = lower.length === text.length ? findBest(patterns, lower) : null;
-      if (place || fold(text).search(anyTerm) < 0) return place;
+      // İ is the one letter whose lower case is longer.
+      const lower = text.replaceAll('İ', 'i').toLowerCase();
+      const place = findBest(patterns, lower);
+      if (place?.termCount === patterns.length) return place;
+      const unseen = place ? patterns.filter((pattern) => lower.search(pattern) < 0) : patterns;
+      const plain = unseen.length > 0 ? fold(text) : '';
+      if (unseen.every((pattern) => plain.search(pattern) < 0)) return place;
       const { folded, toOriginal } = foldWithOffsets(text);
       const foldedPlace = findBest(patterns, folded);
       return foldedPlace && { ...foldedPlace, ...toOriginal(foldedPlace) };

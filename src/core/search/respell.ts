@@ -9,22 +9,20 @@ const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 /** A shorter word is one slip away from too many others. */
 const LEAST_LETTERS_FOR_A_SLIP = 5;
 const MOST_WORDS = 2;
-const MOST_SPELLINGS = 3;
+const COUNTED_UP_TO = 100;
 
-/** For words that no item has, the spellings that some do: "recieve", "nodejs", "e-mail" for "email". */
+/** For words that no item has, the commonest spelling that is one slip away: "recieve", "nodejs", "e-mail" for "email". */
 export async function respell(run: SearchRun, terms: readonly Term[]): Promise<Term[]> {
   const latin = terms.filter(({ tokens, quoted }) => !quoted && /^[a-z][a-z\d]{3,20}$/.test(tokens.join('')));
-  const known = await findKnown(run, latin.map(spellingsOf));
+  const known = await findKnown(run, latin.map(spellingsOf), 1);
   const respelled: Term[] = [];
   for (const term of latin.filter((_, at) => !known.includes(at)).slice(0, MOST_WORDS)) {
     for (const guesses of guessesAt(term.tokens)) {
-      const spellings = guesses.map((guess) => ({ tokens: guess.split(' '), open: false, quoted: true }));
-      const found = await findKnown(
-        run,
-        spellings.map((spelling) => [spelling]),
-      );
-      respelled.push(...spellings.filter((_, at) => found.includes(at)).slice(0, MOST_SPELLINGS));
-      if (found.length > 0) break;
+      const spellings = guesses.map((guess) => [{ tokens: guess.split(' '), open: false, quoted: true }]);
+      const [commonest] = await findKnown(run, spellings, COUNTED_UP_TO);
+      if (commonest === undefined) continue;
+      respelled.push(...(spellings[commonest] ?? []));
+      break;
     }
   }
   return respelled;
@@ -51,11 +49,14 @@ function guessesAt(tokens: string[]): string[][] {
   ];
 }
 
-/** The positions of those terms that some item has, in one of their spellings. */
-function findKnown(run: SearchRun, terms: Phrase[][]): Promise<number[]> {
+/** The positions of those terms that some item has in one of their spellings, the commonest first. */
+function findKnown(run: SearchRun, terms: Phrase[][], countedUpTo: number): Promise<number[]> {
   return readIds(
     run,
-    sql`SELECT key AS id FROM ${jsonRows(terms.map(anyPhrase))}
-        WHERE EXISTS (SELECT 1 FROM searchDetails(value)) OR EXISTS (SELECT 1 FROM searchText(value))`,
+    sql`WITH counted AS MATERIALIZED (
+          SELECT key AS id, (SELECT count(*) FROM (
+            SELECT 1 FROM searchDetails(value) UNION ALL SELECT 1 FROM searchText(value) LIMIT ${countedUpTo}
+          )) AS count FROM ${jsonRows(terms.map(anyPhrase))})
+        SELECT id FROM counted WHERE count > 0 ORDER BY count DESC`,
   );
 }

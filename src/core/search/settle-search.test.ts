@@ -160,6 +160,11 @@ describe('when no item has all the words', () => {
     });
   });
 
+  test('takes a slip for the commoner word', async () => {
+    const { search } = await libraryOf('Emil', 'email', 'email');
+    expect((await search('emial')).nearest.sort()).toEqual([2, 3]);
+  });
+
   test('offers other spellings', async () => {
     const { search } = await libraryOf('Don’t receive email in Node.js at the lighthouse.', 'soup');
     const meant = {
@@ -178,9 +183,9 @@ describe('when no item has all the words', () => {
 
 test('a snippet shows where the words stand together, also deep in a long text', async () => {
   const filler = 'Nothing of note happens here. '.repeat(600);
-  const text = `A start. The harbour at noon. ${filler}Then art came to the harbour at last. ${filler}`;
+  const text = `A start. The harbour at noon. ${filler}Then ärt came to the harbour at last. ${filler}`;
   const { snippet, marked } = await (await libraryOf(text)).search('harbour art');
-  expect(marked).toBe('art|harbour');
-  expect(snippet!.offset).toBe(text.indexOf('art came'));
+  expect(marked).toBe('ärt|harbour');
+  expect(snippet!.offset).toBe(text.indexOf('ärt came'));
   expect(snippet!.text).toMatch(/^….{10,40}art came.{50,120}…$/);
 });

@@ -81,6 +81,7 @@ function ItemsHeading({ results, onChange }: Omit<Props, 'onOpen'>): ReactNode {
     archived || elsewhere > 0 ? { label, onPress: () => onChange({ archived: !archived }) } : undefined;
 
   if (ids.length > 0) {
+    if (counts?.matches === 0 && !toOtherShelf) return null;
     const action = (
       <View style={[LAYOUT.line, styles.count]}>
         <Text role="status" variant="quiet" tone="muted">
