@@ -21,6 +21,13 @@ export const network: Network = {
   },
 };
 
+/** A file of the app's own build. */
+export async function readOwnFile(path: `/${string}`): Promise<ArrayBuffer> {
+  const response = await fetch(path);
+  if (!response.ok) throw new Error(`The app's server answered ${response.status}.`);
+  return response.arrayBuffer();
+}
+
 window.addEventListener('online', announce);
 window.addEventListener('offline', announce);
 document.addEventListener('visibilitychange', () => document.hidden || announce());

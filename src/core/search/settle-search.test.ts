@@ -187,5 +187,5 @@ test('a snippet shows where the words stand together, also deep in a long text',
   const { snippet, marked } = await (await libraryOf(text)).search('harbour art');
   expect(marked).toBe('ärt|harbour');
   expect(snippet!.offset).toBe(text.indexOf('ärt came'));
-  expect(snippet!.text).toMatch(/^….{10,40}art came.{50,120}…$/);
+  expect(snippet!.text).toMatch(/^….{10,40}ärt came.{50,120}…$/);
 });
