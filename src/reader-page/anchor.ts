@@ -18,10 +18,13 @@ export function watchWidth(): void {
   new ResizeObserver(() => article.offsetWidth !== anchor.width && restoreAnchor()).observe(article);
 }
 
-export function keepingPlace(change: () => void): void {
+/** Name the element that changes where there is one: among pictures, the nearest text can be far below. */
+export function keepingPlace(change: () => void, changed?: Element): void {
   if (hasScrolled()) takeAnchor();
+  const isAhead = changed && changed.getBoundingClientRect().top > topInset;
   change();
-  restoreAnchor();
+  if (isAhead) takeAnchor();
+  else restoreAnchor();
 }
 
 /** The text at the top of the view. */
@@ -37,6 +40,13 @@ export function hasScrolled(): boolean {
 
 export function isHidden(): boolean {
   return article.offsetWidth === 0;
+}
+
+/** Puts the text at `offset` at `y` in the view. The very start is shown with the title above it. */
+export function place(offset: number, y: number): void {
+  // A web view can be given its article before it is given a size.
+  if (isHidden()) anchor = { offset, y, scrollY: offset > 0 ? Infinity : 0, width: 0 };
+  else jumpTo(offset > 0 ? scrollY + topOf(offset) - y : 0);
 }
 
 export function jumpTo(y: number): void {

@@ -40,7 +40,7 @@ function handle(message: ToPage): void | Promise<void> {
     case 'article':
       showArticle(message.article);
       main.hidden = false;
-      startAt(message.offset);
+      startAt(message.place);
       return send({ type: 'shown', headings: listHeadings() });
     case 'highlights':
       return keepingPlace(() => setMarks('highlights', message.highlights));

@@ -36,7 +36,7 @@ export async function showPicture(src: string, dataUrl: string | null): Promise<
       setSize(holder, width, (width * image.naturalHeight) / image.naturalWidth);
       if (!holder.matches('.inline')) image.tabIndex = 0;
       holder.replaceChildren(image);
-    });
+    }, holder);
   }
 }
 

@@ -1,7 +1,8 @@
 // Where the owner is in the article: reports it, and moves it.
-import { hasScrolled, isHidden, jumpTo, topInset, topOf, topOffset } from './anchor';
+import { hasScrolled, isHidden, jumpTo, place, topInset, topOf, topOffset } from './anchor';
 import { leaveBars, turnBars } from './bars';
 import { article } from './elements';
+import type { Place } from './protocol';
 import { send } from './send';
 import { characterAt } from './text-map';
 
@@ -26,9 +27,11 @@ export function watchPosition(): void {
   }
 }
 
-export function startAt(offset: number): void {
+export function startAt({ offset, progress }: Place): void {
   detour = null;
-  place(offset, topInset);
+  // The text decides, and progress tells where in a run of pictures before that text the owner was.
+  if (!isHidden()) jumpTo(progress * scrollableHeight());
+  if (topOffset() !== offset) place(offset, topInset);
   report(false);
   clearTimeout(shortArticleTimer);
   shortArticleTimer = window.setTimeout(() => {
@@ -96,9 +99,4 @@ function scrollableHeight(): number {
 
 function passageY(): number {
   return topInset + (innerHeight - topInset) * 0.2;
-}
-
-/** The very start is shown with the title above it. */
-function place(offset: number, y: number): void {
-  jumpTo(offset > 0 ? scrollY + topOf(offset) - y : 0);
 }

@@ -7,8 +7,7 @@ export type ToPage =
   | { type: 'font'; family: string; files: FontFile[] }
   | { type: 'header'; header: Header }
   | { type: 'footer'; sections: FooterSection[] }
-  /** Replaces the article, and puts `offset` at the top of the view. */
-  | { type: 'article'; article: Article; offset: number }
+  | { type: 'article'; article: Article; place: Place }
   /** They outlast the article. Sent before it, they cost no second layout. */
   | { type: 'highlights'; highlights: PageHighlight[] }
   /** Answers `need-picture`. Null when the library does not have it, though it may follow later. */
@@ -36,10 +35,13 @@ export type FromPage =
   | { type: 'picture-enlarged'; isOpen: boolean }
   | { type: 'found'; count: number; index: number };
 
-export interface PagePosition {
+export interface Place {
   /** The text at the top of the view. */
   offset: number;
   progress: number;
+}
+
+interface PagePosition extends Place {
   /** False when the page moved itself, or the owner is only looking at a passage. */
   isReading: boolean;
   /** Where reading stopped, while the owner looks at a passage far from there. */

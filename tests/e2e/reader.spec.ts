@@ -200,3 +200,25 @@ test('a large linked file waits for Download, which shows progress and can be ca
   await button(page, 'Download 6.0 MB').click();
   await expect(page.getByRole('heading', { name: 'data.zip' }).first()).toBeVisible();
 });
+
+test('a run of pictures holds still as they load, and reopens among them', async ({ page, site }) => {
+  serveAnthology(site, 0);
+  const plates = Array.from({ length: 40 }, (_, n) => `<p><img src="/plate.png?${n}" alt="Plate ${n}"></p>`);
+  const [first, ...rest] = BASIL.paragraphs.map((text) => `<p>${text}</p>`);
+  site.serve(
+    '/gallery',
+    `<title>Gallery</title><article>${first}${plates.join('')}${rest.join('')}</article>`,
+  );
+  await saveLink(page, site.url('/gallery'));
+  await openItem(page, 'Gallery');
+  const plate = (n: number) => articleOf(page).getByAltText(`Plate ${n}`, { exact: true });
+  await plate(10).evaluate((element) => element.scrollIntoView());
+  await expect(plate(20)).toBeAttached();
+  await expect(plate(10)).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByText(/^[1-3]\d% ·/)).toBeAttached();
+  await pressInBar(page, 'Back');
+  await openItem(page, 'Gallery');
+  await expect(articleOf(page).getByRole('heading', { name: 'Gallery' })).toBeAttached();
+  await expect(plate(10)).toBeAttached();
+  await expect(articleOf(page).getByRole('heading', { name: 'Gallery' })).not.toBeInViewport();
+});

@@ -1,8 +1,8 @@
-import { type ReactNode, type RefObject, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import type { Highlight, Item } from '../../core/db/schema';
 import { SandboxedPage } from '../../platform/SandboxedPage';
 import { PAGE_HTML } from '../../reader-page/generated/page';
-import type { FromPage, Look, PageHighlight, ToPage } from '../../reader-page/protocol';
+import type { FromPage, Look, PageHighlight, Place, ToPage } from '../../reader-page/protocol';
 import type { ItemTarget } from '../../state/routes';
 import { useTheme } from '../../ui/use-theme';
 import { type Page, useLook } from './use-page';
@@ -13,11 +13,11 @@ interface Props {
   item: Item;
   target: ItemTarget;
   /** These two are undefined while they load, during which the page already starts. */
-  body: { html: string; text: string } | undefined;
+  html: string | undefined;
   highlights: Highlight[] | undefined;
   insets: Look['insets'];
-  /** The text at the top of the view, where a new page or a new text takes up again. */
-  topOffset: RefObject<number | null>;
+  /** Where the owner is, and so where a new page or a new text takes up again. */
+  place: () => Place;
   page: Page;
   onReady: (page: Page) => void;
   onMessage: (message: FromPage) => void;
@@ -25,9 +25,8 @@ interface Props {
 
 /** The reader page, kept in step with the library. */
 export function ArticlePage(props: Props): ReactNode {
-  const { item, target, body, highlights, insets, topOffset, page, onReady, onMessage } = props;
+  const { item, target, html, highlights, insets, place, page, onReady, onMessage } = props;
   const { title, language } = item;
-  const html = body?.html;
   const letters = useMemo(() => `${title}${html ?? ''}`, [title, html]);
   const sendPicture = usePictures(page, item);
   const hasFont = useLook(page, insets, letters);
@@ -38,12 +37,9 @@ export function ArticlePage(props: Props): ReactNode {
   );
 
   const isComplete = hasFont && hasHeader && html !== undefined && highlights !== undefined;
-  // An import brings progress without an anchor. What it has finished opens at its start.
-  const startOffset = useEffectEvent(
-    () => topOffset.current ?? item.anchor ?? Math.floor((item.progress % 1) * (body?.text.length ?? 0)),
-  );
+  const placeNow = useEffectEvent(place);
   useEffect(() => {
-    if (isComplete) page?.send({ type: 'article', article: { html, language }, offset: startOffset() });
+    if (isComplete) page?.send({ type: 'article', article: { html, language }, place: placeNow() });
   }, [page, isComplete, html, language]);
 
   const visited = useRef<ItemTarget>(null);

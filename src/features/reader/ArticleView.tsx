@@ -8,7 +8,7 @@ import type { Highlight, Item } from '../../core/db/schema';
 import { textToHtml } from '../../core/extract/clean-html';
 import { readBody } from '../../core/items/body';
 import { openLink } from '../../platform/open-link';
-import type { FromPage, Target } from '../../reader-page/protocol';
+import type { FromPage, Place, Target } from '../../reader-page/protocol';
 import { noteActivity } from '../../state/activity';
 import { type ItemTarget, useNavigator } from '../../state/routes';
 import { useAction } from '../../state/use-action';
@@ -50,7 +50,8 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
   const reading = useReading(itemId);
   const [page, setPage] = useState<Page>(null);
   const [state, dispatch] = useReducer(advance, { ...OPENING, percent: Math.round(item.progress * 100) });
-  const topOffset = useRef<number>(null);
+  const lastPlace = useRef<Place>(null);
+  const place = (): Place => lastPlace.current ?? savedPlace(item, body.data?.text ?? '');
   const openSheet = (sheet: OpenSheet | null): void => dispatch({ type: 'sheet', sheet });
 
   useBackKey(() => page?.send({ type: 'close-picture' }), useIsFocused() && state.isPictureOpen);
@@ -91,7 +92,7 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
     if (message.type === 'pressed') press(message.target);
     if (message.type !== 'position') return;
     const { offset, progress, isReading } = message.position;
-    topOffset.current = offset;
+    lastPlace.current = { offset, progress };
     if (isReading) reading.moveTo({ anchor: offset, progress });
   }
 
@@ -108,8 +109,8 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
       <View style={styles.stage}>
         <ReaderBars {...{ item, page, state, dispatch }} words={target.words} onArchive={toggleArchived}>
           <ArticlePage
-            {...{ item, target, page, topOffset }}
-            body={body.data}
+            {...{ item, target, page, place }}
+            html={body.data?.html}
             highlights={highlights.data}
             insets={{ top: TOP_BAR_HEIGHT, bottom: bottom + TOP_BAR_HEIGHT, side: Math.max(left, right) }}
             onReady={setPage}
@@ -122,12 +123,18 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
           sheet={state.sheet}
           item={item}
           highlights={highlights.data ?? []}
-          article={{ page, text: body.data?.text ?? '', headings: state.headings, topOffset }}
+          article={{ page, text: body.data?.text ?? '', headings: state.headings, place }}
           open={openSheet}
         />
       )}
     </View>
   );
+}
+
+/** An import brings progress without an anchor. What was only marked as read opens at its start. */
+function savedPlace({ anchor, progress }: Item, text: string): Place {
+  if (anchor !== null) return { offset: anchor, progress };
+  return progress < 1 ? { offset: Math.floor(progress * text.length), progress } : { offset: 0, progress: 0 };
 }
 
 const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });

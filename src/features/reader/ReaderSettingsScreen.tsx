@@ -18,7 +18,10 @@ const SAMPLE = {
 export function ReaderSettingsScreen(): ReactNode {
   const [page, setPage] = useState<Page>(null);
   const hasFont = useLook(page, { top: 0, bottom: 0, side: 0 }, SAMPLE.html);
-  useSent(page, hasFont ? { type: 'article', article: SAMPLE, offset: 0 } : undefined);
+  useSent(
+    page,
+    hasFont ? { type: 'article', article: SAMPLE, place: { offset: 0, progress: 0 } } : undefined,
+  );
   return (
     <Screen title="Reader defaults">
       <View style={styles.sample}>

@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileDown from 'lucide-react-native/icons/file-down';
 import LinkIcon from 'lucide-react-native/icons/link';
-import type { ReactNode, RefObject } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HighlightSheet } from '../../../components/highlights/HighlightSheet';
 import { ItemMenu } from '../../../components/ItemMenu';
@@ -10,7 +10,7 @@ import { LinkMenu } from '../../../components/LinkMenu';
 import { TextSheet } from '../../../components/TextSheet';
 import type { Highlight, Item } from '../../../core/db/schema';
 import { pasteArticleText } from '../../../core/links/link-actions';
-import type { Heading } from '../../../reader-page/protocol';
+import type { Heading, Place } from '../../../reader-page/protocol';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
@@ -28,7 +28,7 @@ interface Props {
   item: Item;
   highlights: Highlight[];
   /** A link without text has none. */
-  article?: { page: Page; text: string; headings: Heading[]; topOffset: RefObject<number | null> };
+  article?: { page: Page; text: string; headings: Heading[]; place: () => Place };
   open: (sheet: OpenSheet | null) => void;
 }
 
@@ -64,7 +64,7 @@ export function ReaderSheet({ sheet, item, highlights, article, open }: Props): 
         article && (
           <ContentsSheet
             headings={article.headings}
-            topOffset={article.topOffset.current ?? 0}
+            topOffset={article.place().offset}
             onGoTo={go('read-from')}
             onClose={onClose}
           />
