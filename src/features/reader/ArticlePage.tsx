@@ -31,10 +31,9 @@ export function ArticlePage(props: Props): ReactNode {
   const sendPicture = usePictures(page, item);
   const hasFont = useLook(page, insets, letters);
   const hasHeader = useSurroundings(page, item);
-  useEffect(
-    () => highlights && page?.send({ type: 'highlights', highlights: highlights.flatMap(placed) }),
-    [page, highlights],
-  );
+  useEffect(() => {
+    if (highlights) page?.send({ type: 'highlights', highlights: highlights.flatMap(placed) });
+  }, [page, highlights]);
 
   const isComplete = hasFont && hasHeader && html !== undefined && highlights !== undefined;
   const placeNow = useEffectEvent(place);

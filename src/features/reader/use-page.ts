@@ -29,10 +29,9 @@ export function useLook(page: Page, insets: Look['insets'], text: string): boole
     // The text stays in the last font until the new one is there.
     placeholderData: (last) => last,
   });
-  useEffect(
-    () => font.data && page?.send({ type: 'font', ...font.data, files: filesFor(text, font.data.files) }),
-    [page, font.data, text],
-  );
+  useEffect(() => {
+    if (font.data) page?.send({ type: 'font', ...font.data, files: filesFor(text, font.data.files) });
+  }, [page, font.data, text]);
 
   useSent(page, {
     type: 'look',
