@@ -30,7 +30,7 @@ main {
   /* About 68 characters of running text. */
   --measure: 33rem;
   min-height: 100vh;
-  padding-block: calc(var(--top) + 12px) calc(var(--bottom) + 32px);
+  padding-block: calc(var(--top) + 12px) calc(var(--bottom) + 12px);
   padding-inline: max(20px + var(--side), (100% - var(--measure)) / 2);
   overflow-x: clip;
 }

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { Highlight, Item } from '../../core/db/schema';
 import { SandboxedPage } from '../../platform/SandboxedPage';
 import { PAGE_HTML } from '../../reader-page/generated/page';
 import type { FromPage, Look, PageHighlight, Place, ToPage } from '../../reader-page/protocol';
+import { useIsSpeaking, useSpokenRange } from '../../state/listening';
 import type { ItemTarget } from '../../state/routes';
 import { useTheme } from '../../ui/use-theme';
 import { type Page, useLook } from './use-page';
@@ -40,6 +41,14 @@ export function ArticlePage(props: Props): ReactNode {
   useEffect(() => {
     if (isComplete) page?.send({ type: 'article', article: { html, language }, place: placeNow() });
   }, [page, isComplete, html, language]);
+
+  const spoken = useSpokenRange(item.id);
+  // A player that was left paused does not pull the owner away from where they have read to since.
+  const [spokenAtOpening] = useState(spoken);
+  const follow = useIsSpeaking(item.id) || spoken !== spokenAtOpening;
+  useEffect(() => {
+    if (isComplete) page?.send({ type: 'spoken', range: spoken, follow });
+  }, [page, isComplete, html, spoken, follow]);
 
   const visited = useRef<ItemTarget>(null);
   const visit = useEffectEvent(({ words, matchOffset = 0, highlightId }: ItemTarget) => {

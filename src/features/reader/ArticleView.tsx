@@ -10,6 +10,7 @@ import { readBody } from '../../core/items/body';
 import { openLink } from '../../platform/open-link';
 import type { FromPage, Place, Target } from '../../reader-page/protocol';
 import { noteActivity } from '../../state/activity';
+import { useIsSpeaking } from '../../state/listening';
 import { type ItemTarget, useNavigator } from '../../state/routes';
 import { useAction } from '../../state/use-action';
 import { useItemActions } from '../../state/use-item-actions';
@@ -25,6 +26,9 @@ import { ReaderBars } from './bars/ReaderBars';
 import { advance, OPENING, type OpenSheet } from './reader-state';
 import { ReaderSheet } from './sheets/ReaderSheet';
 import type { Page } from './use-page';
+
+/** The tallest thing that covers the end of the page. */
+const PLAYER_HEIGHT = 86;
 
 interface Props {
   item: Item;
@@ -47,7 +51,8 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
     },
     [`body:${itemId}`],
   );
-  const reading = useReading(itemId);
+  // The player keeps the place and the time itself.
+  const reading = useReading(itemId, useIsSpeaking(itemId));
   const [page, setPage] = useState<Page>(null);
   const [state, dispatch] = useReducer(advance, { ...OPENING, percent: Math.round(item.progress * 100) });
   const lastPlace = useRef<Place>(null);
@@ -107,12 +112,16 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
   return (
     <View style={[LAYOUT.fill, { paddingTop: top, backgroundColor: colors.background }]}>
       <View style={styles.stage}>
-        <ReaderBars {...{ item, page, state, dispatch }} words={target.words} onArchive={toggleArchived}>
+        <ReaderBars
+          {...{ item, page, state, dispatch, place }}
+          words={target.words}
+          onArchive={toggleArchived}
+        >
           <ArticlePage
             {...{ item, target, page, place }}
             html={body.data?.html}
             highlights={highlights.data}
-            insets={{ top: TOP_BAR_HEIGHT, bottom: bottom + TOP_BAR_HEIGHT, side: Math.max(left, right) }}
+            insets={{ top: TOP_BAR_HEIGHT, bottom: bottom + PLAYER_HEIGHT, side: Math.max(left, right) }}
             onReady={setPage}
             onMessage={receive}
           />

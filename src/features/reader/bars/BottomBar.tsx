@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Headphones from 'lucide-react-native/icons/headphones';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import List from 'lucide-react-native/icons/list';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -7,6 +8,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../../core/db/schema';
 import { lengthSecOf } from '../../../core/items/length';
+import { canListen } from '../../../core/listening/can-listen';
+import type { Place } from '../../../reader-page/protocol';
+import { useListening } from '../../../state/listening';
 import { Button } from '../../../ui/Button';
 import { formatMinutes } from '../../../ui/format';
 import { IconButton } from '../../../ui/IconButton';
@@ -20,10 +24,12 @@ interface Props {
   page: Page;
   state: ReaderState;
   open: (sheet: OpenSheet) => void;
+  place: () => Place;
   onArchive: () => void;
 }
 
-export function BottomBar({ item, page, state, open, onArchive }: Props): ReactNode {
+export function BottomBar({ item, page, state, open, place, onArchive }: Props): ReactNode {
+  const { listen } = useListening();
   const { colors } = useTheme();
   const { percent, headings, returnTo } = state;
   const secondsLeft = (lengthSecOf(item) ?? 0) * (1 - percent / 100);
@@ -53,6 +59,12 @@ export function BottomBar({ item, page, state, open, onArchive }: Props): ReactN
         <Text variant="quiet" tone="muted" style={styles.progress}>
           {secondsLeft > 0 ? `${percent}% · ${formatMinutes(secondsLeft)} left` : `${percent}%`}
         </Text>
+        <IconButton
+          icon={Headphones}
+          label="Listen"
+          disabled={!canListen(item)}
+          onPress={() => listen(item.id, place().offset)}
+        />
         <IconButton
           icon={item.archived ? ArchiveRestore : Archive}
           label={item.archived ? 'Restore' : 'Archive'}

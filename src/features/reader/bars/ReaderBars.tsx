@@ -2,8 +2,11 @@ import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { Player } from '../../../components/listening/Player';
 import type { Item } from '../../../core/db/schema';
 import { useHasScreenReader } from '../../../platform/screen-reader';
+import type { Place } from '../../../reader-page/protocol';
+import { useSpokenRange } from '../../../state/listening';
 import { Hairline } from '../../../ui/Hairline';
 import { IconButton } from '../../../ui/IconButton';
 import { TopBar } from '../../../ui/TopBar';
@@ -21,15 +24,26 @@ interface Props {
   dispatch: (event: ReaderEvent) => void;
   /** The words of the search that led here. */
   words?: string[];
+  place: () => Place;
   onArchive: () => void;
   /** The page, which a keyboard or screen reader reaches between the two bars. */
   children: ReactNode;
 }
 
-export function ReaderBars({ item, page, state, dispatch, words, onArchive, children }: Props): ReactNode {
+export function ReaderBars({
+  item,
+  page,
+  state,
+  dispatch,
+  words,
+  place,
+  onArchive,
+  children,
+}: Props): ReactNode {
   const { selection, found, percent } = state;
   const isWanted = useHasScreenReader() || state.areBarsShown || found !== null;
-  const isShown = isWanted && !state.isPictureOpen && !selection;
+  const isInPlayer = useSpokenRange(item.id) !== null;
+  const hasRoom = !state.isPictureOpen && !selection;
   const open = (sheet: OpenSheet): void => dispatch({ type: 'sheet', sheet });
   const reveal = (): void => dispatch({ type: 'bars', show: true });
   const setFinding = (isOpen: boolean): void => dispatch({ type: 'find-bar', isOpen });
@@ -48,7 +62,7 @@ export function ReaderBars({ item, page, state, dispatch, words, onArchive, chil
   );
   return (
     <>
-      <SlidingBar edge="top" isShown={isShown} onFocus={reveal}>
+      <SlidingBar edge="top" isShown={hasRoom && isWanted} onFocus={reveal}>
         {found ? (
           <FindBar page={page} found={found} words={words} onClose={() => setFinding(false)} />
         ) : (
@@ -65,8 +79,15 @@ export function ReaderBars({ item, page, state, dispatch, words, onArchive, chil
           onDone={() => page?.send({ type: 'clear-selection' })}
         />
       )}
-      <SlidingBar edge="bottom" isShown={isShown} onFocus={reveal}>
-        <BottomBar {...{ item, page, state, open, onArchive }} />
+      <SlidingBar edge="bottom" isShown={hasRoom && (isWanted || isInPlayer)} onFocus={reveal}>
+        {isInPlayer ? (
+          <>
+            <Hairline edgeToEdge />
+            <Player itemId={item.id} />
+          </>
+        ) : (
+          <BottomBar {...{ item, page, state, open, place, onArchive }} />
+        )}
       </SlidingBar>
     </>
   );

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import Headphones from 'lucide-react-native/icons/headphones';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HighlightColors } from '../../../components/highlights/HighlightColors';
 import { addHighlight, type HighlightColor } from '../../../core/highlights/highlights';
 import type { Selected } from '../../../reader-page/protocol';
+import { useListening } from '../../../state/listening';
 import { useAction } from '../../../state/use-action';
 import { IconButton } from '../../../ui/IconButton';
 import { useBackKey } from '../../../ui/use-back-key';
@@ -23,16 +25,17 @@ const FROM_EDGE = 12;
 /** Offers the colours for selected text. The system's own menu, with Copy and Look Up, stays as it is. */
 export function SelectionBar({ itemId, selection, onComment, onDone }: Props): ReactNode {
   const act = useAction();
+  const { listen } = useListening();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   useBackKey(onDone, useIsFocused());
 
   const highlight = (color: HighlightColor): void =>
     act((library) => addHighlight(library, itemId, { ...selection, color }).then(onDone));
-  function comment(): void {
-    onComment();
+  const andDone = (action: () => void) => (): void => {
     onDone();
-  }
+    action();
+  };
 
   const place = selection.freeEdge === 'top' ? { top: FROM_EDGE } : { bottom: bottom + FROM_EDGE };
   return (
@@ -43,7 +46,12 @@ export function SelectionBar({ itemId, selection, onComment, onDone }: Props): R
     >
       <HighlightColors onChoose={highlight} />
       <View style={[styles.divider, { backgroundColor: colors.hairline }]} />
-      <IconButton icon={MessageSquarePlus} label="Highlight with a comment" onPress={comment} />
+      <IconButton icon={MessageSquarePlus} label="Highlight with a comment" onPress={andDone(onComment)} />
+      <IconButton
+        icon={Headphones}
+        label="Listen from here"
+        onPress={andDone(() => listen(itemId, selection.start))}
+      />
     </View>
   );
 }
@@ -55,11 +63,10 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 8,
-    paddingVertical: 4,
+    padding: 4,
     borderRadius: 27,
     borderWidth: 1,
     boxShadow: '0 4px 20px rgba(0, 0, 0, 0.22)',
   },
-  divider: { width: 1, height: 24, marginHorizontal: 6 },
+  divider: { width: 1, height: 24 },
 });
