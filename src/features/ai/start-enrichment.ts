@@ -1,3 +1,11 @@
 import type { Library } from '../../core/db/library';
+import { startEnrichQueue } from '../../core/enrich/queue';
+import { idleMs } from '../../state/activity';
+import { loadDeviceAi } from '../../state/enrichment';
 
-export const startEnrichment: (library: Library) => () => void = () => () => {};
+export function startEnrichment(library: Library): () => void {
+  return startEnrichQueue(library, {
+    idleMs,
+    loadEnricher: async () => (await loadDeviceAi(library)).enricher,
+  });
+}

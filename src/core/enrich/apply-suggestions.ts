@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import { anyOf } from '../db/json-rows';
+import type { Changed, Tx } from '../db/library';
+import { tagKey } from '../tags/tag-name';
+import { ensureTags } from '../tags/tags';
+import type { Suggestions } from './enricher';
+import type { Job } from './jobs';
+
+/** Stores those of the suggestions that `job`, read in this transaction, still wants. */
+export async function applySuggestions(
+  tx: Tx,
+  changed: Changed,
+  { itemId, wanted, dismissedTags }: Job,
+  { tags, title, summary }: Suggestions,
+  now: number,
+): Promise<void> {
+  const values = {
+    ...(wanted.title && title !== null && { title, titleSource: 'ai' as const }),
+    ...(wanted.summary && { summary, summarySource: summary === null ? null : ('ai' as const) }),
+  };
+  if (Object.keys(values).length > 0) {
+    await tx
+      .updateTable('items')
+      .set({ ...values, updatedAt: now })
+      .where('id', '=', itemId)
+      .execute();
+    changed('items');
+  }
+  if (wanted.tags) {
+    const names = tags.filter((name) => !dismissedTags.includes(tagKey(name)));
+    await replaceSuggestedTags(tx, itemId, names, now);
+    changed('tags');
+  }
+}
+
+async function replaceSuggestedTags(tx: Tx, itemId: number, names: string[], now: number): Promise<void> {
+  const { lastId } = await tx
+    .selectFrom('tags')
+    .select(sql<number>`coalesce(max(id), 0)`.as('lastId'))
+    .executeTakeFirstOrThrow();
+  const tagIds = anyOf([...(await ensureTags(tx, names, now)).values()]);
+  await sql`INSERT INTO inventedTags SELECT id FROM tags WHERE id > ${lastId}`.execute(tx);
+  await sql`INSERT INTO itemTags (itemId, tagId, source) SELECT ${itemId}, id, 'ai' FROM tags
+            WHERE id IN ${tagIds} ON CONFLICT DO NOTHING`.execute(tx);
+  await tx
+    .deleteFrom('itemTags')
+    .where('itemId', '=', itemId)
+    .where('source', '=', 'ai')
+    .where('tagId', 'not in', tagIds)
+    .execute();
+}

@@ -1,0 +1,75 @@
+import { type Kysely, sql } from 'kysely';
+import { anyOf } from '../db/json-rows';
+import type { Flag, Schema } from '../db/schema';
+import type { Capabilities, EnrichRequest } from './enricher';
+
+/** A queued item as it stands now. */
+export interface Job extends EnrichRequest {
+  revision: number;
+  /** False when it needs only a profile. */
+  suggests: boolean;
+}
+
+/** About 3,500 words. The start of a longer text says what it is about. */
+const READ_LENGTH = 20_000;
+const TITLE_READ_LENGTH = 300;
+
+interface JobRow {
+  itemId: number;
+  revision: number;
+  suggests: Flag;
+  title: string;
+  ownText: string | null;
+  otherText: string;
+  ownerTags: string;
+  dismissedTags: string;
+  /** Null where the defaults apply. */
+  wantsTags: Flag | null;
+  wantsTitle: Flag | null;
+  wantsSummary: Flag | null;
+  titleIsOpen: Flag | null;
+  summaryIsOpen: Flag;
+}
+
+/** `wanted` leaves out what is switched off, and what would overwrite a page's or the owner's words. */
+export async function readJobs(
+  db: Kysely<Schema>,
+  itemIds: readonly number[],
+  defaults: Capabilities,
+): Promise<Job[]> {
+  const notes = sql`(SELECT group_concat(body, char(10)) FROM notes WHERE itemId = items.id)`;
+  const { rows } = await sql<JobRow>`
+    SELECT id AS itemId, revision, aiState IN ('queued', 'running') AS suggests,
+      iif(titleSource IN ('placeholder', 'ai'), '', substr(items.title, 1, ${TITLE_READ_LENGTH})) AS title,
+      substr(iif(type = 'note', ${notes}, (SELECT text FROM bodies WHERE itemId = id)), 1, ${READ_LENGTH}) AS ownText,
+      substr(concat_ws(char(10), excerpt, ${notes}), 1, ${READ_LENGTH}) AS otherText,
+      (SELECT json_group_array(name) FROM itemTags JOIN tags ON tags.id = tagId
+       WHERE itemId = items.id AND source = 'user') AS ownerTags,
+      (SELECT json_group_array(key) FROM dismissedTags WHERE itemId = id) AS dismissedTags,
+      own.tags AS wantsTags, own.title AS wantsTitle, own.summary AS wantsSummary,
+      titleSource = 'placeholder' OR (titleSource != 'owner' AND items.title IN (url, fileName)) AS titleIsOpen,
+      summarySource IS 'ai' OR (items.summary IS NULL AND summarySource IS NOT 'owner') AS summaryIsOpen
+    FROM items JOIN enrichQueue ON enrichQueue.itemId = id LEFT JOIN aiSettings AS own ON own.itemId = id
+    WHERE id IN ${anyOf(itemIds)}`.execute(db);
+
+  return rows.map((row) => {
+    const suggests = row.suggests === 1;
+    const hasOwnText = row.ownText !== null;
+    const wants = (own: Flag | null, byDefault: boolean): boolean => suggests && Boolean(own ?? byDefault);
+    return {
+      itemId: row.itemId,
+      revision: row.revision,
+      suggests,
+      title: row.title,
+      text: row.ownText ?? row.otherText,
+      hasOwnText,
+      ownerTags: JSON.parse(row.ownerTags) as string[],
+      dismissedTags: JSON.parse(row.dismissedTags) as string[],
+      wanted: {
+        tags: wants(row.wantsTags, defaults.tags),
+        title: wants(row.wantsTitle, defaults.title) && hasOwnText && row.titleIsOpen === 1,
+        summary: wants(row.wantsSummary, defaults.summary) && hasOwnText && row.summaryIsOpen === 1,
+      },
+    };
+  });
+}

@@ -1,0 +1,36 @@
+import type { Model } from '../model/read-model';
+import { cosine, type Vector } from '../model/vectors';
+import { packTerm, type TermWeights, type WordStatistics } from '../profiles/word-statistics';
+import { readName } from '../text/read-text';
+
+export interface TagName {
+  name: string;
+  words: TermWeights;
+  meaning: Vector | null;
+}
+
+const SAME_MEANING_COSINE = 0.8;
+
+export function studyName(name: string, statistics: WordStatistics, model: Model | null): TagName {
+  const forms = readName(name).filter(({ telling }) => telling);
+  const isKnown = forms.some(({ folded }) => model?.knows(folded));
+  return {
+    name,
+    words: statistics.weigh(Uint32Array.from(forms, ({ term }) => packTerm(term, 1))),
+    meaning: model && isKnown ? model.embed(forms.map(({ folded }) => [folded, 1])) : null,
+  };
+}
+
+/** The same for names that differ only in case, accents, endings, spaces or hyphens: "E-mails" and "email". */
+export function looseKey(name: string): string {
+  const joined = readName(name)
+    .map(({ folded }) => folded)
+    .join('');
+  return readName(joined)
+    .map(({ stem }) => stem)
+    .join('');
+}
+
+export function meanTheSame(a: TagName, b: TagName): boolean {
+  return a.meaning !== null && b.meaning !== null && cosine(a.meaning, b.meaning) >= SAME_MEANING_COSINE;
+}

@@ -1,0 +1,81 @@
+import type { WordStatistics } from '../profiles/word-statistics';
+import { findNames, quote } from './phrases';
+import type { Reading, Sentence, Word } from './read-text';
+
+const TITLE_MAX_LENGTH = 110;
+const TITLE_MAX_WORDS = 10;
+const SENTENCES_SEARCHED = 40;
+/** The higher, the longer the titles. */
+const LENGTH_ALLOWANCE = 12;
+const TELLING_WORDS_OF_A_TITLE = 5;
+const CHANCE_OF_A_LINK = 0.12;
+
+const ENGLISH_LINKS = new Set('of for and the a an in to with on at from s u'.split(' '));
+const BREAK = /[^\s\-'’.&/]/;
+const NO_HEADING = /[.。:,;]$|^\W*\p{Ll}|\/\/|@/u;
+
+/** A text's first line when that is a heading, and otherwise the passage that best names its subject. */
+export function findTitle(reading: Reading, statistics: WordStatistics): string | null {
+  const chances = chancesOfTerms(reading, statistics);
+  const [first, second] = reading.sentences;
+  if (first && second && isHeading(first, chances)) return first.text;
+
+  let best = { text: '', score: 0 };
+  reading.sentences.slice(0, SENTENCES_SEARCHED).forEach((sentence, place) => {
+    const names = findNames(sentence, reading.language);
+    names.forEach(([start], at) => {
+      for (const [, end] of names.slice(at, at + TITLE_MAX_WORDS)) {
+        const words = sentence.words.slice(start, end);
+        const text = quote(sentence, start, end);
+        if (words.length > TITLE_MAX_WORDS || text.length > TITLE_MAX_LENGTH) break;
+        if (!hangsTogether(words, reading.language)) break;
+        const score =
+          (expectedHits(words, chances) / (words.length + LENGTH_ALLOWANCE)) * (1 + 0.4 / (1 + place));
+        if (score > best.score) best = { text, score };
+      }
+    });
+  });
+  return best.text.replace(/^\p{Ll}(?![^\s]*[\p{Lu}.])/u, (letter) => letter.toUpperCase()) || null;
+}
+
+/** A title is likely to have the words that come early and often. */
+function chancesOfTerms({ sentences }: Reading, statistics: WordStatistics): Map<number, number> {
+  const uses = new Map<number, { each: number; count: number }>();
+  let place = 0;
+  let total = 0;
+  for (const { form } of sentences.flatMap(({ words }) => words)) {
+    place++;
+    if (!form.telling) continue;
+    const use = uses.get(form.term) ?? {
+      each: statistics.rarity(form.term) ** 0.25 / (place + 10) ** 0.6,
+      count: 0,
+    };
+    uses.set(form.term, use);
+    use.count++;
+    total += use.each;
+  }
+  const chanceOf = (share: number): number => 1 - Math.exp(-TELLING_WORDS_OF_A_TITLE * share);
+  return new Map([...uses].map(([term, { each, count }]) => [term, chanceOf((each * count) / total)]));
+}
+
+/** A date, a byline or a page number has nothing to do with the text below it. */
+function isHeading({ text, words }: Sentence, chances: Map<number, number>): boolean {
+  const telling = words.filter(({ form }) => form.telling);
+  return (
+    text.length <= TITLE_MAX_LENGTH &&
+    !NO_HEADING.test(text) &&
+    telling.length > 1 &&
+    expectedHits(telling, chances) > 0.5
+  );
+}
+
+function hangsTogether(words: Word[], language: string): boolean {
+  const links = ({ form }: Word): boolean =>
+    language === 'eng' ? ENGLISH_LINKS.has(form.folded) : form.folded.length <= 4;
+  return words.slice(1).every((word) => !BREAK.test(word.gap) && (word.form.telling || links(word)));
+}
+
+function expectedHits(words: Word[], chances: Map<number, number>): number {
+  const terms = new Set(words.map(({ form }) => form.term));
+  return [...terms].reduce((sum, term) => sum + (chances.get(term) ?? CHANCE_OF_A_LINK), 0);
+}

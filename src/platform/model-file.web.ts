@@ -1,0 +1,5 @@
+import { readOwnFile } from './network.web';
+
+export function readModelFile(): Promise<ArrayBuffer> {
+  return readOwnFile('/generated/meaning.model');
+}

@@ -1,0 +1,4 @@
+declare module '*.model' {
+  const assetId: number;
+  export default assetId;
+}
