@@ -22,8 +22,9 @@ export function checkLinking(platform) {
       (name) =>
         existsSync(join('node_modules', name, 'android')) && existsSync(join('node_modules', name, platform)),
     );
+    const own = readdirSync('modules').filter((name) => existsSync(join('modules', name, platform)));
     assert.deepEqual(
-      native.filter((name) => !linked.includes(name)),
+      [...native, ...own].filter((name) => !linked.includes(name)),
       [],
     );
     assert.deepEqual(duplicates, []);

@@ -1,6 +1,6 @@
 // expo-speech cannot keep the app running under a locked screen, and has no controls there. A player that
 // loops silence beside the speech has both, and the system also pauses it for a call or unplugged headphones.
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import type { AudioPlayer } from 'expo-audio';
 import SILENCE from '../../assets/silence.wav';
 
 export interface NowPlaying {
@@ -19,10 +19,7 @@ export function createSpeechSession(onControl: (isPlaying: boolean) => void): Sh
   let wasPlaying = false;
   let lastChange: Promise<unknown> = Promise.resolve();
 
-  function open(): AudioPlayer {
-    // Giving the audio session up at a pause would also cut off a video or a memo that has just begun.
-    const opened = createAudioPlayer(SILENCE, { keepAudioSessionActive: true, updateInterval: 5000 });
-    opened.loop = true;
+  function watch(opened: AudioPlayer): AudioPlayer {
     opened.addListener('playbackStatusUpdate', () => {
       if (opened !== player) return;
       // An event may be older than our last command, so the player is asked how it is now.
@@ -45,13 +42,17 @@ export function createSpeechSession(onControl: (isPlaying: boolean) => void): Sh
 
   async function show({ title, isPlaying }: NowPlaying): Promise<void> {
     if (isPlaying && !shouldPlay) {
+      const { createAudioPlayer, setAudioModeAsync } = await import('expo-audio');
       // The recorder sets a mode of its own, so this one is set at every start.
       await setAudioModeAsync({
         playsInSilentMode: true,
         shouldPlayInBackground: true,
         interruptionMode: 'doNotMixPersistent',
       });
-      (player ??= open()).play();
+      // Giving the audio session up at a pause would also cut off a video or a memo that has just begun.
+      player ??= watch(createAudioPlayer(SILENCE, { keepAudioSessionActive: true, updateInterval: 5000 }));
+      player.loop = true;
+      player.play();
     } else if (!isPlaying && shouldPlay) {
       player?.pause();
       wasPlaying = false;

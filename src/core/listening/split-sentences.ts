@@ -10,10 +10,12 @@ const ENDING =
 
 const ABBREVIATIONS = new Set(
   `mr mrs ms dr prof st mt rev gen gov sen rep lt col capt sgt vs cf fig vol pp ch approx
-   bzw ca vgl nr sog ggf mme mlle sr sra srta dra dott sig dhr mevr ул им проф см стр`.split(/\s+/),
+   bzw ca vgl nr sog ggf inkl mio mrd mme mlle sr sra srta dra dott sig dhr mevr ул им проф см стр`.split(
+    /\s+/,
+  ),
 );
 /** Ordinary words too, so they count only before a number. */
-const BEFORE_NUMBER = /^(no|art|p|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)$/i;
+const BEFORE_NUMBER = /^(no|art|p|al|abb|abs|tel|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)$/i;
 const INITIALS = /^(\p{Lu}|z|(\p{L}{1,2}\.)+\p{L})$/u;
 /** In these languages "3." means "third". */
 const DOTTED_ORDINALS = /^(de|da|n[bno]|fi|cs|sk|sl|hr|sr|hu|pl|et|lv|tr|is)\b/;
@@ -49,7 +51,7 @@ function endsSentence(before: string, ending: string, after: string, language: s
 
   const word = /[\p{L}\p{M}\p{N}.]*$/u.exec(before)?.[0] ?? '';
   if (/^\d{1,2}$/.test(word)) return word !== before && !DOTTED_ORDINALS.test(language);
-  if (BEFORE_NUMBER.test(word) && /^\d/.test(after)) return false;
+  if (BEFORE_NUMBER.test(word) && /^\(?\d/.test(after)) return false;
   return word === 'I' || !(INITIALS.test(word) || ABBREVIATIONS.has(word.toLowerCase()));
 }
 

@@ -84,7 +84,8 @@ export function openTrack(library: Library, speech: Speech, itemId: number, host
     const { script, place, voices, language } = loaded;
     const { ttsRate, ttsVoices } = host.readSettings();
     const voice = chooseVoice(voices, language, ttsVoices);
-    update({ voice, problem: null });
+    // A new voice is the answer to a problem, and is tried at once.
+    update({ voice, isPlaying: playback.isPlaying || playback.problem !== null, problem: null });
     if (!voice) return void pause('no-voice');
     if (!playback.isPlaying) return;
 
