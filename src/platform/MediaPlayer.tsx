@@ -10,6 +10,8 @@ interface Props {
   uri: string;
   isPlaying: boolean;
   rate: number;
+  /** Sound goes on when the screen is off, and video waits. */
+  isSound: boolean;
   /** The duration is null when the file does not tell it. A browser calls again once it knows. */
   onReady: (durationSec: number | null) => void;
   onTime: (seconds: number) => void;
@@ -25,6 +27,7 @@ export function MediaPlayer({
   uri,
   isPlaying,
   rate,
+  isSound,
   onReady,
   onTime,
   onInterrupted,
@@ -40,6 +43,8 @@ export function MediaPlayer({
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
       playWhenInactive
+      playInBackground={isSound}
+      preventsDisplaySleepDuringVideoPlayback={!isSound}
       onLoad={({ duration }) => onReady(duration > 0 && Number.isFinite(duration) ? duration : null)}
       onProgress={({ currentTime }) => onTime(currentTime)}
       onAudioBecomingNoisy={onInterrupted}

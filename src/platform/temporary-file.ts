@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { AppError } from '../core/errors';
 import { safeFileName } from '../core/files/file-name';
+import { explainWriteFailure } from './write-failure';
 
 export interface FileDetails {
   /** Keep the extension: iOS players and share sheets go by it. */
@@ -36,16 +36,16 @@ const DOCUMENT_PICKER_FOLDER = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 export async function createTemporaryFile({ name }: FileDetails): Promise<TemporaryFile> {
   const folder = new Directory(Paths.cache, OWN_FOLDER, randomUUID());
   const file = new File(folder, safeFileName(name));
-  const handle = await explainFailure(() => {
+  const handle = await explainWriteFailure(() => {
     file.create({ intermediates: true });
     return file.open(FileMode.WriteOnly);
   });
 
   return {
-    write: (bytes) => explainFailure(() => handle.writeBytes(bytes)),
+    write: (bytes) => explainWriteFailure(() => handle.writeBytes(bytes)),
 
     finish: () =>
-      explainFailure(() => {
+      explainWriteFailure(() => {
         handle.close();
         return file.uri;
       }),
@@ -75,13 +75,5 @@ export function clearTemporaryFiles(): Promise<void> {
 function deleteFrom(folder: Directory, matches: (name: string) => boolean): void {
   for (const entry of folder.exists ? folder.list() : []) {
     if (matches(entry.name)) entry.delete();
-  }
-}
-
-async function explainFailure<Result>(write: () => Result | Promise<Result>): Promise<Result> {
-  try {
-    return await write();
-  } catch (cause) {
-    throw new AppError('write-failed', 'The file could not be written. The device may be full.', { cause });
   }
 }

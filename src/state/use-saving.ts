@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { saveFiles } from '../core/capture/save-files';
 import type { SaveOutcome } from '../core/links/save-link';
 import type { FileSource } from '../core/ports';
@@ -16,7 +17,7 @@ export function useAnnounceSaved(): (outcomes: readonly SaveOutcome[]) => void {
     const [first] = outcomes;
     if (!first) return;
     const { itemId } = first;
-    const open = (): void => navigator.navigate('Item', { itemId });
+    const open = (): void => navigator.dispatch(StackActions.push('Item', { itemId }));
 
     if (outcomes.length > 1) {
       const known = outcomes.filter(({ kind }) => kind === 'duplicate').length;

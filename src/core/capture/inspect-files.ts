@@ -46,7 +46,7 @@ export function startInspector(library: Library, inspect: Inspect): () => void {
   });
 }
 
-export async function keepFindings(
+async function keepFindings(
   library: Library,
   { id, filePath }: FileItem,
   { thumbnail, durationSec, text }: Findings,

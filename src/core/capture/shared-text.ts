@@ -16,12 +16,8 @@ export interface SharedLink {
 /** The links that a shared or pasted text stands for. None means that it is to be kept as text. */
 export function linksIn(shared: string): SharedLink[] {
   const text = shared.trim();
-  if (!/\s/.test(text) && parseWebAddress(text)) return [{ url: text, title: null }];
-
-  const [, ending, path] = (text.length < 2000 && BARE_ADDRESS.exec(text)) || [];
-  if (ending && (path || !FILE_ENDING.test(ending)) && parseWebAddress(`https://${text}`)) {
-    return [{ url: `https://${text}`, title: null }];
-  }
+  const whole = addressOf(text);
+  if (whole) return [{ url: whole, title: null }];
 
   const urls: string[] = [];
   const rest = text.replace(ADDRESS, (match) => {
@@ -36,6 +32,14 @@ export function linksIn(shared: string): SharedLink[] {
   const hasWords = /[\p{L}\p{N}]/u.test(title);
   if (!hasWords) return [...new Set(urls)].map((url) => ({ url, title: null }));
   return urls.length === 1 && rest.trim().split(/\n+/).length <= 2 ? [{ url: first, title }] : [];
+}
+
+/** The web address that is the whole of a text, with or without its "https://". */
+export function addressOf(text: string): string | null {
+  if (!/\s/.test(text) && parseWebAddress(text)) return text;
+  const [, ending, path] = (text.length < 2000 && BARE_ADDRESS.exec(text)) || [];
+  const isBare = ending && (path || !FILE_ENDING.test(ending)) && parseWebAddress(`https://${text}`);
+  return isBare ? `https://${text}` : null;
 }
 
 /** A sentence's full stop is not part of the address, nor is a bracket that opened before it. */

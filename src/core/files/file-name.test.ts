@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { safeFileName } from './file-name';
+import { nameForPlayer, safeFileName } from './file-name';
 
 test.each([
   ['Growing Basil Indoors.md', 'Growing Basil Indoors.md'],
@@ -30,4 +30,13 @@ test('gives one short, visible path segment for any text', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('tells a player the format, but neither the name nor that it is a playlist', () => {
+  expect(['Holiday.MOV', 'film.M3U8', 'film.mpd', 'film'].map(nameForPlayer)).toEqual([
+    'media.MOV',
+    'media',
+    'media',
+    'media',
+  ]);
 });

@@ -21,6 +21,12 @@ export function safeFileName(name: string): string {
   return (stem || 'Untitled') + extension;
 }
 
+/** Players choose a format by the ending. Given a playlist's, they would request the addresses in the file. */
+export function nameForPlayer(fileName: string): string {
+  const ending = EXTENSION.exec(fileName)?.[0] ?? '';
+  return /^\.(m3u8?|mpd|isml?|pls)$/i.test(ending) ? 'media' : `media${ending}`;
+}
+
 /** Windows drops a name's last dots and spaces. */
 function trimEnd(text: string): string {
   let end = text.length;

@@ -1,7 +1,28 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
+import { Loaded } from '../../components/Loaded';
+import type { Library } from '../../core/db/library';
+import { readItem } from '../../core/items/read-item';
+import { readNotes } from '../../core/notes/notes';
 import type { Routes } from '../../state/routes';
+import { useLibraryQuery } from '../../state/use-library-query';
 import { Screen } from '../../ui/Screen';
+import { NotePage } from './NotePage';
+import type { OpenedNote } from './use-note-draft';
 
-export function NoteEditor({ itemId }: Routes['Note']): ReactNode {
-  return <Screen title={itemId ? 'Note' : 'New note'} />;
+export function NoteEditor(target: Routes['Note']): ReactNode {
+  // Read anew for each sitting: typing over a cached text would undo what was written since.
+  const query = useLibraryQuery(['note-editor', useId(), target], (library) => openNote(library, target), []);
+  if (query.data) return <NotePage key={JSON.stringify(target)} {...query.data} />;
+  return (
+    <Screen>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+async function openNote(library: Library, { itemId, noteId }: Routes['Note']): Promise<OpenedNote> {
+  if (itemId === undefined) return { isStandalone: true };
+  const [item, notes] = await Promise.all([readItem(library, itemId), readNotes(library, itemId)]);
+  const isStandalone = item?.type === 'note';
+  return { itemId, isStandalone, note: isStandalone ? notes[0] : notes.find(({ id }) => id === noteId) };
 }

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TYPE_NAMES } from '../../components/item-words';
+import { NoteList } from '../../components/NoteList';
+import { TagChip } from '../../components/TagChip';
+import { TYPE_ICONS } from '../../components/type-icons';
+import { nameOfCodeFormat } from '../../core/capture/save-code';
+import type { Item } from '../../core/db/schema';
+import { formatBytes } from '../../core/files/bytes';
+import { useItemTags } from '../../state/queries';
+import { formatDate } from '../../ui/format';
+import { Icon } from '../../ui/Icon';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { LAYOUT } from '../../ui/tokens';
+import { ViewerActions } from './ViewerActions';
+
+/** A screen for what has nothing to look at: its title and tags, its own controls, and its notes. */
+export function ItemPage({ item, children }: { item: Item; children: ReactNode }): ReactNode {
+  const tags = useItemTags(item.id).data ?? [];
+  const facts = [
+    item.type === 'code' ? nameOfCodeFormat(item.codeFormat) : TYPE_NAMES[item.type],
+    item.host,
+    item.sizeBytes !== null && formatBytes(item.sizeBytes),
+    formatDate(item.createdAt),
+  ];
+  return (
+    <Screen actions={<ViewerActions item={item} />}>
+      <View style={LAYOUT.block}>
+        <Text role="heading" variant="title" numberOfLines={4}>
+          {item.title}
+        </Text>
+        <View style={LAYOUT.line}>
+          <Icon icon={TYPE_ICONS[item.type]} size={16} tone="muted" />
+          <Text variant="quiet" tone="muted" style={LAYOUT.shrink}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {tags.length > 0 && (
+          <View style={[LAYOUT.wrap, styles.tags]}>
+            {tags.map((tag) => (
+              <TagChip key={tag.id} tag={tag} />
+            ))}
+          </View>
+        )}
+      </View>
+      {children}
+      <Section title="Notes">
+        <NoteList itemId={item.id} />
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ tags: { rowGap: 6 } });

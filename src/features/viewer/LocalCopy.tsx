@@ -1,0 +1,65 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Item } from '../../core/db/schema';
+import { describeFailure } from '../../state/failure';
+import { useLibrary } from '../../state/library';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Spinner } from '../../ui/Spinner';
+import { Text } from '../../ui/Text';
+import { FileViewer } from './FileViewer';
+import { withLocalCopy } from './local-copy';
+import { Stage } from './Stage';
+
+/** A smaller file is ready before a bar could be read. */
+const PROGRESS_FROM_BYTES = 20_000_000;
+
+interface Props {
+  item: Item;
+  children: (uri: string, onUnsupported: () => void) => ReactNode;
+}
+
+/** Gives its children the item's file for as long as they are shown, or says why it cannot be shown. */
+export function LocalCopy({ item, children }: Props): ReactNode {
+  const library = useLibrary();
+  const [state, setState] = useState<{ doneBytes?: number; uri?: string; problem?: string }>({});
+  const { filePath, fileName, mimeType } = item;
+  const sizeBytes = item.sizeBytes ?? 0;
+
+  useEffect(() => {
+    const closing = new AbortController();
+    const closed = new Promise((resolve) => closing.signal.addEventListener('abort', resolve));
+    const onProgress = (doneBytes: number): void => setState({ doneBytes });
+    withLocalCopy(
+      library,
+      { filePath, fileName, mimeType },
+      { signal: closing.signal, onProgress },
+      (uri) => {
+        setState({ uri });
+        return closed;
+      },
+    ).catch((error: unknown) => closing.signal.aborted || setState({ problem: describeFailure(error) }));
+    return () => closing.abort();
+  }, [library, filePath, fileName, mimeType]);
+
+  if (state.problem) return <FileViewer item={item} problem={state.problem} />;
+  if (state.uri) {
+    const problem = `It is damaged, or in a format that this device cannot ${item.type === 'image' ? 'show' : 'play'}.`;
+    return children(state.uri, () => setState({ problem }));
+  }
+  return (
+    <Stage item={item}>
+      {sizeBytes < PROGRESS_FROM_BYTES ? (
+        <Spinner />
+      ) : (
+        <View style={styles.waiting}>
+          <Text tone="muted">Decrypting</Text>
+          <ProgressBar label="Decrypting" value={(state.doneBytes ?? 0) / sizeBytes} />
+        </View>
+      )}
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 48, gap: 12 },
+});

@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import type { Item } from '../../../core/db/schema';
+import { MediaPlayer } from '../../../platform/MediaPlayer';
+import { ItemPage } from '../ItemPage';
+import { Stage } from '../Stage';
+import { PlayerControls } from './PlayerControls';
+import { usePlayback } from './use-playback';
+
+export function MediaViewer({
+  item,
+  uri,
+  onUnsupported,
+}: {
+  item: Item;
+  uri: string;
+  onUnsupported: () => void;
+}): ReactNode {
+  const [playback, playerProps] = usePlayback(item);
+  const [isFullScreen, setFullScreen] = useState(false);
+  const isSound = item.type !== 'video';
+  const player = <MediaPlayer {...playerProps} uri={uri} isSound={isSound} onFailure={onUnsupported} />;
+
+  if (isSound) {
+    return (
+      <ItemPage item={item}>
+        <View aria-hidden style={styles.unseen}>
+          {player}
+        </View>
+        <PlayerControls playback={playback} />
+      </ItemPage>
+    );
+  }
+  return (
+    <Stage
+      item={item}
+      controls={<PlayerControls playback={playback} onFullScreen={() => setFullScreen(true)} />}
+      onLeaveFullScreen={isFullScreen && (() => setFullScreen(false))}
+    >
+      <View style={styles.screen}>{player}</View>
+      <Pressable aria-hidden tabIndex={-1} onPress={playback.toggle} style={StyleSheet.absoluteFill} />
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { height: 16, opacity: 0 },
+  screen: { flex: 1, backgroundColor: 'black' },
+});

@@ -1,0 +1,74 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { TextSheet } from '../../../components/TextSheet';
+import { AppError } from '../../../core/errors';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { ControlBar } from '../Stage';
+import { ZoomButtons } from '../ZoomButtons';
+import type { PdfHandle } from './PdfPage';
+
+export interface Place {
+  page: number;
+  pageCount: number;
+  progress: number;
+}
+
+export function PdfControls({ page, place }: { page?: PdfHandle; place?: Place }): ReactNode {
+  const [isAsking, setAsking] = useState(false);
+  const turnTo = (number: number): void => page?.send({ type: 'turn-to', page: number });
+
+  function turnToTyped(text: string, pageCount: number): Promise<void> {
+    const number = Number(text);
+    if (!Number.isInteger(number) || number < 1 || number > pageCount)
+      throw new AppError('no-such-page', `Enter a page from 1 to ${pageCount}.`);
+    return Promise.resolve(turnTo(number));
+  }
+
+  return (
+    <>
+      <ProgressBar label="Reading progress" value={place?.progress ?? 0} />
+      <ControlBar>
+        {place && (
+          <>
+            <IconButton
+              icon={ChevronUp}
+              label="Previous page"
+              disabled={place.page === 1}
+              onPress={() => turnTo(place.page - 1)}
+            />
+            <IconButton
+              icon={ChevronDown}
+              label="Next page"
+              disabled={place.page === place.pageCount}
+              onPress={() => turnTo(place.page + 1)}
+            />
+            <Button
+              kind="plain"
+              label={`${place.page} of ${place.pageCount}`}
+              aria-label={`Page ${place.page} of ${place.pageCount}`}
+              onPress={() => setAsking(true)}
+              style={styles.number}
+            />
+            <ZoomButtons zoomBy={(factor) => page?.send({ type: 'zoom', factor })} />
+          </>
+        )}
+      </ControlBar>
+      {place && isAsking && (
+        <TextSheet
+          title="Go to page"
+          label={`Page, from 1 to ${place.pageCount}`}
+          inputMode="numeric"
+          saveLabel="Go"
+          save={(_, text) => turnToTyped(text, place.pageCount)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ number: { flex: 1, paddingHorizontal: 4 } });
