@@ -163,6 +163,7 @@ footer h2,
   font-size: 1.14em;
   text-align: start;
   white-space: pre-line;
+  unicode-bidi: plaintext;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 6;
 }

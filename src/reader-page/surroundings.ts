@@ -40,7 +40,7 @@ function createSection({ heading, rows = [], buttons = [] }: FooterSection): HTM
     {},
     ...(heading ? [create('h2', {}, heading)] : []),
     ...rows.map(({ text, detail = '', target }) =>
-      button('row', target, create('span', { dir: directionOf(text) }, text), create('small', {}, detail)),
+      button('row', target, create('span', {}, text), create('small', {}, detail)),
     ),
     ...buttons.map(({ text, target }) => button('action', target, text)),
   );

@@ -6,9 +6,10 @@ import type { FromPage, Look, PageHighlight, Place, ToPage } from '../../reader-
 import { useIsSpeaking, useSpokenRange } from '../../state/listening';
 import type { ItemTarget } from '../../state/routes';
 import { useTheme } from '../../ui/use-theme';
+import { ArticleFooter } from './ArticleFooter';
+import { useHeader } from './use-header';
 import { type Page, useLook } from './use-page';
 import { usePictures } from './use-pictures';
-import { useSurroundings } from './use-surroundings';
 
 interface Props {
   item: Item;
@@ -31,7 +32,7 @@ export function ArticlePage(props: Props): ReactNode {
   const letters = useMemo(() => `${title}${html ?? ''}`, [title, html]);
   const sendPicture = usePictures(page, item);
   const hasFont = useLook(page, insets, letters);
-  const hasHeader = useSurroundings(page, item);
+  const hasHeader = useHeader(page, item);
   useEffect(() => {
     if (highlights) page?.send({ type: 'highlights', highlights: highlights.flatMap(placed) });
   }, [page, highlights]);
@@ -63,15 +64,18 @@ export function ArticlePage(props: Props): ReactNode {
   }, [page, isComplete, target]);
 
   return (
-    <SandboxedPage<ToPage, FromPage>
-      html={PAGE_HTML}
-      label="Article"
-      backgroundColor={useTheme().colors.background}
-      onReady={onReady}
-      onMessage={(message) =>
-        message.type === 'need-picture' ? void sendPicture(message.src) : onMessage(message)
-      }
-    />
+    <>
+      <SandboxedPage<ToPage, FromPage>
+        html={PAGE_HTML}
+        label="Article"
+        backgroundColor={useTheme().colors.background}
+        onReady={onReady}
+        onMessage={(message) =>
+          message.type === 'need-picture' ? void sendPicture(message.src) : onMessage(message)
+        }
+      />
+      {page && isComplete && <ArticleFooter page={page} item={item} />}
+    </>
   );
 }
 
