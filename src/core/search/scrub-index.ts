@@ -5,7 +5,7 @@ import type { Library } from '../db/library';
 import { throwIfCancelled } from '../errors';
 import { INDEX_TABLES, type IndexTable } from './tables';
 
-const PAGES_A_STEP = 100;
+const PAGES_A_STEP = 50;
 
 /**
  * FTS5 only marks a row as deleted: its words stay until their segment is rewritten. After a purge
