@@ -20,7 +20,7 @@ const NEIGHBOURS_WEIGHT = 0.2;
 /** The clues of a query: its telling terms, and a little for each two of them that stand together. */
 export function cluesOf(terms: readonly Term[]): Clue[] {
   const telling = terms.filter(isTelling);
-  if (telling.length === 0) return terms.length === 0 ? [] : [exactly(terms, 1)];
+  if (telling.length === 0) return terms.length < 2 ? [] : [exactly(terms, 1)];
   const neighbours = terms.flatMap((term, at) => {
     const next = terms[at + 1];
     return next && isTelling(term) && isTelling(next) ? [exactly([term, next], NEIGHBOURS_WEIGHT)] : [];

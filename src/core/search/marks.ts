@@ -12,6 +12,8 @@ const LETTER =
 /** Words this near each other fit in one snippet. */
 const NEAR = 70;
 const PLACES_WEIGHED = 8;
+/** A short prefix is nearly always found within this much of a text. */
+const START = 1000;
 
 export interface Place extends TextRange {
   /** How many of the terms stand within the range. */
@@ -23,8 +25,8 @@ export interface Marker {
   termCount: number;
   /** Every match in a short text, in order. */
   mark(text: string): TextRange[];
-  /** The first place where the most terms stand together. */
-  findBestPlace(text: string): Place | null;
+  /** The first place where the most terms stand together. A quick look may miss words that need folding. */
+  findBestPlace(text: string, quick?: boolean): Place | null;
 }
 
 export function createMarker(terms: readonly Term[]): Marker {
@@ -41,12 +43,13 @@ export function createMarker(terms: readonly Term[]): Marker {
       const { folded, toOriginal } = foldWithOffsets(text);
       return findAll(anyTerm, folded, Infinity).map(toOriginal);
     },
-    findBestPlace(text) {
+    findBestPlace(text, quick) {
       // Lower case alone finds most matches, and is many times quicker than folding with offsets.
-      // İ is the one letter whose lower case is longer.
-      const lower = text.replaceAll('İ', 'i').toLowerCase();
+      const atStart = text.length > START ? findBest(patterns, toLower(text.slice(0, START))) : null;
+      if (atStart?.termCount === patterns.length && atStart.end < START) return atStart;
+      const lower = toLower(text);
       const place = findBest(patterns, lower);
-      if (place?.termCount === patterns.length) return place;
+      if (quick || place?.termCount === patterns.length) return place;
       const unseen = place ? patterns.filter((pattern) => lower.search(pattern) < 0) : patterns;
       const plain = unseen.length > 0 ? fold(text) : '';
       if (unseen.every((pattern) => plain.search(pattern) < 0)) return place;
@@ -55,6 +58,11 @@ export function createMarker(terms: readonly Term[]): Marker {
       return foldedPlace && { ...foldedPlace, ...toOriginal(foldedPlace) };
     },
   };
+}
+
+/** Keeps every offset: İ is the one letter whose lower case is longer. */
+function toLower(text: string): string {
+  return text.replaceAll('İ', 'i').toLowerCase();
 }
 
 /** Looks around the matches of the longest term that the text has, which is likely its rarest. */

@@ -15,7 +15,7 @@ const PHRASE_ID_SPAN = 5000;
 const INDEXED_PREFIX = 4;
 
 /**
- * The first results for a keystroke: matches in titles, then in other details, then in the text,
+ * The first results for a keystroke: matches in titles and other details, then in the text,
  * the last saved first. It looks for no other forms of a word, and `settleSearch` finds what it misses.
  */
 export async function quickSearch(library: Library, query: Query, archived: boolean): Promise<number[]> {
@@ -30,31 +30,34 @@ export async function quickSearch(library: Library, query: Query, archived: bool
       WHERE ${sql.join(inFilters, sql` `)} (SELECT ${visible} FROM items WHERE items.id = found.id)
       ORDER BY id DESC LIMIT ${PAGE_SIZE}`);
 
+  // Nearly every item has the commonest words, and their lists are the longest to step through.
+  const telling = query.terms.some(isTelling) ? query.terms.filter(isTelling) : query.terms;
+  const last = query.terms.at(-1);
+
   async function inText(): Promise<number[]> {
-    // Nearly every text has the commonest words, and their lists are the longest to step through.
-    const terms = query.terms.some(isTelling) ? query.terms.filter(isTelling) : query.terms;
-    const words = terms.map((term) => (term === query.terms.at(-1) ? term : finished(term))).flatMap(apart);
-    if (!needsPositions(terms)) return newest('searchPrefixes', allOf(words));
+    const words = telling.map((term) => (term === last ? term : finished(term))).flatMap(apart);
+    if (!needsPositions(telling)) return newest('searchPrefixes', allOf(words));
     const candidates = await select(
       sql`${matching('searchPrefixes', allOf(words))} ORDER BY id DESC LIMIT ${PHRASE_CANDIDATES}`,
     );
     if (candidates.length === 0) return [];
-    const phrases = terms.filter(({ tokens }) => tokens.length > 1).map(withoutOpenEnd);
+    const phrases = telling.filter(({ tokens }) => tokens.length > 1).map(withoutOpenEnd);
     const firstId = Math.max(...candidates) - PHRASE_ID_SPAN;
     return newest('searchText', allOf(phrases), among(candidates.filter((id) => id >= firstId)));
   }
 
   const found = new Set<number>();
   const add = (ids: number[]): void => ids.forEach((id) => found.add(id));
-  if (query.terms.length === 0) {
+  if (!last) {
     add(
       await select(sql`SELECT id FROM items WHERE ${sql.join(inFilters, sql` `)} ${visible}
       ORDER BY createdAt DESC, id DESC LIMIT ${PAGE_SIZE}`),
     );
   } else {
-    // Behind a filter each step may have to pass over all the matches, so titles get none of their own.
-    if (inFilters.length === 0) add(await newest('searchDetails', `title: (${allOf(query.terms)})`));
-    if (found.size < PAGE_SIZE) add(await newest('searchDetails', allOf(query.terms)));
+    const words = allOf(telling.includes(last) ? telling : [...telling, last]);
+    const inDetails = await newest('searchDetails', words);
+    if (inDetails.length === PAGE_SIZE) add(await newest('searchDetails', `title: (${words})`));
+    add(inDetails);
     if (found.size < PAGE_SIZE) add(await inText());
   }
   const ids = [...found].slice(0, PAGE_SIZE);

@@ -51,7 +51,8 @@ export async function rankItems(
     elsewhere = elsewhere.filter((id) => has[id] === wanted);
   }
   async function keepHaving(terms: Term[]): Promise<void> {
-    for (const term of terms) {
+    // The longest words tend to leave the fewest items for the others to go through.
+    for (const term of terms.sort((a, b) => b.tokens.join().length - a.tokens.join().length)) {
       if (here.length + elsewhere.length > 0) keep(await readMatches(run, spellingsOf(term)));
     }
   }

@@ -42,8 +42,9 @@ export async function settleSearch(
     return { matches: [], nearest: [], nearTerms: [], elsewhereCount: 0, waitingCount: 0 };
   const waitingCount = await catchUpIndex(library, signal);
   const ranking = await rankItems(library, query, archived, signal);
-  const { matches, nearest, nearTerms, elsewhereCount } = ranking;
-  const byWords = { matches, nearest, nearTerms, elsewhereCount, waitingCount };
+  const { scoreOf, eligible, ...found } = ranking;
+  const byWords = { ...found, waitingCount };
   onRanked?.(byWords);
-  return { ...byWords, ...(await blend?.({ text, query, ranking, signal })) };
+  const { matches, nearest } = blend ? await blend({ text, query, ranking, signal }) : ranking;
+  return { ...byWords, matches, nearest };
 }

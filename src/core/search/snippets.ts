@@ -41,7 +41,7 @@ export async function readSnippets(
     const termCount = best.get(passage.itemId)?.place.termCount ?? -1;
     if (termCount === marker.termCount) continue;
     if (passage.source === 'address') passage.text = readableAddress(passage.text);
-    let place = marker.findBestPlace(passage.text);
+    let place = marker.findBestPlace(passage.text, quick);
     const mayGoOn = passage.source === 'text' && passage.text.length >= QUICK_LENGTH;
     if (pace && mayGoOn && (place?.termCount ?? 0) < marker.termCount) {
       await pace();

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { SEARCHED_TOPICS } from '../../core/search/indexer';
 import { readResultWindow, type ResultWindow, type Search } from '../../core/search/result-window';
 import { type SearchResults, settleSearch } from '../../core/search/settle-search';
+import { useMeaningBlend } from '../../state/enrichment';
 import { useLibraryQuery } from '../../state/use-library-query';
 
 const PAUSE_MS = 250;
@@ -19,12 +20,14 @@ export function useResults(
     return () => clearTimeout(timer);
   }, [search]);
 
+  const blend = useMeaningBlend();
   const [byWords, setByWords] = useState<{ search: Search; results: SearchResults }>();
   const ranking = useLibraryQuery(
     ['search-ranking', search],
     (library, { signal }) =>
       settleSearch(library, search.text, {
         archived: search.archived,
+        blend,
         onRanked: (results) => setByWords({ search, results }),
         signal,
       }),
