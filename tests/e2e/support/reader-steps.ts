@@ -1,4 +1,4 @@
-import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 import { button } from './steps';
 
 /** The page of the article that is open: its title, tags, text and notes are all in here. */
@@ -10,6 +10,16 @@ export function articleOf(page: Page): FrameLocator {
 export async function selectText(page: Page, from: string, to = from): Promise<void> {
   const article = articleOf(page).getByRole('article');
   await expect(article).toContainText(to);
+  // A summary or a picture may arrive in mid-drag, and move the text from under the mouse.
+  await expect(async () => {
+    await drag(article, from, to);
+    const selected = await article.evaluate(() => String(getSelection()));
+    expect([selected.slice(0, from.length), selected.slice(-to.length)]).toEqual([from, to]);
+  }).toPass();
+}
+
+async function drag(article: Locator, from: string, to: string): Promise<void> {
+  const page = article.page();
   const [start, end] = await article.evaluate(
     (element, [from, to]) => {
       const characterAt = (offset: number) => {
@@ -24,6 +34,7 @@ export async function selectText(page: Page, from: string, to = from): Promise<v
           : [left + 1, right - 1];
         return edges.map((x) => ({ x, y: top + height / 2 }));
       };
+      getSelection()?.removeAllRanges();
       const first = element.textContent.indexOf(from);
       const last = element.textContent.indexOf(to, first) + to.length - 1;
       scrollBy(0, characterAt(first)[0]!.y - 200);
