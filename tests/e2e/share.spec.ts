@@ -1,15 +1,8 @@
 import { expect } from '@playwright/test';
 import { BASIL, TIDES } from '../support/articles';
-import { drawPicture } from '../support/draw-picture';
-import { button, chooseFromAdd, handOver } from './support/capture-steps';
-import { confirmShare, openTab, share } from './support/steps';
+import { chooseFromAdd, handOver, HILLS } from './support/capture-steps';
+import { button, confirmShare, openItem, openTab, row, saveLink, share } from './support/steps';
 import { test } from './support/test';
-
-const HILLS = {
-  name: 'hills.png',
-  mimeType: 'image/png',
-  buffer: drawPicture([200, 220, 240], [20, 80, 40]),
-};
 
 test('shares wait together across a reload, and nothing is fetched before Save', async ({ page, site }) => {
   await share(page, { url: site.url(BASIL.path), title: 'Basil' });
@@ -22,8 +15,7 @@ test('shares wait together across a reload, and nothing is fetched before Save',
 
   await confirmShare(page);
   await openTab(page, 'Library');
-  for (const title of [BASIL.title, 'Water on Sundays'])
-    await expect(page.getByText(title).last()).toBeVisible();
+  for (const title of [BASIL.title, 'Water on Sundays']) await expect(row(page, title)).toBeVisible();
 });
 
 test('takes what is pasted or dropped, and saves only what the owner keeps', async ({ page }) => {
@@ -35,7 +27,7 @@ test('takes what is pasted or dropped, and saves only what the owner keeps', asy
   await expect(page.getByRole('listitem')).toHaveText([/hills\.png/]);
   await confirmShare(page);
   await openTab(page, 'Library');
-  await expect(page.getByText('hills.png').last()).toBeVisible();
+  await expect(row(page, 'hills.png')).toBeVisible();
   await expect(page.getByText(/blurred|passing thought/)).toHaveCount(0);
 });
 
@@ -57,5 +49,60 @@ test('Paste link starts with the copied address, and refuses what is not one', a
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('http://');
   await field.fill(url);
   await confirmShare(page);
-  await expect(page.getByText(TIDES.title).last()).toBeVisible();
+  await expect(row(page, TIDES.title)).toBeVisible();
+});
+
+test('a link that is shared again opens its item, and offers to restore it from the archive', async ({
+  page,
+  site,
+}) => {
+  await saveLink(page, site.url(BASIL.path));
+  await openItem(page, BASIL.title);
+  await button(page, 'More').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Archive' }).click();
+  await expect(button(page, 'Undo')).toBeVisible();
+
+  await saveLink(page, `${site.url(BASIL.path)}?utm_source=mail#top`);
+  await expect(page.getByText('Already saved')).toBeVisible();
+  await button(page, 'Restore').last().click();
+  await expect(page.frameLocator('iframe').getByRole('heading', { name: BASIL.title })).toBeVisible();
+  await button(page, 'Back').click();
+  await openTab(page, 'Library');
+  await expect(row(page, BASIL.title)).toHaveCount(1);
+});
+
+test('the bookmarklet shares the page in view', async ({ page, context, site, problems }) => {
+  await page.goto('/');
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: 'Save from other apps' }).click();
+  const script = await page.getByRole('link', { name: 'Read Later' }).getAttribute('href');
+
+  site.serve('/plain', '<title>Salt & “pepper” 100%</title>');
+  await page.goto(site.url('/plain?a=1&b=2#c'));
+  const [app] = await Promise.all([
+    context.waitForEvent('page'),
+    page.evaluate((href) => void (location.href = href!), script),
+  ]);
+  await expect(app.getByRole('listitem')).toHaveText(`Salt & “pepper” 100%${site.url('/plain?a=1&b=2#c')}`);
+  // The test itself went to the site.
+  expect(problems.splice(0).filter((problem) => !problem.includes(site.url('/')))).toEqual([]);
+});
+
+test.describe('when installed', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the share target takes a file', async ({ page }) => {
+    await page.goto('/');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await page.evaluate(() => {
+      const form =
+        '<form action="/share" method="post" enctype="multipart/form-data"><input type="file" name="files"></form>';
+      document.body.insertAdjacentHTML('beforeend', form);
+    });
+    await page.locator('form input').setInputFiles(HILLS);
+    await page.locator('form').evaluate((form: HTMLFormElement) => form.submit());
+    await confirmShare(page);
+    await openItem(page, HILLS.name);
+    await expect(page.getByAltText(HILLS.name)).toHaveJSProperty('naturalWidth', 720);
+  });
 });

@@ -1,5 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { openTab } from './steps';
+import { drawPicture } from '../../support/draw-picture';
+import { button, openTab } from './steps';
 
 interface TestFile {
   name: string;
@@ -7,9 +9,11 @@ interface TestFile {
   buffer: Buffer;
 }
 
-export function button(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+export const HILLS = {
+  name: 'hills.png',
+  mimeType: 'image/png',
+  buffer: drawPicture([200, 220, 240], [20, 80, 40]),
+};
 
 export async function chooseFromAdd(page: Page, entry: string): Promise<void> {
   await openTab(page, 'Library');
@@ -41,4 +45,14 @@ export async function handOver(page: Page, how: 'paste' | 'drop', what: string |
     },
     [how, sent] as const,
   );
+}
+
+export async function download(page: Page, buttonName: string): Promise<{ name: string; bytes: Buffer }> {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, buttonName).click()]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}
+
+export async function search(page: Page, words: string): Promise<void> {
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill(words);
 }

@@ -1,0 +1,101 @@
+import { randomBytes } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import { makePdf, makeWav } from '../support/make-media';
+import { addFiles, download, HILLS, search } from './support/capture-steps';
+import { button, openItem, row, saveLink } from './support/steps';
+import { test } from './support/test';
+
+const PAGES = ['Sowing', 'Watering', 'Pinch out the inflo-\nrescence', 'Harvest', 'Pesto', 'Index'];
+const pdfText = (page: Page, text: string) => page.frameLocator('iframe[title=Pages]').getByText(text);
+const pageNumber = (page: Page) => page.getByRole('button', { name: /^Page \d/ });
+
+test('a file comes out byte for byte as it went in', async ({ page }) => {
+  const file = {
+    name: 'résumé 2027.bin',
+    mimeType: 'application/octet-stream',
+    buffer: randomBytes(2_000_001),
+  };
+  await page.goto('/');
+  await addFiles(page, [file]);
+  await expect(row(page, file.name)).toBeVisible();
+  await page.reload();
+  await openItem(page, file.name);
+  const { name, bytes } = await download(page, 'Save a copy');
+  expect(name).toBe(file.name);
+  expect(bytes.equals(file.buffer)).toBe(true);
+});
+
+test('a picture has a small thumbnail in lists, and zooms in its viewer', async ({ page }) => {
+  await page.goto('/');
+  await addFiles(page, [HILLS]);
+  await expect(page.locator('img[src^="data:"]').last()).toHaveJSProperty('naturalHeight', 192);
+  await openItem(page, HILLS.name);
+  const width = async () => Math.round((await page.getByAltText(HILLS.name).boundingBox())!.width);
+  await expect.poll(width).toBe(390);
+  await button(page, 'Zoom in').click();
+  await expect.poll(width).toBe(624);
+
+  const screen = await page.context().newCDPSession(page);
+  const fingers = (apart: number) => [-1, 1].map((side, id) => ({ id, x: 195 + side * apart, y: 400 }));
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(50) });
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(100) });
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(width).toBe(1248);
+});
+
+test('sound is scrubbed, shows its progress in the list, and goes on where it stopped', async ({ page }) => {
+  await page.goto('/');
+  await addFiles(page, [{ name: 'talk.wav', mimeType: 'audio/wav', buffer: makeWav(60) }]);
+  await expect(row(page, '1:00')).toBeVisible();
+  await openItem(page, 'talk.wav');
+  await page.getByRole('slider', { name: 'Position' }).fill('20');
+  await button(page, 'Forward 10 seconds').click();
+  await button(page, 'Back').click();
+  await expect(row(page, '1:00 · 50%')).toBeVisible();
+  await openItem(page, 'talk.wav');
+  await expect(page.locator('video')).toHaveJSProperty('currentTime', 30);
+});
+
+test('a linked PDF is found by its text before it is opened, and keeps its page', async ({ page, site }) => {
+  site.serve('/guide.pdf', { headers: { 'content-type': 'application/pdf' }, body: makePdf(PAGES) });
+  await saveLink(page, site.url('/guide.pdf'));
+  await search(page, 'inflorescence');
+  await row(page, 'PDF').click();
+  await expect(pdfText(page, 'Pinch out the')).toBeInViewport();
+
+  await pageNumber(page).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('4');
+  await button(page, 'Go').click();
+  await expect(pageNumber(page)).toHaveText('4 of 6');
+  await button(page, 'Back').click();
+  await openItem(page, '%');
+  await expect(pdfText(page, 'Harvest')).toBeInViewport();
+  await button(page, 'Next page').click();
+  await expect(pageNumber(page)).toHaveText('5 of 6');
+});
+
+test('a locked PDF asks for its password, and damaged files stay saved and say so', async ({ page }) => {
+  const damaged = ['application/pdf', 'image/png', 'video/mp4'].map((mimeType) => ({
+    name: mimeType.replace('/', '.'),
+    mimeType,
+    buffer: Buffer.from('cut off'),
+  }));
+  await page.goto('/');
+  await addFiles(page, [
+    ...damaged,
+    { name: 'bank.pdf', mimeType: 'application/pdf', buffer: makePdf(['Balance'], 'sesame') },
+  ]);
+  for (const { name } of damaged) {
+    await openItem(page, name);
+    await expect(page.getByText(/is damaged/)).toBeVisible();
+    await button(page, 'Back').click();
+  }
+
+  await openItem(page, 'bank.pdf');
+  await page.getByLabel('Password').fill('barley');
+  await button(page, 'Unlock').click();
+  await expect(page.getByText('That password did not fit.')).toBeVisible();
+  await page.getByLabel('Password').fill('sesame');
+  await button(page, 'Unlock').click();
+  await expect(pdfText(page, 'Balance')).toBeInViewport();
+});
