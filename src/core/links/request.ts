@@ -43,12 +43,12 @@ export interface Answer extends NetworkResponse {
 
 /**
  * The app's one way to the network. Follows redirects to a successful answer and gives that to
- * `use`, all within 15 seconds. Every hop is logged, and a public hop never leads to a private one.
+ * `consume`, all within 15 seconds. Every hop is logged, and a public hop never leads to a private one.
  */
 export async function request<Result>(
   errand: Errand,
   target: Target,
-  use: (answer: Answer) => Promise<Result>,
+  consume: (answer: Answer) => Promise<Result>,
 ): Promise<Result> {
   const { library, signal } = errand;
   let hop = new AbortController();
@@ -77,7 +77,7 @@ export async function request<Result>(
       const location = REDIRECTS.includes(response.status) ? response.header('location') : null;
       if (location === null) {
         if (response.status < 200 || response.status > 299) throw fetchError(failureOf(response.status));
-        return await use({ ...response, url, extendDeadline });
+        return await consume({ ...response, url, extendDeadline });
       }
       url = parseWebAddress(location.includes('#') ? location : location + url.hash, url);
       allowPrivate &&= response.isPrivate;

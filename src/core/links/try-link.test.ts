@@ -84,6 +84,25 @@ describe('a page', () => {
     await once(id, { fetchState: 'done', title });
   });
 
+  test('is reached through a refresh, and joined with its further pages', async () => {
+    const { site, fetch, library } = await startFetching();
+    site.serve('/wrapper', '<meta http-equiv="refresh" content="0; url=/story">');
+    site.serve('/story', articlePage({ head: '<link rel="next" href="/story?page=2">' }));
+    site.serve('/story?page=2', articlePage({ paragraphs: TIDES.paragraphs }));
+    const { text } = (await readBody(library, (await fetch('/wrapper')).id))!;
+    for (const { paragraphs } of [BASIL, TIDES]) expect(text).toContain(paragraphs[1]);
+  });
+
+  test('on a parked domain gives an imported link neither its title nor its text', async () => {
+    const { site, addImported, once } = await startFetching();
+    site.serve(
+      '/page',
+      '<title>News.example is for sale</title><p>This domain is for sale. Buy this domain.</p>',
+    );
+    const id = await addImported('http://news.example/page', { title: 'News…', titleSource: 'import' });
+    await once(id, { fetchState: 'failed', failureReason: 'parked', title: 'News…', type: 'link' });
+  });
+
   test('full of scripts stays a link that says so, and takes pasted text', async () => {
     const { site, fetch, once, library, network } = await startFetching();
     site.serve(
@@ -194,6 +213,11 @@ describe('a refetch', () => {
     ],
     ['an article with the front page', articlePage(), { status: 301, headers: { location: '/' } }],
     ['an article with another one', articlePage(), articlePage({ paragraphs: TIDES.paragraphs })],
+    [
+      'an article with a consent form',
+      articlePage(),
+      '<title>Before you continue</title><p>We use cookies.</p><button>Accept all</button>',
+    ],
     ['an article with a picture', articlePage(), typed('image/png', PNG)],
     ['a PDF with a page', typed('application/pdf', PDF), articlePage()],
     ['a PDF with a line of text', typed('application/pdf', PDF), typed('text/plain', 'Expired')],
