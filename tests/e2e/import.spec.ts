@@ -29,7 +29,7 @@ async function expectAccessible(page: Page) {
   expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
-test('previews an export, reports every row, and fetches its links once resumed and allowed', async ({
+test('previews an export, reports every row, and fetches its links once allowed and resumed', async ({
   page,
   site,
 }) => {
@@ -56,13 +56,13 @@ test('previews an export, reports every row, and fetches its links once resumed 
 
   await expectCounts(page, 'Imported: 2', 'Duplicates: 1', 'Skipped: 1');
   await expect(page.getByText('Not a web address (line 5)')).toBeVisible();
+  await expect(visible(page, '2 links lead to a private network')).toBeVisible();
+  await button(page, 'Allow').click();
   await expect(visible(page, 'Paused · 2 links to go')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Resume').click();
-  await expect(visible(page, '2 links lead to a private network')).toBeVisible();
   expect(site.requests).toEqual([]);
 
-  await button(page, 'Allow').click();
+  await button(page, 'Resume').click();
   await expect(page.getByRole('heading', { name: 'Imported links' })).toBeHidden();
   await button(page, 'Open the Library').click();
   await expect(button(page, new RegExp(`^${BASIL.title}`))).toBeVisible();

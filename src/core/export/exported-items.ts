@@ -19,7 +19,7 @@ interface ExportedItems {
   pages: AsyncGenerator<ExportedItem[]>;
 }
 
-const ITEMS_A_PAGE = 250;
+const ITEMS_A_PAGE = 500;
 
 /** Items in the order of the collection tree, and newest first within a collection. Archived ones count. */
 export async function readExportedItems(library: Library, only?: 'links'): Promise<ExportedItems> {

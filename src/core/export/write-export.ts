@@ -1,4 +1,5 @@
 import type { Library } from '../db/library';
+import { fillSink } from '../files/fill-sink';
 import { createPacer } from '../pace';
 import type { FileSink } from '../ports';
 import { type ExportedItem, readExportedItems } from './exported-items';
@@ -26,7 +27,7 @@ export async function writeExport(
   const pace = createPacer(signal);
   const encoder = new TextEncoder();
   let written = 0;
-  try {
+  const isSaved = await fillSink(sink, async () => {
     const { count, pages } = await readExportedItems(library, layout.only);
     await sink.write(encoder.encode(layout.start));
     for await (const items of pages) {
@@ -36,9 +37,6 @@ export async function writeExport(
       await pace();
     }
     if (layout.end) await sink.write(encoder.encode(layout.end()));
-    return (await sink.finish()) ? written : null;
-  } catch (error) {
-    await sink.abort();
-    throw error;
-  }
+  });
+  return isSaved ? written : null;
 }

@@ -1,6 +1,7 @@
 import { COLLECTION_NAME_MAX } from '../collections/collections';
 import type { HighlightColor } from '../highlights/highlights';
 import { hostOf } from '../links/address';
+import { isPrivateHost } from '../links/private-address';
 import { cutTo, tidyLine } from '../names';
 import { TAG_NAME_MAX } from '../tags/tag-name';
 import { parseDate } from './dates';
@@ -13,6 +14,8 @@ export interface ImportedLink {
   key: string;
   url: string;
   host: string;
+  /** As far as its address tells. Such a link waits for the owner's permission from the start. */
+  isPrivate: boolean;
   /** Null when the export has none beyond the address. */
   title: string | null;
   tags: string[];
@@ -48,6 +51,7 @@ const COLORS: [HighlightColor, RegExp][] = [
 export function createCleaner(): (entry: Entry, address: URL, key: string) => ImportedLink {
   const cleanTags = createNameCleaner(TAG_NAME_MAX);
   const cleanFolders = createNameCleaner(COLLECTION_NAME_MAX);
+  const isPrivate = remembering(isPrivateHost);
   return (entry, address, key) => {
     const url = entry.url.trim();
     const title = lineOf(entry.title);
@@ -57,6 +61,7 @@ export function createCleaner(): (entry: Entry, address: URL, key: string) => Im
       key,
       url,
       host: hostOf(address),
+      isPrivate: isPrivate(address.hostname),
       title: title === url ? null : title,
       tags: cleanTags(entry.tags),
       folders,
@@ -74,15 +79,19 @@ export function createCleaner(): (entry: Entry, address: URL, key: string) => Im
   };
 }
 
-/** The same few names come on thousands of rows, so each is cleaned once. */
 function createNameCleaner(maxLength: number): (names?: readonly string[]) => string[] {
-  const cleaned = new Map<string, string>();
-  const clean = (written: string): string => {
-    let name = cleaned.get(written);
-    if (name === undefined) cleaned.set(written, (name = cutTo(lineOf(written) ?? '', maxLength)));
-    return name;
-  };
+  const clean = remembering((name) => cutTo(lineOf(name) ?? '', maxLength));
   return (names) => names?.map(clean).filter(Boolean) ?? [];
+}
+
+/** The same few names and hosts come on thousands of rows. */
+function remembering<Result>(work: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    let result = results.get(text);
+    if (result === undefined) results.set(text, (result = work(text)));
+    return result;
+  };
 }
 
 function cleanPassage({ text, comment, color = '', madeAt }: Passage): ImportedHighlight[] {

@@ -51,6 +51,13 @@ describe('one bad row', () => {
     },
   );
 
+  test('with a list of tags that never closes keeps the whole ones', async () => {
+    const tags = `['it\\'s' 'caf\\xe9' '${"\\'".repeat(100_000)}`;
+    expect(await linksOf(`URL,Document tags\nhttps://example.org/,${tags}`)).toMatchObject([
+      { tags: ["it's", 'café'] },
+    ]);
+  });
+
   test('with fields of the wrong kind is still a link', async () => {
     const row = {
       url: 'https://example.org/',

@@ -8,8 +8,10 @@ import type { Library } from '../db/library';
 import { listHighlights } from '../highlights/highlights';
 import { readBody } from '../items/body';
 import { pasteArticleText } from '../links/link-actions';
+import { readFetchBacklog } from '../links/pending-links';
 import { saveLink } from '../links/save-link';
 import { findOrCreateTag } from '../tags/tags';
+import { declinePrivateAddresses } from './decline-private';
 import { planImport } from './plan-import';
 import { runImport } from './run-import';
 
@@ -31,6 +33,18 @@ test('imported links wait behind the owner’s own, and may not reach a private 
     { ...waiting, titleSource: 'import', host: 'example.org', archivedAt: null },
     { ...waiting, titleSource: 'import', archivedAt: expect.any(Number) },
     { ...waiting, titleSource: 'placeholder' },
+  ]);
+});
+
+test('links to a private network are counted at once, and can be left unfetched', async () => {
+  const library = await testLibrary();
+  await importInto(library, 'http://localhost/a\nhttp://nas.local/\nhttps://www.example.org/');
+  expect(await readFetchBacklog(library)).toMatchObject({ waiting: 1, needingPermission: 2 });
+  await declinePrivateAddresses(library);
+  expect((await itemsOf(library)).map(({ fetchState }) => fetchState)).toEqual([
+    'failed',
+    'failed',
+    'pending',
   ]);
 });
 

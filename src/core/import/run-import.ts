@@ -18,7 +18,8 @@ export interface ImportReport {
 
 /** Each commit rewrites and encrypts most pages of the address and tag indexes, so batches are large. */
 const LINKS_A_BATCH = 4000;
-const SAVED_BYTES_A_BATCH = 4_000_000;
+/** A batch's articles are unpacked in one go, on the thread that draws the screen. */
+const SAVED_BYTES_A_BATCH = 1_000_000;
 
 /**
  * Writes a plan's links in batches, each of which is whole or absent. What was written before an

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { jsonRows } from '../db/json-rows';
 import type { Changed, Tx } from '../db/library';
+import { READ_FROM } from '../reading/save-reading';
 import { tagKey } from '../tags/tag-name';
 import { ensureTags } from '../tags/tags';
 import type { ImportedLink } from './clean-entry';
 import { ensureCollections } from './ensure-collections';
-
-const READ_FROM = 0.9;
+import { readNextId } from './next-id';
 
 /** Writes new links with a few statements in all. They get consecutive ids, of which it returns the first. */
 export async function writeLinks(
@@ -31,8 +31,7 @@ async function insertItems(
   collectionIds: (number | null)[],
   now: number,
 ): Promise<number> {
-  const last = await sql<{ seq: number }>`SELECT seq FROM sqlite_sequence WHERE name = 'items'`.execute(tx);
-  const firstId = (last.rows[0]?.seq ?? 0) + 1;
+  const firstId = await readNextId(tx, 'items');
   const rows = links.map((link, index) => [
     link.createdAt ?? now,
     link.url,
@@ -48,12 +47,14 @@ async function insertItems(
     link.excerpt,
     link.author,
     link.publishedAt,
+    link.isPrivate ? 'needs-permission' : null,
   ]);
   await sql`INSERT INTO items (id, type, origin, fetchState, updatedAt, createdAt, url, host, title, titleSource,
-              collectionId, archived, archivedAt, favorite, progress, readAt, excerpt, author, publishedAt)
+              collectionId, archived, archivedAt, favorite, progress, readAt, excerpt, author, publishedAt,
+              failureReason)
             SELECT ${firstId} + key, 'link', 'import', 'pending', ${now}, value ->> 0, value ->> 1, value ->> 2,
               value ->> 3, value ->> 4, value ->> 5, value ->> 6, iif(value ->> 6, ${now}, NULL), value ->> 7,
-              value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 12
+              value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 12, value ->> 13
             FROM ${jsonRows(rows)}`.execute(tx);
   return firstId;
 }

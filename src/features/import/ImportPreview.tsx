@@ -72,22 +72,22 @@ export function ImportPreview({ fileName, plan, onConfirm, onPick }: Props): Rea
         counts={{ New: links.length, Duplicates: duplicates, Skipped: skipped.length }}
       />
       {hasNew && <UnreadDates dates={plan.unreadDates} />}
+      {hasNew && (
+        <Section title="Reading offline">
+          <SwitchRow
+            label="Fetch the articles"
+            detail="After the import, while the app is open"
+            value={!fetchPaused}
+            onChange={(fetches) => change({ fetchPaused: !fetches })}
+          />
+          <WifiOnlyRow />
+        </Section>
+      )}
       {extras.length > 0 && (
         <Section title="What comes along">
           {extras.map(({ label, icon, count }) => (
             <Row key={label} label={label} icon={icon} value={formatNumber(count)} />
           ))}
-        </Section>
-      )}
-      {hasNew && (
-        <Section title="Afterwards">
-          <SwitchRow
-            label="Fetch the articles"
-            detail="For reading offline. It runs while the app is open."
-            value={!fetchPaused}
-            onChange={(fetches) => change({ fetchPaused: !fetches })}
-          />
-          <WifiOnlyRow />
         </Section>
       )}
       <SkippedEntries skipped={skipped} />

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import Download from 'lucide-react-native/icons/download';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -7,6 +8,7 @@ import { describeFailure } from '../../state/failure';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { countOf, formatNumber } from '../../ui/format';
+import type { Glyph } from '../../ui/Icon';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { ImportPreview } from './ImportPreview';
@@ -16,7 +18,6 @@ import { useImport } from './use-import';
 
 export function ImportScreen(): ReactNode {
   const { stage, pick, confirm, cancel, startOver } = useImport();
-  const cancelButton = <Button kind="plain" label="Cancel" onPress={cancel} />;
 
   switch (stage.name) {
     case 'start':
@@ -31,31 +32,17 @@ export function ImportScreen(): ReactNode {
           <RestoreBackup source={stage.source} onClose={startOver} />
         </Screen>
       );
-    case 'reading':
+    case 'reading': {
+      const detail = stage.count > 0 ? `${formatNumber(stage.count)} entries so far` : stage.fileName;
+      return <Working icon={FileSearch} title="Reading the file" detail={detail} onCancel={cancel} />;
+    }
+    case 'importing': {
+      const { count, total } = stage;
+      const detail = `${formatNumber(count)} of ${countOf(total, 'link')}`;
       return (
-        <Screen title="Import">
-          <EmptyState
-            icon={FileSearch}
-            title="Reading the file"
-            detail={stage.count > 0 ? `${formatNumber(stage.count)} entries so far` : stage.fileName}
-          >
-            {cancelButton}
-          </EmptyState>
-        </Screen>
+        <Working icon={Download} title="Importing" detail={detail} share={count / total} onCancel={cancel} />
       );
-    case 'importing':
-      return (
-        <Screen title="Import">
-          <EmptyState
-            icon={Download}
-            title="Importing"
-            detail={`${formatNumber(stage.count)} of ${countOf(stage.total, 'link')}`}
-          >
-            <ProgressBar label="Importing" value={stage.count / stage.total} />
-            {cancelButton}
-          </EmptyState>
-        </Screen>
-      );
+    }
     case 'refused':
       return (
         <Screen title="Import">
@@ -70,4 +57,24 @@ export function ImportScreen(): ReactNode {
         </Screen>
       );
   }
+}
+
+interface WorkingProps {
+  icon: Glyph;
+  title: string;
+  detail: string;
+  share?: number;
+  onCancel: () => void;
+}
+
+function Working({ share, onCancel, ...words }: WorkingProps): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <Screen title="Import">
+      <EmptyState {...words}>
+        {share !== undefined && <ProgressBar label={words.title} value={share} />}
+        <Button kind="plain" label="Cancel" onPress={onCancel} />
+      </EmptyState>
+    </Screen>
+  );
 }

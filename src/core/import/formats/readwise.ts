@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { type Entry, Text } from '../entry';
 import type { CsvFormat } from '../read/csv';
 
-const PYTHON_STRING = /'((?:[^'\\]|\\.)*)'|"((?:[^"\\]|\\.)*)"/gs;
+/** It also matches a string that never closes, which would otherwise be tried again from each quote in it. */
+const PYTHON_STRING = /(['"])((?:\\.?|(?!\1)[^\\])*)(\1?)/gs;
 const PYTHON_ESCAPE = /\\(x[\da-fA-F]{2}|u[\da-fA-F]{4}|U00(?:0[\da-fA-F]|10)[\da-fA-F]{4}|.)/gs;
 
 export const readwiseCsv: CsvFormat = {
@@ -34,12 +35,14 @@ export const readwiseCsv: CsvFormat = {
 };
 
 function parsePythonList(list: string): string[] {
-  return [...list.matchAll(PYTHON_STRING)].map(([, single, double]) =>
-    (single ?? double ?? '').replace(PYTHON_ESCAPE, (_, escape: string) => {
-      if (escape.length > 1) return String.fromCodePoint(parseInt(escape.slice(1), 16));
-      return 'nrt'.includes(escape) ? ' ' : escape;
-    }),
-  );
+  return [...list.matchAll(PYTHON_STRING)]
+    .filter(([, , , closed]) => closed)
+    .map(([, , text = '']) =>
+      text.replace(PYTHON_ESCAPE, (_, escape: string) => {
+        if (escape.length > 1) return String.fromCodePoint(parseInt(escape.slice(1), 16));
+        return 'nrt'.includes(escape) ? ' ' : escape;
+      }),
+    );
 }
 
 /** Exports have been seen with a share and with a percentage. */
