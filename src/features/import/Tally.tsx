@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../ui/format';
+import { View } from 'react-native';
+import { Figures } from '../../components/Figures';
 import { Text } from '../../ui/Text';
 import { LAYOUT } from '../../ui/tokens';
 
@@ -20,24 +20,7 @@ export function Tally({ heading, detail, counts }: Props): ReactNode {
         </Text>
         <Text tone="muted">{detail}</Text>
       </View>
-      <View style={LAYOUT.wrap}>
-        {Object.entries(counts).map(([label, count]) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label}: ${formatNumber(count)}`}
-            style={styles.figure}
-          >
-            <Text variant="title">{formatNumber(count)}</Text>
-            <Text variant="quiet" tone="muted">
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <Figures counts={counts} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: 72, alignItems: 'flex-start' } });

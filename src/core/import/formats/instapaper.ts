@@ -34,10 +34,10 @@ export const instapaperHtml: PageFormat = {
 
 /** Three of the folders are states. */
 function filingOf(folder: string): Partial<Entry> {
-  const name = folder.trim().toLowerCase();
-  if (name === 'archive') return { archived: true };
-  if (name === 'starred') return { favorite: true };
-  return name === 'unread' ? {} : { folders: [folder] };
+  const name = folder.trim();
+  if (name === 'Archive') return { archived: true };
+  if (name === 'Starred') return { favorite: true };
+  return name === 'Unread' ? {} : { folders: [folder] };
 }
 
 function parseTags(json: string): string[] {

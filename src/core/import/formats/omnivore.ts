@@ -55,9 +55,9 @@ function parseMarkdown(markdown: string): Pick<Entry, 'note' | 'highlights'> {
   const highlights: { text: string; comment: string }[] = [];
   for (const block of withLineFeeds(markdown)
     .replace(/^\n+/, '')
-    .split(/\n{2,}/)) {
+    .split(/(?<=\n\n)(?!\n)/)) {
     if (block.startsWith('>')) highlights.push({ text: block.replace(/^> ?/gm, ''), comment: '' });
-    else (highlights.at(-1) ?? article).comment += `${block}\n\n`;
+    else (highlights.at(-1) ?? article).comment += block;
   }
   return { note: article.comment, highlights };
 }
