@@ -41,7 +41,7 @@ function* extract({ bytes, url, contentType }: FetchedPage): Steps<ExtractedPage
 export function* finishPage(page: Page, title: string | null, kept: Block[]): Steps<ExtractedPage> {
   const shown = yield* writeArticle(page.tree, page.base);
   const found = (yield* readLinkedText(page, shown)) ?? shown;
-  const wall = recogniseWall(page, found);
+  const wall = recogniseWall(page, found === shown ? kept : [], found);
   const article = wall ? { html: '', text: '', wordCount: 0, pictures: [] } : found;
   yield;
   return {

@@ -1,6 +1,7 @@
 import { tabTitle } from './about/title-candidates';
-import { elementsNamed } from './parse/tree';
+import { closest, elementsNamed } from './parse/tree';
 import type { Page } from './read-page';
+import type { Block } from './select/blocks';
 import type { Article } from './write/write-article';
 
 /** What stands between the owner and the article. */
@@ -51,9 +52,14 @@ const NEEDS_SCRIPTS =
 /** A longer text is an article, even one about cookies or paywalls. */
 const MAX_NOTICE_WORDS = 400;
 const MAX_STUB_WORDS = 150;
+const BLOCKS_TO_OFFER = 12;
 const MAX_SHELL_WORDS = 50;
 
-export function recogniseWall(page: Page, { text, wordCount, pictures }: Article): Wall | null {
+export function recogniseWall(
+  page: Page,
+  kept: Block[],
+  { text, wordCount, pictures }: Article,
+): Wall | null {
   if (wordCount > MAX_NOTICE_WORDS) return null;
   const everything = page.blocks
     .slice(0, 1000)
@@ -69,12 +75,24 @@ export function recogniseWall(page: Page, { text, wordCount, pictures }: Article
   const isBare = everything.length < 2000;
   if (isBare && (CHALLENGE_TITLE.test(title) || CHALLENGE.test(everything))) return 'challenge';
   if (isBare && PARKED.test(`${title}\n${everything}`)) return 'parked';
-  if (/^false$/i.test(String(page.claims.work.isAccessibleForFree)) || PAYWALL.test(everything))
+  const [first = 0, last = 0] = [kept[0], kept.at(-1)].map((block) => block && page.blocks.indexOf(block));
+  const isPaid = [false, 'false', 'False'].some((no) => page.claims.work.isAccessibleForFree === no);
+  if (
+    isPaid ||
+    page.blocks.slice(first, last + BLOCKS_TO_OFFER).some((block) => PAYWALL.test(block.text.slice(0, 500)))
+  )
     return 'paywall';
   const asksPassword = elementsNamed(page.tree, 'input').some(
     ({ attributes }) => attributes.type === 'password',
   );
   if ((asksPassword && SIGN_IN_TITLE.test(title)) || isMostly(SIGN_IN)) return 'sign-in';
   if (wordCount > MAX_SHELL_WORDS || elementsNamed(page.tree, 'script').length === 0) return null;
-  return (wordCount === 0 && pictures.length === 0) || isMostly(NEEDS_SCRIPTS) ? 'script-shell' : null;
+  const isFrame = ({ owner }: Block): boolean =>
+    !!closest(
+      owner,
+      Infinity,
+      ({ tag, attributes }) => /^(?:nav|aside|footer)$/.test(tag) || attributes.hidden !== undefined,
+    );
+  const isEmpty = kept.length > 0 ? kept.every(isFrame) : wordCount === 0;
+  return (isEmpty && pictures.length === 0) || isMostly(NEEDS_SCRIPTS) ? 'script-shell' : null;
 }

@@ -1,4 +1,4 @@
-import { type Element, closest, labelOf, namesOf } from '../parse/tree';
+import { type Element, closest, labelOf, namesOf, squash } from '../parse/tree';
 import type { Page } from '../read-page';
 import { lineOf, thingsIn } from './claims';
 import { readDate } from './read-date';
@@ -8,8 +8,8 @@ const ELEMENTS_BEFORE = 200;
 const ELEMENTS_AFTER = 30;
 const MAX_BYLINE_ELEMENTS = 12;
 const MAX_AUTHORS = 4;
-const BY =
-  /^(?:(?:written|posted|words|story|geschrieben|text) )?(?:by|von|par|por|door|author|autor(?:in)?)[: ]+/i;
+const BY = /^(?:.{0,30}\bby|(?:geschrieben |text )?von|par|por|door|author|autor(?:in)?)[: ]+/i;
+const BYLINE = /^(?:[Bb]y|[Vv]on|[Pp]or|[Pp]ar):? (?:\p{Lu}[\p{L}.'’-]* ?){2,3}$/u;
 
 /** The small elements around the article's first paragraph, nearest first. A byline is one of them. */
 export function elementsAround({ tree: { elements } }: Page, { index }: Element): Element[] {
@@ -17,6 +17,15 @@ export function elementsAround({ tree: { elements } }: Page, { index }: Element)
     ...elements.slice(Math.max(0, index - ELEMENTS_BEFORE), index).reverse(),
     ...elements.slice(index, index + ELEMENTS_AFTER),
   ].filter((element) => element.lastIndex - element.index <= MAX_BYLINE_ELEMENTS);
+}
+
+/** Whether a line says little more than who wrote the article, or when. */
+export function isByline(text: string): boolean {
+  const line = squash(text.slice(0, 1000));
+  if (line.length > 90 || /[a-z]{3}\.$|[!?。:]$|\d{4}\.$/.test(line)) return false;
+  const isLabelled =
+    line.length < 30 || /[|·•／]|\d:\d\d|\b(?:by|von|updated|published|posted)\b/i.test(line);
+  return BYLINE.test(line) || (isLabelled && readDate(line) !== null);
 }
 
 export function findAuthor(
@@ -32,7 +41,9 @@ export function findAuthor(
       name.length > 1 &&
       name.split(' ').length <= 10 &&
       name.length <= 100 &&
-      !/\/|@|\d{3}|:|^(?:admin|by|author|von)$/i.test(name);
+      !/\/|@|\d{3}|[:{]|www\.|gmbh|^(?:admin|by|autor(?:in)?|authors?|von|guest|(?:about|über|more|view|follow) .*)$/i.test(
+        name,
+      );
     return isName && keyOf(name) !== keyOf(siteName) ? name.replace(/[, ]+$/, '') : null;
   };
   const linked = [work.author]

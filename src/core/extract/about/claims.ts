@@ -42,6 +42,12 @@ export function isArticle({ meta, things }: Claims): boolean {
   return meta('og:type') === 'article' || !!findThing(things, ARTICLE_TYPES);
 }
 
+export function isThread({ meta, things }: Claims): boolean {
+  return (
+    !!findThing(things, /Forum|QAPage/) || /discourse|bulletin|phpbb|xenforo/i.test(meta('generator') ?? '')
+  );
+}
+
 export function findThing(things: Thing[], type: RegExp): Thing | undefined {
   return things.find((thing) =>
     [thing['@type']].flat().some((name) => typeof name === 'string' && type.test(name)),

@@ -69,9 +69,11 @@ function findSiteName(page: Page, title: string | null): string | null {
     lineOf(findThing(things, /WebSite/)?.name),
     meta('application-name'),
     parts.find(createSiteTest(page)),
-    isRestOfTitle ? parts[0] : null,
+    isRestOfTitle ? parts.find((part) => part.split(' ').length <= 3) : null,
   ].map((name) => (name && name.length > MAX_SITE_NAME_LENGTH / 2 ? name.split(TITLE_SEPARATOR)[0] : name));
-  return names.find((name) => name && name.length <= MAX_SITE_NAME_LENGTH && !name.includes('://')) ?? null;
+  return (
+    names.find((name) => name && name.length <= MAX_SITE_NAME_LENGTH && !/:\/\/|^@|[{}]/.test(name)) ?? null
+  );
 }
 
 function findCover({ claims: { meta, work }, base }: Page): string | null {

@@ -7,6 +7,9 @@ import type { Element, Tree } from './tree';
 
 /** Deeper elements become siblings, which bounds every climb and recursion over the tree. */
 const MAX_DEPTH = 120;
+/** Past this many, only text is added, which bounds memory. Real pages of 5 MB stay well under it. */
+const MAX_ELEMENTS = 150_000;
+const MAX_JOINED_TEXT = 1000;
 const NEVER_READ = tagSet('style svg select textarea datalist noframes noembed');
 
 /** Leaves the work to `tokenize`, which can pause. */
@@ -34,6 +37,12 @@ function createTreeBuilder({ root, elements, byTag }: Tree): Partial<Handler> {
   let depth = 0;
   let unreadDepth = 0;
   let closedEarly = 0;
+  let flattened = 0;
+  const addText = (text: string): void => {
+    const last = current.children.at(-1);
+    if (last?.tag === null && last.text.length < MAX_JOINED_TEXT) last.text += text;
+    else current.children.push({ tag: null, text, dropped: false });
+  };
   const closeCurrent = (): void => {
     current.lastIndex = elements.length - 1;
     current = current.parent ?? root;
@@ -41,8 +50,13 @@ function createTreeBuilder({ root, elements, byTag }: Tree): Partial<Handler> {
   };
   return {
     onopentagname(tag) {
-      if (unreadDepth > 0 || NEVER_READ.has(tag)) {
+      if (unreadDepth > 0 || NEVER_READ.has(tag) || (tag === 'script' && elements.length === MAX_ELEMENTS)) {
         unreadDepth++;
+        return;
+      }
+      if (elements.length === MAX_ELEMENTS) {
+        flattened++;
+        if (BLOCK_TAGS.has(tag) || tag === 'br') addText('\n');
         return;
       }
       if (depth === MAX_DEPTH) {
@@ -57,20 +71,18 @@ function createTreeBuilder({ root, elements, byTag }: Tree): Partial<Handler> {
       depth++;
     },
     onattribute(name, value) {
-      if (unreadDepth === 0)
+      if (unreadDepth + flattened === 0)
         current.attributes[name] ??= value.includes('&') ? decodeHTMLAttribute(value) : value;
     },
     onclosetag() {
       if (unreadDepth > 0) unreadDepth--;
+      else if (flattened > 0) flattened--;
       else if (depth < MAX_DEPTH && closedEarly > 0) closedEarly--;
       else closeCurrent();
     },
     ontext(source) {
       if (unreadDepth > 0) return;
-      const text = !current.dropped && source.includes('&') ? decodeHTML(source) : source;
-      const last = current.children.at(-1);
-      if (last?.tag === null) last.text += text;
-      else current.children.push({ tag: null, text, dropped: false });
+      addText(!current.dropped && source.includes('&') ? decodeHTML(source) : source);
     },
   };
 }

@@ -65,7 +65,7 @@ export function labelOf(element: Element): string {
   let label = '';
   let nodesLeft = MAX_LABEL_NODES;
   const read = (node: Node): boolean => {
-    if (node.dropped) return --nodesLeft > 0;
+    if (node.tag === 'script') return --nodesLeft > 0;
     if (node.tag === null) label += node.text.slice(0, 2000);
     else if (node.tag === 'br' || node.tag === 'div' || node.tag === 'p') label += ' ';
     return --nodesLeft > 0 && (node.tag === null || node.children.every(read));

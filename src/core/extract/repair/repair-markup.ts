@@ -2,10 +2,10 @@ import { BLOCK_TAGS, isHeading } from '../parse/tags';
 import { type Element, type Tree, closest, descendants, elementsNamed, labelOf } from '../parse/tree';
 import { type Steps, inBatches } from '../steps';
 import { repairListing } from './listings';
-import { repairFormula, repairNoscript, repairTex } from './stand-ins';
+import { repairEmoji, repairFormula, repairNoscript, repairTex } from './stand-ins';
 
 const UNSEEN_CLASS =
-  /(?:^|\s)(?:sr-only|(?:u-)?visually-?hidden|screen-?reader(?:-text|-only)?|hidden|noprint|material-(?:icons|symbols)\S*|\S*editsection)(?:\s|$)/i;
+  /(?:^|\s)(?:sr-only|(?:u-)?visually-?hidden|screen-?reader(?:-text|-only)?|hidden|noprint|tooltip-?(?:text|content)|material-(?:icons|symbols)\S*|\S*editsection)(?:\s|$)/i;
 const SHOWN_WHEN_WIDE = /:(?:inline|block|flex|grid)/;
 const MAX_ORNAMENT_ELEMENTS = 12;
 
@@ -17,6 +17,7 @@ export function* repairMarkup(tree: Tree): Steps<void> {
     ['sup', dropIfUnseen],
     ['button', dropIfOrnament],
     ['a', dropIfPermalink],
+    ['img', repairEmoji],
     ['noscript', repairNoscript],
     ['math', repairFormula],
     ['script', repairTex],
@@ -33,7 +34,7 @@ function dropIfUnseen(tree: Tree, element: Element): void {
     hidden !== undefined ||
     (style && /display:\s*none/.test(style)) ||
     (classes && UNSEEN_CLASS.test(classes) && !SHOWN_WHEN_WIDE.test(classes));
-  if (isUnseen && isSlight(tree, element)) element.dropped = true;
+  if (isUnseen && isSlight(tree, element)) element.children = [];
 }
 
 /** A button may also be a word of a sentence, a picture that zooms, or the question that unfolds an answer. */
@@ -41,13 +42,16 @@ function dropIfOrnament(tree: Tree, button: Element): void {
   const isInText = closest(button, 2, ({ tag }) => tag === 'p' || isHeading(tag));
   if (isSlight(tree, button)) {
     const label = labelOf(button);
-    button.dropped = isInText ? /^copy\b/i.test(label) : !label.endsWith('?');
+    if (isInText ? /^copy\b/i.test(label) : !label.endsWith('?')) button.children = [];
   }
 }
 
 function dropIfPermalink(_: Tree, link: Element): void {
-  if (link.attributes.href?.includes('#') && /^(?:[#¶§\u200b]|🔗|permalink)$/i.test(labelOf(link)))
-    link.children = [];
+  const { href } = link.attributes;
+  if (!href?.includes('#')) return;
+  if (/^(?:[#¶§\u200b]|🔗|permalink)$/i.test(labelOf(link))) link.children = [];
+  else if (closest(link, 2, ({ attributes }) => `#${attributes.id}` === href))
+    link.attributes.href = undefined;
 }
 
 function isSlight(tree: Tree, element: Element): boolean {

@@ -1,4 +1,4 @@
-import { type Claims, findThing, isArticle } from '../about/claims';
+import { type Claims, findThing, isArticle, isThread } from '../about/claims';
 import { hostOf } from '../addresses';
 import { type Features, scaled } from '../model/network';
 import { isHeading } from '../parse/tags';
@@ -52,9 +52,7 @@ export function* createBlockMeasurer(
   const pageIsArticle = isArticle(claims);
   const pageIsProduct =
     !!claims.meta('og:type')?.includes('product') || !!findThing(claims.things, /Product/);
-  const pageIsThread =
-    !!findThing(claims.things, /Forum|QAPage/) ||
-    /discourse|bulletin|phpbb|xenforo/i.test(claims.meta('generator') ?? '');
+  const pageIsThread = isThread(claims);
   const pageLinks = links(whole) / allSize;
   const containerBlockSize = scaled(size(container) / (container.end - container.start));
   const host = hostOf(url);
@@ -142,6 +140,8 @@ export function* createBlockMeasurer(
       isListing: tag === 'pre',
       isTable: tag === 'table',
       isCell: tag === 'td',
+      followsPicture: block.followsPicture,
+      isWithPicture: block.followsPicture && group.element !== block.owner.parent && block.size < 250,
       isWrapped: block.holder !== block.owner,
       isHeadline: index === headline,
       isBeforeHeadline: index < headline,

@@ -18,6 +18,7 @@ export interface Block {
   href: string;
   boldSize: number;
   italicSize: number;
+  followsPicture: boolean;
 }
 
 const DENSE_SCRIPT = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+/g;
@@ -88,6 +89,8 @@ class Splitter implements Visitor {
       if (this.block) this.block.text += ' ';
       return;
     }
+    // Text in an element of its own after a picture may be a caption, which is judged apart.
+    if (this.block?.size === 0 && !this.whole && this.parent !== this.block.owner) this.endBlock();
     const block = this.block ?? this.beginBlock(this.parent);
     if (block.size === 0) block.holder = this.parent;
     while (block.holder.parent && !contains(block.holder, this.parent)) block.holder = block.holder.parent;
@@ -121,6 +124,7 @@ class Splitter implements Visitor {
       href: '',
       boldSize: 0,
       italicSize: 0,
+      followsPicture: this.blocks.at(-1)?.size === 0,
     };
     this.blocks.push(this.block);
     return this.block;

@@ -1,9 +1,11 @@
-import { EMBED_TAGS, MEDIA_TAGS } from '../parse/tags';
+import { EMBED_TAGS, MEDIA_TAGS, tagSet } from '../parse/tags';
 import { type Element, closest, contains, descendants, namesOf } from '../parse/tree';
 import { type Steps, inBatches, mapInBatches } from '../steps';
+import { describeEmbed } from '../write/embeds';
+import { choosePicture } from '../write/pictures';
 import type { Block } from './blocks';
 import { CLUTTER, maskOf } from './hints';
-import type { Selection } from './mend';
+import type { Selection } from './selection';
 import { type Outline, type Region, type Run, holds } from './outline';
 import { isCredit } from './phrases';
 
@@ -13,6 +15,7 @@ interface Figure {
   caption: Run;
 }
 
+const WRAPPERS = tagSet('div p span dl tbody');
 const CAPTION = maskOf('caption');
 const BESIDE_THE_ARTICLE = (CLUTTER & ~maskOf('overlay')) | maskOf('byline');
 const ORNAMENT = /(?:^|[^a-z])(?:(?:gr)?avatars?|icons?|spinner|loader|badge|button)(?:[^a-z]|$)/i;
@@ -39,6 +42,7 @@ export function* keepFigures(selection: Selection): Steps<Block[]> {
     figures.flatMap(({ caption }) => outline.blocks.slice(caption.start, caption.end)),
   );
   const texts = [...outline.blocks.keys()].filter((index) => !captions.has(outline.blocks[index] as Block));
+  const shown = new Set<string | null | undefined>();
   let place = 0;
   const chosen = yield* mapInBatches(figures, ({ block, caption }) => {
     while ((texts[place] ?? Infinity) < caption.start) place++;
@@ -47,12 +51,22 @@ export function* keepFigures(selection: Selection): Steps<Block[]> {
     for (const element of media) element.dropped = isOrnament(element);
     const picture = media.find(({ dropped }) => !dropped);
     if (!picture || (first >= 0 && !belongs(selection, picture, neighbours, span))) return [];
+    for (const element of media) {
+      const address = element.dropped ? null : addressOf(element, page.base);
+      element.dropped = !address || shown.has(address);
+      shown.add(address);
+    }
+    if (media.every(({ dropped }) => dropped)) return [];
     for (let index = caption.start; index < caption.end; index++)
       kept[index] = !isCredit(outline.blocks[index] as Block);
     markUpFigure(selection, picture, caption);
     return [block];
   });
   return chosen.flat();
+}
+
+function addressOf(media: Element, base: string): string | null | undefined {
+  return EMBED_TAGS.has(media.tag) ? describeEmbed(media, base)?.href : choosePicture(media, base);
 }
 
 function findCaption({ blocks, homes }: Outline, picture: Element, start: number): Run {
@@ -69,11 +83,12 @@ function findCaption({ blocks, homes }: Outline, picture: Element, start: number
 
 function isOrnament(element: Element): boolean {
   const { width, height, src = '' } = element.attributes;
-  if (EMBED_TAGS.has(element.tag)) return false;
+  const names = `${namesOf(element)} ${src.slice(0, 300)}`;
+  if (EMBED_TAGS.has(element.tag) || /math|latex|equation/i.test(names)) return false;
   const sizes = [width, height].map(Number).filter((size) => size > 2);
   const longest = Math.max(...sizes);
   if (sizes.length > 0 && longest <= MAX_ORNAMENT_PIXELS) return true;
-  return longest < 300 && ORNAMENT.test(`${namesOf(element)} ${src.slice(0, 300)}`);
+  return longest < 300 && ORNAMENT.test(names);
 }
 
 function belongs(
@@ -120,6 +135,11 @@ function markUpFigure({ page, outline }: Selection, picture: Element, caption: R
     around = region.parent;
   }
   const isExact = around?.start === caption.start && around.end === caption.end;
-  if (around?.element.tag === 'div' && isExact && !closest(picture, 8, ({ tag }) => tag === 'figure'))
+  if (
+    around &&
+    WRAPPERS.has(around.element.tag) &&
+    isExact &&
+    !closest(picture, 8, ({ tag }) => tag === 'figure')
+  )
     around.element.tag = 'figure';
 }

@@ -1,4 +1,5 @@
-import type { Element } from '../parse/tree';
+import { isHeading } from '../parse/tags';
+import { type Element, labelOf } from '../parse/tree';
 
 /**
  * What authors call the parts of a page, in tags, roles, classes and ids. A word that ends in * also
@@ -18,7 +19,8 @@ const WORDS = {
   footer: 'footer* foot contentinfo colophon copyright legal disclaimer disclosure',
   sidebar: 'aside sidebar* side complementary rail secondary',
   widget: 'widget* module box infobox',
-  comments: 'comment comments commentlist kommentar* disqus respond reply replies reviews discussion',
+  comments: 'comment comments commentlist kommentar* disqus respond reply replies',
+  reviews: 'reviews testimonial*',
   related: `related* recommend* similar popular trending more readmore latest recent also next prev previous
     outbrain taboola yarpp suggest* upsell*`,
   teaser: 'teaser* card cards tile carousel slider swiper slick',
@@ -81,13 +83,26 @@ export function createHintReader(): (element: Element) => number {
     }
     return mask;
   };
-  return ({ tag, attributes: { class: classes, id, role, itemprop, style, hidden } }) =>
-    (tag === 'body' ? 0 : read(tag)) |
-    (classes ? read(classes) : 0) |
-    (id ? read(id) : 0) |
-    (role ? read(role) : 0) |
-    (itemprop ? read(itemprop) : 0) |
-    (hidden !== undefined || (style && HIDING_STYLE.test(style)) ? HIDDEN : 0);
+  return (element) => {
+    const { class: classes, id, role, itemprop, style, hidden } = element.attributes;
+    return (
+      read(element.tag) |
+      (classes ? read(classes) : 0) |
+      (id && read(id) && !isNamedAfterHeading(element, id) ? read(id) : 0) |
+      (role ? read(role) : 0) |
+      (itemprop ? read(itemprop) : 0) |
+      (hidden !== undefined || (style && HIDING_STYLE.test(style)) ? HIDDEN : 0)
+    );
+  };
+}
+
+/** An id made from a heading, such as "related-work" or "cookies", names a subject and not a part of the page. */
+function isNamedAfterHeading(element: Element, id: string): boolean {
+  const heading = [element, element.parent, ...element.children.slice(0, 4)].find((node): node is Element =>
+    isHeading(node?.tag ?? ''),
+  );
+  const lettersOf = (text: string): string => text.toLowerCase().replace(/[^a-z]+/g, '');
+  return !!heading && lettersOf(labelOf(heading)) === lettersOf(id);
 }
 
 function maskOfName(name: string): number {

@@ -5,8 +5,11 @@ import { type Steps, inBatches } from '../steps';
 import type { Subject } from './block-features';
 import type { Block } from './blocks';
 import { keepFigures } from './figures';
-import { dropFiller, dropTitle, fillGaps, keepFootnotes, keepWholes, settleHeadings } from './mend';
+import { fillGaps, keepFootnotes, keepWholes, settleHeadings } from './mend';
 import type { Outline } from './outline';
+import { dropComments, dropFiller, trimOpening } from './trim';
+
+const RULES = [dropComments, keepWholes, fillGaps, dropFiller, keepFootnotes, settleHeadings, trimOpening];
 
 /** Keeps the likely blocks and whatever belongs with them, and drops the rest of the tree. */
 export function* keepLikely(
@@ -19,8 +22,7 @@ export function* keepLikely(
   const threshold = chooseThreshold(blocks, chances);
   const kept = chances.map((chance) => chance >= threshold);
   const selection = { page, outline, subject, chances, kept };
-  for (const mend of [keepWholes, fillGaps, dropFiller, keepFootnotes, settleHeadings, dropTitle])
-    yield* mend(selection);
+  for (const rule of RULES) yield* rule(selection);
   const pictures = yield* keepFigures(selection);
   const text = blocks.filter((_, index) => kept[index]);
   yield* dropAllBut(page, new Set([...text, ...pictures]));

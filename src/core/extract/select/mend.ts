@@ -1,37 +1,26 @@
-import { keyOf } from '../about/title-candidates';
+import { hostOf } from '../addresses';
 import { isHeading, tagSet } from '../parse/tags';
 import { type Element, closest, elementsNamed, labelOf } from '../parse/tree';
-import type { Page } from '../read-page';
 import { type Steps, inBatches } from '../steps';
-import type { Subject } from './block-features';
 import type { Block } from './blocks';
 import { CLUTTER, maskOf } from './hints';
 import { type Outline, type Region, groupOf, totalOf } from './outline';
-import { isSignpost } from './phrases';
-
-/** Which blocks are kept so far. The model counts words; these rules look after what a reader would miss. */
-export interface Selection {
-  page: Page;
-  outline: Outline;
-  subject: Subject;
-  chances: number[];
-  kept: boolean[];
-}
+import { countPhrases, openingWords } from './phrases';
+import { type Selection, totalKept } from './selection';
 
 const WHOLES = tagSet('ul ol dl blockquote');
 const FLOW = tagSet('p ul ol dl blockquote pre table');
 const NOT_FLOW = CLUTTER | maskOf('byline', 'control', 'form', 'contents', 'hidden', 'teaser', 'caption');
-const QUOTE = maskOf('quote');
-const SWITCHED = maskOf('hidden', 'teaser');
 /** Below this, no company saves a block. */
 const HOPELESS = 0.1;
 const FOOTNOTE_MARK = /^[[(]?(?:\d{1,3}|[a-z*†‡]|note \d+)[\])]?$/;
+const LONGEST_HEADING = 140;
 const MAX_FOOTNOTE_BLOCKS = 8;
-const BLOCKS_BEFORE_TEXT = 3;
 
 /** A list or quotation that is mostly kept has no holes. */
-export function* keepWholes({ outline, chances, kept }: Selection): Steps<void> {
-  const keptSize = totalOf(outline.blocks, ({ size }, index) => (kept[index] ? size : 0));
+export function* keepWholes(selection: Selection): Steps<void> {
+  const { outline, chances, kept } = selection;
+  const keptSize = totalKept(selection);
   let done = 0;
   yield* inBatches(outline.regions, (region) => {
     if (
@@ -45,40 +34,32 @@ export function* keepWholes({ outline, chances, kept }: Selection): Steps<void> 
 }
 
 /** Plain text, lists, tables and code in the midst of the article are part of it, however short. */
-export function* fillGaps({ outline, chances, kept }: Selection): Steps<void> {
+export function* fillGaps(selection: Selection): Steps<void> {
+  const { page, outline, chances, kept } = selection;
   const { blocks, size } = outline;
-  const keptSize = totalOf(blocks, ({ size }, index) => (kept[index] ? size : 0));
+  const keptSize = totalKept(selection);
   const links = totalOf(blocks, ({ linkSize }) => linkSize);
+  const host = hostOf(page.url);
+  // Links that an author chose are introduced, or lead to other sites. A site's own suggestions say what they are.
+  const areChosenLinks = ({ start }: Region): boolean => {
+    const { href, text } = blocks[start] as Block;
+    const introduction = blocks[start - 1]?.text.slice(-60) ?? '';
+    const { leadsOn, shares, invites } = countPhrases(openingWords(`${introduction} ${text.slice(0, 40)}`));
+    const leadsAway = href.startsWith('http') && !href.includes(host);
+    return (
+      leadsOn + shares + invites === 0 && !href.startsWith('#') && (leadsAway || introduction.endsWith(':'))
+    );
+  };
   yield* inBatches(outline.regions, (region) => {
     const { wider, start, end, element } = region;
     if (!wider || !FLOW.has(element.tag) || region.hints & ~wider.hints & NOT_FLOW) return;
+    if (keptSize(region) === size(region) || keptSize(wider) < 0.7 * (size(wider) - size(region))) return;
+    const isAnnounced = kept[start - 1] && blocks[start - 1]?.text.endsWith(':');
     const isMidst =
-      keptSize({ start: wider.start, end: start }) > 0 && keptSize({ start: end, end: wider.end }) > 0;
-    if (
-      !isMidst ||
-      keptSize(wider) < 0.7 * (size(wider) - size(region)) ||
-      links(region) > 0.6 * size(region)
-    )
-      return;
-    if (element.tag !== 'p' || (chances[start] as number) > HOPELESS) kept.fill(true, start, end);
-  });
-}
-
-/** Drops signposts, and the second copy of text that a page holds for two sizes of screen. */
-export function* dropFiller({ outline: { blocks, homes }, kept }: Selection): Steps<void> {
-  const seen = new Map<string, Region>();
-  yield* inBatches(blocks, (block, index) => {
-    if (!kept[index]) return;
-    const home = homes[index] as Region;
-    const first = seen.get(block.text);
-    if (!first) seen.set(block.text, home);
-    const isCopy =
-      first &&
-      first.wider !== home.wider &&
-      block.owner.tag !== 'pre' &&
-      !(home.hints & QUOTE) &&
-      block.size > ((first.hints | home.hints) & SWITCHED ? 30 : 300);
-    kept[index] = !isCopy && !isSignpost(block);
+      keptSize({ start: wider.start, end: start }) > 0 &&
+      (isAnnounced || keptSize({ start: end, end: wider.end }) > 0);
+    if (!isMidst || (element.tag === 'p' && (chances[start] as number) < HOPELESS)) return;
+    if (links(region) <= 0.6 * size(region) || areChosenLinks(region)) kept.fill(true, start, end);
   });
 }
 
@@ -109,26 +90,17 @@ export function* settleHeadings({
   let nextKept = Infinity;
   yield* inBatches(blocks, (_, fromEnd) => {
     const index = blocks.length - 1 - fromEnd;
-    const { owner, linkSize } = blocks[index] as Block;
+    const { owner, size, linkSize } = blocks[index] as Block;
     const chance = chances[index] as number;
     if (isHeading(owner.tag)) {
       const hasText = nextKept < groupOf(homes[index] as Region).end;
       if (nextKept === index + 1)
         kept[index] ||= hasText && index > subject.headline && chance > (linkSize ? HOPELESS : HOPELESS / 2);
-      else if (!hasText && chance < 0.7) kept[index] = false;
+      else if (!hasText && (chance < 0.7 || nextKept === Infinity) && size < LONGEST_HEADING)
+        kept[index] = false;
+      // A standfirst is often marked up as a heading.
+      if (size >= LONGEST_HEADING && index !== subject.headline) owner.tag = 'p';
     }
     if (kept[index]) nextKept = index;
-  });
-}
-
-/** The reader shows the title above the article, so the article must not begin by repeating it. */
-export function* dropTitle({ outline: { blocks }, subject, kept }: Selection): Steps<void> {
-  const title = keyOf(subject.title);
-  let seen = 0;
-  yield* inBatches(blocks, ({ text, owner }, index) => {
-    if (!kept[index] || (seen++ >= BLOCKS_BEFORE_TEXT && index !== subject.headline)) return;
-    const isHeadline = owner === blocks[subject.headline]?.owner && isHeading(owner.tag) && text.length < 300;
-    if ((isHeadline && seen <= BLOCKS_BEFORE_TEXT) || keyOf(text.slice(0, 600)) === title)
-      kept[index] = false;
   });
 }

@@ -25,7 +25,7 @@ export interface Region extends Run {
 }
 
 /** Adds up a value over the blocks of a region, at once. */
-type Total = (run: Run) => number;
+export type Total = (run: Run) => number;
 
 /** How the blocks of a page nest. */
 export interface Outline {

@@ -24,7 +24,9 @@ const MIN_INLINE_LENGTH = 1500;
 /** The address of the picture that suits a phone, or null for a tracking pixel or a placeholder. */
 export function choosePicture(image: Element, base: string | null): string | null {
   const { attributes } = image;
-  if (isTiny(attributes.width) || isTiny(attributes.height)) return null;
+  // A lazy picture may carry the size of its placeholder, but a tracker is never a photograph.
+  if (isTiny(image) && !LAZY_SOURCES.some((name) => /\.(?:jpe?g|webp)\b/i.test(attributes[name] ?? '')))
+    return null;
   const references = [
     ...SOURCE_SETS.map((name) => chooseFromSet(attributes[name])),
     ...LAZY_SOURCES.map((name) => attributes[name]),
@@ -41,8 +43,8 @@ export function choosePicture(image: Element, base: string | null): string | nul
   return src.length >= MIN_INLINE_LENGTH && INLINE_PICTURE.test(src) ? src : null;
 }
 
-function isTiny(size: string | undefined): boolean {
-  return size !== undefined && /^[0-2](px)?$/.test(size);
+export function isTiny({ attributes: { width, height } }: Element): boolean {
+  return [width, height].some((size) => /^[0-2](px)?$/.test(size ?? ''));
 }
 
 /** The alternatives of a `picture`, without those in formats that some phones can't show. */

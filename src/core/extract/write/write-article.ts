@@ -7,7 +7,7 @@ import { ArticleWriter } from './article-writer';
 import { describeEmbed } from './embeds';
 import { attribute, wholeNumberAttribute, withoutControls } from './escape';
 import { type Links, readLinks } from './links';
-import { choosePicture } from './pictures';
+import { choosePicture, isTiny } from './pictures';
 import { writeMath } from './write-math';
 
 export interface Article {
@@ -19,6 +19,10 @@ export interface Article {
   pictures: string[];
 }
 
+const CHARACTERS_PER_STEP = 30_000;
+/** A long base address can make each short link huge. Past this length, only text is added. */
+const MAX_LENGTH_WITH_ADDRESSES = 10_000_000;
+
 /** Writes what has not been dropped from the tree. Nothing is copied: every tag is made from the allow-list. */
 export function* writeArticle(tree: Tree, base: string | null): Steps<Article> {
   const visitor = new WritingVisitor(tree, base);
@@ -26,10 +30,16 @@ export function* writeArticle(tree: Tree, base: string | null): Steps<Article> {
   const { writer, pictures } = visitor;
   writer.closeBlocks(1);
   writer.endLine();
+  let wordCount = 0;
+  for (let start = 0; start < writer.text.length;) {
+    const end = writer.text.indexOf('\n', start + CHARACTERS_PER_STEP) + 1 || writer.text.length;
+    wordCount += countWords(writer.text.slice(start, (start = end)));
+    yield;
+  }
   return {
     html: writer.html,
     text: writer.text,
-    wordCount: countWords(writer.text),
+    wordCount,
     pictures: [...pictures],
   };
 }
@@ -46,6 +56,10 @@ class WritingVisitor implements Visitor {
     private readonly base: string | null,
   ) {
     this.links = readLinks(tree, base);
+  }
+
+  private get hasRoom(): boolean {
+    return this.writer.html.length < MAX_LENGTH_WITH_ADDRESSES;
   }
 
   text(node: Text): void {
@@ -103,7 +117,7 @@ class WritingVisitor implements Visitor {
 
   private openInline(element: Element): (() => void) | null {
     const id = this.links.claimId(element);
-    const href = element.tag === 'a' ? this.links.hrefOf(element) : null;
+    const href = element.tag === 'a' && this.hasRoom ? this.links.hrefOf(element) : null;
     const language = element.tag === 'html' ? '' : languageAttributes(element);
     const known = element.tag === 'a' && !href ? undefined : INLINE_TAGS.get(element.tag);
     const tag = known ?? (language ? 'span' : undefined);
@@ -115,10 +129,12 @@ class WritingVisitor implements Visitor {
   }
 
   private writePicture(image: Element): void {
-    const src = choosePicture(image, this.base);
+    const src = this.hasRoom && choosePicture(image, this.base);
     if (!src || this.writer.isInCode) return;
     const { alt = '', width, height } = image.attributes;
-    const size = wholeNumberAttribute('width', width) + wholeNumberAttribute('height', height);
+    const size = isTiny(image)
+      ? ''
+      : wholeNumberAttribute('width', width) + wholeNumberAttribute('height', height);
     const description = squash(withoutControls(alt).slice(0, 500));
     this.writer.addMarkup(`<img${attribute('src', src)}${attribute('alt', description)}${size}>`, '');
     if (!src.startsWith('data:')) this.pictures.add(src);
@@ -131,7 +147,7 @@ class WritingVisitor implements Visitor {
   }
 
   private writeEmbed(embed: Element): void {
-    const link = describeEmbed(embed, this.base);
+    const link = this.hasRoom && describeEmbed(embed, this.base);
     if (!link) return;
     this.writer.endLine();
     const isOpen = this.writer.openInline('a', attribute('href', link.href));
