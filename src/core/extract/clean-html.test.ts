@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { parseFragment, serialize } from 'parse5';
 import { describe, expect, it } from 'vitest';
+import { extractHtml } from '../../../tests/support/extract';
 import { cleanHtml, htmlToText, textToHtml } from './clean-html';
 
 const BASE = 'https://example.org/notes/basil';
@@ -32,7 +33,7 @@ const browserText = (html) =>
 const tag = fc.constantFrom(
   ...`p div span a a b i em pre code ul ol li li dl dt dd table table tr tr td td th caption tbody h1 h3 blockquote br br hr
   img figure figcaption ruby rt rp math mi mtext mfrac msup mglyph annotation-xml svg script style iframe form select
-  textarea noscript template title sup video object base meta xmp`.split(/\s+/),
+  textarea noscript template title sup video object base meta xmp button nav`.split(/\s+/),
 );
 const attribute = fc.constantFrom(
   ...['', '', ' href="/a?b=1&c=2"', ' href="java\nscript:alert(1)"', ' href="#x"', ' id="x"', ' id="n-y"'],
@@ -48,6 +49,11 @@ const attribute = fc.constantFrom(
     ' lang="x&quot; onload=&quot;y"',
     ' src="b.png" alt="&quot;><script>"',
     ' colspan=2',
+    ' class=caption',
+    ' class=sr-only',
+    ' hidden',
+    ' /',
+    ' type=math/tex',
   ],
 );
 const piece = fc.oneof(
@@ -75,18 +81,20 @@ const piece = fc.oneof(
 const soup = fc.array(piece, { maxLength: 40, size: 'max' }).map((pieces) => pieces.join(''));
 const holds = (check) => fc.assert(fc.property(soup, check), { seed: 7, numRuns: 2000 });
 
+function expectOnlyAllowed(html) {
+  for (const node of nodesOf(parseFragment(html)).slice(1)) {
+    if (node.nodeName === '#text') continue;
+    expect([...ALLOWED.keys()]).toContain(node.nodeName);
+    for (const { name, value } of node.attrs) {
+      expect(ALLOWED.get(node.nodeName)).toContain(name);
+      if (name === 'href' || name === 'src') expect(value).toMatch(/^(https:\/\/|#n-)/);
+    }
+  }
+}
+
 describe('for any input, the cleaned HTML', () => {
   it('holds only what the list allows, as a second parser reads it', () => {
-    holds((source) => {
-      for (const node of nodesOf(parseFragment(clean(source))).slice(1)) {
-        if (node.nodeName === '#text') continue;
-        expect([...ALLOWED.keys()]).toContain(node.nodeName);
-        for (const { name, value } of node.attrs) {
-          expect(ALLOWED.get(node.nodeName)).toContain(name);
-          if (name === 'href' || name === 'src') expect(value).toMatch(/^(https:\/\/|#n-)/);
-        }
-      }
-    });
+    holds((source) => expectOnlyAllowed(clean(source)));
   });
 
   it('has exactly the text that a browser finds in it', () => {
@@ -111,6 +119,29 @@ describe('for any input, the cleaned HTML', () => {
       expect(cleanHtml(article.html, null)).toEqual(article);
     });
   });
+});
+
+it('for any input, the extracted article is allowed HTML, with the text that a browser finds, that cleaning keeps', async () => {
+  const property = fc.asyncProperty(soup, async (source) => {
+    const { html, text } = await extractHtml(source);
+    expectOnlyAllowed(html);
+    expect([browserText(html), cleanHtml(html, null).text]).toEqual([text, text]);
+  });
+  await fc.assert(property, { seed: 7, numRuns: 2000 });
+});
+
+it('reads tags and attributes as a browser does', () => {
+  const source = `<!--> a <!-- <p> --!> 1 < 2 <?x?><A title='>' HREF = /x/>b</a ><svg><svg></svg><text>no</text></svg>
+    <script>"<p></scripts>"</SCRIPT\n><svg/>c<iframe/>d<img alt="&amp;lt;"src=a.png?b&copy=1><b title="never closed`;
+  expect(clean(source)).toBe(
+    '<p>a 1 &lt; 2 <a href="https://example.org/x/">b</a> cd<img src="https://example.org/notes/a.png?b&amp;copy=1" alt="&amp;lt;"></p>\n',
+  );
+});
+
+it('keeps the text, and no script, of a page with more elements than it will hold', () => {
+  expect(cleanHtml(`${'<wbr>'.repeat(150_010)}<p>one</p><script>x()</script><p>two</p>`, null).text).toBe(
+    'one two\n',
+  );
 });
 
 it('turns plain text into paragraphs and keeps its markup as text', () => {

@@ -10,6 +10,7 @@ describe('pictures', () => {
     ['a lazy one', `<img src="${BLANK}" data-src="/a.jpg">`],
     ['a lazy one with a placeholder’s size', `<img src="${BLANK}" width="1" height="1" data-src="/a.jpg">`],
     ['srcset, at a phone’s width', '<img src="/s.jpg" srcset="/s.jpg 320w, /a.jpg 1024w, /l.jpg 4000w">'],
+    ['a lazy one by another name', '<img data-lazy="true" cdn-lazy-src="/a.jpg" data-pin-url="/page.html">'],
     ['srcset by density', '<img srcset="/s.jpg, /a.jpg 2x, /l.jpg 3x">'],
     [
       'picture',
@@ -45,6 +46,14 @@ describe('pictures', () => {
     const { pictures } = await extractHtml(`<header><a href="/"><img src="/logo.png"></a></header>
       <article><header><h1>Basil</h1><div class="byline"><img src="/me.jpg"> By Maren Holt</div><img src="/lead.jpg"></header><div>${paragraphs(PROSE)}</div></article>`);
     expect(pictures).toEqual(['https://example.org/lead.jpg']);
+  });
+
+  it('include the cover where the page shows it above the headline', async () => {
+    const before =
+      '<meta property="og:image" content="/windowsill.jpg"><img src="/windowsill-800x600.jpg"><nav><a href="/herbs">Herbs</a></nav>';
+    expect((await extractArticle('', { before })).pictures).toEqual([
+      'https://example.org/windowsill-800x600.jpg',
+    ]);
   });
 
   it('may be all that a page has', async () => {

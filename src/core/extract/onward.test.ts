@@ -41,7 +41,7 @@ describe('the next page', () => {
     ['/basil', '<link rel="next" href="/mint"><a href="/mint">Next</a>', null],
     ['/posts/2', '<a href="/posts">All posts</a><a rel="next" href="/posts/3">Next</a>', null],
     ['/basil/', '<a href="/basil/comment-page-2/">2</a>', null],
-    ['/basil', '<a href="/basil-2">Basil again</a>', null],
+    ['/basil', '<a rel="next" href="/basil-2">Basil again</a>', null],
     ['/basil', '<a href="https://other.example/basil?page=2">2</a>', null],
     ['/', '<a href="/page/2/">Older posts</a>', null],
   ])('of %s with %s is %s', async (path, after, expected) => {

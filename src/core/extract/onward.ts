@@ -37,7 +37,7 @@ export function findRedirect({ tree, url, base }: Page, wordCount: number): stri
 }
 
 const NAMED_NUMBER = /[/?&,_-](?:page|paged|pg|seite|pagina)[=/_-]?(\d{1,2})(?=$|[/&.])/i;
-const BARE_NUMBER = /[/_-](\d{1,2})(?=\/?$|\.\w{3,5}$)/;
+const BARE_NUMBER = /(?:\/(?=\d+\/?$)|[/_-](?=\d+\.\w{3,5}$))(\d{1,2})\b/;
 const PAGER_LABEL =
   /^\W*(?:(?:page |seite )?\d\d?|next(?: page)?|weiter|nächste(?: seite)?|suivante?|siguiente|次へ|次のページ|下一页)?[\s>»›→]*$/i;
 const LEAST_SHARE_OF_PROSE = 0.5;

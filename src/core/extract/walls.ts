@@ -1,4 +1,4 @@
-import { tabTitle } from './about/title-candidates';
+import { tabTitle } from './about/wording';
 import { closest, elementsNamed } from './parse/tree';
 import type { Page } from './read-page';
 import type { Block } from './select/blocks';

@@ -2,7 +2,7 @@ import { type Element, closest, labelOf, namesOf, squash } from '../parse/tree';
 import type { Page } from '../read-page';
 import { lineOf, thingsIn } from './claims';
 import { readDate } from './read-date';
-import { keyOf } from './title-candidates';
+import { keyOf } from './wording';
 
 const ELEMENTS_BEFORE = 200;
 const ELEMENTS_AFTER = 30;

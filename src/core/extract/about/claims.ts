@@ -16,6 +16,8 @@ export interface Claims {
 
 const MAX_THINGS = 200;
 const MAX_LINE_LENGTH = 2048;
+const THREAD_ADDRESS =
+  /\/(?:forums?|community|discuss)\.|\/(?:forums?|threads?|topic|discussions?|questions|comments)\/|showthread|viewtopic/i;
 const ARTICLE_TYPES = /Article|Posting|Report|Recipe/;
 
 export function readClaims(tree: Tree): Claims {
@@ -42,9 +44,11 @@ export function isArticle({ meta, things }: Claims): boolean {
   return meta('og:type') === 'article' || !!findThing(things, ARTICLE_TYPES);
 }
 
-export function isThread({ meta, things }: Claims): boolean {
+export function isThread({ meta, things }: Claims, url: string): boolean {
   return (
-    !!findThing(things, /Forum|QAPage/) || /discourse|bulletin|phpbb|xenforo/i.test(meta('generator') ?? '')
+    THREAD_ADDRESS.test(url) ||
+    !!findThing(things, /Forum|QAPage/) ||
+    /forum|discourse|vbulletin/i.test(`${meta('generator')} ${meta('og:site_name')}`)
   );
 }
 

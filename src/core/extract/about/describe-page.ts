@@ -7,7 +7,7 @@ import { LANGUAGE_TAG } from '../write/allow-list';
 import type { Article } from '../write/write-article';
 import { elementsAround, findAuthor, findDate } from './byline';
 import { findThing, lineOf, thingsIn } from './claims';
-import { TITLE_SEPARATOR, createSiteTest, keyOf, tabTitle } from './title-candidates';
+import { TITLE_SEPARATOR, createSiteTest, keyOf, tabTitle } from './wording';
 
 export interface Description {
   title: string | null;

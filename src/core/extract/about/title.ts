@@ -3,7 +3,9 @@ import weights from '../model/title.json';
 import { isHeading } from '../parse/tags';
 import type { Page } from '../read-page';
 import type { Block } from '../select/blocks';
-import { keyOf, listTitleCandidates } from './title-candidates';
+import { listTitleCandidates } from './title-candidates';
+import { BLOCKS_TO_SEARCH } from './title-headings';
+import { keyOf } from './wording';
 
 const judge = createJudge(weights);
 
@@ -18,24 +20,14 @@ export function chooseTitle(page: Page): string | null {
 /** The place of the block that shows the title, perhaps in other words, or -1. The article follows it. */
 export function findHeadline(blocks: readonly Block[], title: string | null): number {
   const wanted = keyOf(title);
-  let best = -1;
-  let bestScore = 0;
-  for (let index = 0; index < blocks.length; index++) {
-    const { owner, text, linkSize } = blocks[index] as Block;
-    const isSimilarLength = Math.abs(text.length - (title?.length ?? 0)) < 4;
-    if (!isHeading(owner.tag) && (linkSize > 0 || !isSimilarLength)) continue;
+  const scores = blocks.slice(0, BLOCKS_TO_SEARCH).map(({ owner: { tag }, text, linkSize }) => {
+    if (!isHeading(tag) && (linkSize > 0 || Math.abs(text.length - (title?.length ?? 0)) > 3)) return 0;
     const key = keyOf(text.slice(0, 600));
     const [shorter, longer] = key.length < wanted.length ? [key, wanted] : [wanted, key];
     const likeness = longer.includes(shorter) ? shorter.length / (longer.length || 1) : 0;
-    const score =
-      owner.tag === 'h1'
-        ? (linkSize > 0 ? 0 : 1) + 4 * likeness
-        : likeness < 0.8
-          ? 0
-          : isHeading(owner.tag)
-            ? 2
-            : 0.9;
-    if (score > bestScore) [best, bestScore] = [index, score];
-  }
-  return best;
+    if (tag === 'h1') return (linkSize > 0 ? 0 : 1) + 4 * likeness;
+    if (likeness < 0.8) return 0;
+    return isHeading(tag) ? 2 : 0.9;
+  });
+  return scores.indexOf(Math.max(Number.MIN_VALUE, ...scores));
 }

@@ -1,7 +1,7 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { type Handler, Parser, Tokenizer } from 'htmlparser2';
 import type { Steps } from '../steps';
-import { tagSet } from './tags';
+import { BLOCK_TAGS, tagSet } from './tags';
 import { tokenize } from './tokenize';
 import type { Element, Tree } from './tree';
 

@@ -51,7 +51,7 @@ export function closest(
 
 /** The class and id, which say what the page's author took an element to be. */
 export function namesOf({ attributes }: Element): string {
-  return `${attributes.class ?? ''} ${attributes.id ?? ''}`;
+  return `${attributes.class?.slice(0, 500) ?? ''} ${attributes.id?.slice(0, 100) ?? ''}`;
 }
 
 export function squash(text: string): string {

@@ -17,19 +17,19 @@ export interface Subject {
 }
 
 const MENU = HINTS.indexOf('menu');
+const CONSENT = HINTS.indexOf('consent');
 const COMMENTS = maskOf('comments');
 const NO_PHRASES = countPhrases([]);
 
 /**
  * Returns a measurer of what each block looks like and where it stands. Call it for each block in turn.
- * It gives null for the links of menus, which are half of all blocks and need no judging.
+ * It gives null for what needs no judging: consent forms, and the many links of menus.
  */
 export function* createBlockMeasurer(
   outline: Outline,
   { url, claims, title, headline }: Subject,
 ): Steps<(block: Block, index: number) => Features | null> {
-  const { blocks, homes, whole, size, prose } = outline;
-  const links = totalOf(blocks, (block) => block.linkSize);
+  const { blocks, homes, whole, size, links, prose } = outline;
   const clean = totalOf(
     blocks,
     (block, index) => proseOf(block) * ((homes[index] as Region).clutter > 0.5 ? 0.05 : 1),
@@ -52,7 +52,7 @@ export function* createBlockMeasurer(
   const pageIsArticle = isArticle(claims);
   const pageIsProduct =
     !!claims.meta('og:type')?.includes('product') || !!findThing(claims.things, /Product/);
-  const pageIsThread = isThread(claims);
+  const pageIsThread = isThread(claims, url);
   const pageLinks = links(whole) / allSize;
   const containerBlockSize = scaled(size(container) / (container.end - container.start));
   const host = hostOf(url);
@@ -76,6 +76,7 @@ export function* createBlockMeasurer(
       !holds(container, index)
     )
       return null;
+    if ((home.strengths[CONSENT] as number) > 0.5) return null;
     const group = groupOf(home);
     const outer = group.wider ?? group;
     const groupSize = size(group);

@@ -31,7 +31,8 @@ const WORDS = {
     categories keywords vcard signature`,
   caption: 'figcaption caption* credit credits bildunterschrift',
   gallery: 'figure gallery slideshow image photo video player',
-  overlay: 'cookie* consent gdpr privacy modal popup overlay dialog alertdialog lightbox tooltip',
+  consent: 'consent cookieconsent cookiebanner cookienotice cookiebar cookielaw',
+  overlay: 'cookie* gdpr privacy modal popup overlay dialog alertdialog lightbox tooltip',
   control: 'button btn label legend fieldset search filter* actions',
   form: 'form',
   contents: 'toc tableofcontents',
@@ -58,6 +59,7 @@ export const CLUTTER = maskOf(
   'share',
   'advert',
   'signUp',
+  'consent',
   'overlay',
 );
 

@@ -4,7 +4,7 @@ import { type Element, closest, elementsNamed, labelOf } from '../parse/tree';
 import { type Steps, inBatches } from '../steps';
 import type { Block } from './blocks';
 import { CLUTTER, maskOf } from './hints';
-import { type Outline, type Region, groupOf, totalOf } from './outline';
+import { type Outline, type Region, groupOf } from './outline';
 import { countPhrases, openingWords } from './phrases';
 import { type Selection, totalKept } from './selection';
 
@@ -36,9 +36,8 @@ export function* keepWholes(selection: Selection): Steps<void> {
 /** Plain text, lists, tables and code in the midst of the article are part of it, however short. */
 export function* fillGaps(selection: Selection): Steps<void> {
   const { page, outline, chances, kept } = selection;
-  const { blocks, size } = outline;
+  const { blocks, size, links } = outline;
   const keptSize = totalKept(selection);
-  const links = totalOf(blocks, ({ linkSize }) => linkSize);
   const host = hostOf(page.url);
   // Links that an author chose are introduced, or lead to other sites. A site's own suggestions say what they are.
   const areChosenLinks = ({ start }: Region): boolean => {

@@ -37,6 +37,7 @@ export interface Outline {
   homes: Region[];
   whole: Run;
   size: Total;
+  links: Total;
   prose: Total;
   hintsOf: (element: Element) => number;
 }
@@ -79,6 +80,7 @@ export function* outlineBlocks(blocks: readonly Block[], headline: number): Step
 
   const whole = { start: 0, end: blocks.length };
   const size = totalOf(blocks, (block) => block.size);
+  const links = totalOf(blocks, (block) => block.linkSize);
   const prose = totalOf(blocks, proseOf);
   const allProse = prose(whole);
   const hintsOf = createHintReader();
@@ -96,7 +98,7 @@ export function* outlineBlocks(blocks: readonly Block[], headline: number): Step
       : parent.strengths;
     region.clutter = own & CLUTTER ? 1 - doubt : parent.clutter;
   });
-  return { blocks, regions, regionOf, homes, whole, size, prose, hintsOf };
+  return { blocks, regions, regionOf, homes, whole, size, links, prose, hintsOf };
 }
 
 /** Never quite zero, so that shares of it are defined on a page of nothing but links. */

@@ -17,7 +17,7 @@ const WORDS = {
     veröffentlicht aktualisiert schlagwörter schlagworte kategorie kategorien autor autorin foto bild quelle uhr publié publicado`,
 };
 
-export type Phrase = keyof typeof WORDS;
+type Phrase = keyof typeof WORDS;
 
 const PHRASES = new Map(
   Object.entries(WORDS).flatMap(([phrase, words]) =>

@@ -1,6 +1,6 @@
 import { isByline } from '../about/byline';
 import { isThread } from '../about/claims';
-import { keyOf } from '../about/title-candidates';
+import { keyOf } from '../about/wording';
 import { isHeading } from '../parse/tags';
 import { type Steps, inBatches } from '../steps';
 import { maskOf } from './hints';
@@ -18,7 +18,7 @@ const OPENING_BLOCKS = 4;
 /** Comments under an article are no part of it, however well they are written. */
 export function* dropComments(selection: Selection): Steps<void> {
   const { outline, subject, kept } = selection;
-  if (isThread(subject.claims)) return;
+  if (isThread(subject.claims, subject.url)) return;
   const comments: Region[] = [];
   yield* inBatches(outline.regions, (region) => {
     const isNamed = region.hints & COMMENTS && outline.hintsOf(region.element) & COMMENTS;

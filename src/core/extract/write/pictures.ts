@@ -4,15 +4,9 @@ import type { Element } from '../parse/tree';
 /** A 390-point screen at 3x shows a column about this many pixels wide; more only costs storage. */
 const WANTED_WIDTH = 1000;
 const PIXELS_PER_DENSITY = WANTED_WIDTH / 2;
-const LAZY_SOURCES = [
-  'data-src',
-  'data-lazy-src',
-  'data-original',
-  'data-lazy',
-  'data-url',
-  'data-actualsrc',
-];
-const SOURCE_SETS = ['data-srcset', 'data-lazy-srcset', 'srcset'];
+/** Lazy loaders keep the real address in attributes of their own naming. */
+const LAZY_SOURCE = /.src$|^data-(?:original|lazy(?:load)?|(?:\w+-)?url)$/;
+const LAZY_SOURCE_SET = /.srcset$/;
 const PLACEHOLDER =
   /\/(?:[\w-]*[_-])?(?:spacer|blank|pixel|1x1|transparent|placeholder|lazy|loading|clear|beacon)\.(?:gif|png|svg)(?:$|\?)/i;
 const TRACKER =
@@ -24,23 +18,29 @@ const MIN_INLINE_LENGTH = 1500;
 /** The address of the picture that suits a phone, or null for a tracking pixel or a placeholder. */
 export function choosePicture(image: Element, base: string | null): string | null {
   const { attributes } = image;
+  const lazySources = valuesOf(image, LAZY_SOURCE).filter((value) => /[./]/.test(value));
   // A lazy picture may carry the size of its placeholder, but a tracker is never a photograph.
-  if (isTiny(image) && !LAZY_SOURCES.some((name) => /\.(?:jpe?g|webp)\b/i.test(attributes[name] ?? '')))
-    return null;
+  if (isTiny(image) && !lazySources.some((source) => /\.(?:jpe?g|webp)\b/i.test(source))) return null;
+  const fromSets = (element: Element): (string | undefined)[] =>
+    [...valuesOf(element, LAZY_SOURCE_SET), element.attributes.srcset].map(chooseFromSet);
   const references = [
-    ...SOURCE_SETS.map((name) => chooseFromSet(attributes[name])),
-    ...LAZY_SOURCES.map((name) => attributes[name]),
-    ...sourcesBeside(image).map((source) =>
-      chooseFromSet(source.attributes['data-srcset'] ?? source.attributes.srcset),
-    ),
+    ...fromSets(image),
+    ...sourcesBeside(image).flatMap(fromSets),
+    ...lazySources,
     attributes.src,
   ];
   for (const reference of references) {
-    const address = webAddress(reference, base);
+    const address = !/\{\w+\}/.test(reference ?? '') && webAddress(reference, base);
     if (address && !PLACEHOLDER.test(address) && !TRACKER.test(address)) return address;
   }
   const { src = '' } = attributes;
   return src.length >= MIN_INLINE_LENGTH && INLINE_PICTURE.test(src) ? src : null;
+}
+
+function valuesOf({ attributes }: Element, name: RegExp): string[] {
+  return Object.keys(attributes).flatMap(
+    (key) => (name.test(key) && !/pin|share|link/.test(key) && attributes[key]) || [],
+  );
 }
 
 export function isTiny({ attributes: { width, height } }: Element): boolean {
