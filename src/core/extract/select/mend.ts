@@ -4,7 +4,7 @@ import { type Element, closest, elementsNamed, labelOf } from '../parse/tree';
 import { type Steps, inBatches } from '../steps';
 import type { Block } from './blocks';
 import { CLUTTER, maskOf } from './hints';
-import { type Outline, type Region, groupOf } from './outline';
+import { type Region, groupOf } from './outline';
 import { countPhrases, openingWords } from './phrases';
 import { type Selection, totalKept } from './selection';
 
