@@ -42,6 +42,8 @@ export function SandboxedPage<ToPage, FromPage>({
       thirdPartyCookiesEnabled={false}
       allowFileAccess={false}
       allowsLinkPreview={false}
+      // iOS would rewrite whatever looks like a phone number as a link.
+      dataDetectorTypes={['none']}
       fraudulentWebsiteWarningEnabled={false}
       setSupportMultipleWindows={false}
       setBuiltInZoomControls={false}

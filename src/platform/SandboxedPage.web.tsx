@@ -15,8 +15,10 @@ export function SandboxedPage<ToPage, FromPage>({
     const page = frame.current?.contentWindow;
     if (!page || source !== page) return;
     if (data !== READY) return onMessage(JSON.parse(data) as FromPage);
-    // So that the space bar and the arrows scroll it.
-    page.focus();
+    // So that the space bar and the arrows scroll it, unless the owner is at a bar or in a sheet already.
+    const focused = document.activeElement;
+    if (!frame.current?.parentElement?.contains(focused) && !focused?.closest('[role="dialog"]'))
+      page.focus();
     // A sandboxed page has no origin that could be named.
     onReady({ send: (message) => page.postMessage(JSON.stringify(message), '*') });
   });

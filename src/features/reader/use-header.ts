@@ -35,5 +35,6 @@ function bylineOf(item: Item): string {
     item.publishedAt === null ? `Saved ${formatDate(item.createdAt)}` : formatDate(item.publishedAt);
   // Isolated, so that a name in Arabic does not take the date's digits along.
   const author = item.author && `\u2068${item.author}\u2069`;
-  return [author, date, seconds && `${formatMinutes(seconds)} read`].filter(Boolean).join(' · ');
+  const facts = seconds ? [date, `${formatMinutes(seconds)} read`] : [date];
+  return [author, ...facts.map((fact) => fact.replaceAll(' ', '\u00a0'))].filter(Boolean).join(' · ');
 }

@@ -6,6 +6,7 @@ import List from 'lucide-react-native/icons/list';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MiniPlayer } from '../../../components/listening/MiniPlayer';
 import type { Item } from '../../../core/db/schema';
 import { lengthSecOf } from '../../../core/items/length';
 import { canListen } from '../../../core/listening/can-listen';
@@ -35,6 +36,7 @@ export function BottomBar({ item, page, state, open, place, onArchive }: Props):
   const secondsLeft = (lengthSecOf(item) ?? 0) * (1 - percent / 100);
   return (
     <>
+      <MiniPlayer />
       {returnTo !== null && (
         <Button
           kind="secondary"
