@@ -6,6 +6,8 @@ import type { SandboxedPageProps } from './sandboxed-page-props';
 /** An address outside this list would be handed to another app, so all pass here and are refused below. */
 const EVERY_ORIGIN = ['*'];
 const PAGE_URL = 'about:blank';
+/** iOS would rewrite whatever looks like a phone number as a link. */
+const NO_DETECTORS = ['none' as const];
 
 export function SandboxedPage<ToPage, FromPage>({
   html,
@@ -42,8 +44,7 @@ export function SandboxedPage<ToPage, FromPage>({
       thirdPartyCookiesEnabled={false}
       allowFileAccess={false}
       allowsLinkPreview={false}
-      // iOS would rewrite whatever looks like a phone number as a link.
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       fraudulentWebsiteWarningEnabled={false}
       setSupportMultipleWindows={false}
       setBuiltInZoomControls={false}

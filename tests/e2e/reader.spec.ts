@@ -212,13 +212,13 @@ test('a run of pictures holds still as they load, and reopens among them', async
   await saveLink(page, site.url('/gallery'));
   await openItem(page, 'Gallery');
   const plate = (n: number) => articleOf(page).getByAltText(`Plate ${n}`, { exact: true });
-  await plate(10).evaluate((element) => element.scrollIntoView());
-  await expect(plate(20)).toBeAttached();
-  await expect(plate(10)).toBeInViewport({ ratio: 0.9 });
+  await plate(6).evaluate((element) => element.scrollIntoView());
+  await expect(plate(16)).toBeAttached();
+  await expect(plate(6)).toBeInViewport({ ratio: 0.9 });
   await expect(page.getByText(/^[1-3]\d% ·/)).toBeAttached();
   await pressInBar(page, 'Back');
   await openItem(page, 'Gallery');
   await expect(articleOf(page).getByRole('heading', { name: 'Gallery' })).toBeAttached();
-  await expect(plate(10)).toBeAttached();
+  await expect(plate(6)).toBeAttached();
   await expect(articleOf(page).getByRole('heading', { name: 'Gallery' })).not.toBeInViewport();
 });

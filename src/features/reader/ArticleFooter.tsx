@@ -1,16 +1,16 @@
 import { factsOf, sourceOf } from '../../components/item-words';
 import type { Item } from '../../core/db/schema';
 import { readItemRows, ROW_TOPICS } from '../../core/items/item-rows';
-import { readNotes } from '../../core/notes/notes';
 import type { FooterSection } from '../../reader-page/protocol';
 import { useRelatedIds } from '../../state/enrichment';
 import { useLibraryQuery } from '../../state/use-library-query';
+import { useNotes } from '../../state/use-notes';
 import { formatDate } from '../../ui/format';
 import { type Page, useSent } from './use-page';
 
 /** Fills in what stands under the article. It is mounted after the article, which so never waits for it. */
 export function ArticleFooter({ page, item: { id, archived } }: { page: Page; item: Item }): null {
-  const notes = useLibraryQuery(['notes', id], (library) => readNotes(library, id), ['notes']);
+  const notes = useNotes(id).data ?? [];
   const relatedIds = useRelatedIds(id);
   const related = useLibraryQuery(
     ['related-rows', relatedIds],
@@ -21,7 +21,7 @@ export function ArticleFooter({ page, item: { id, archived } }: { page: Page; it
   const sections: FooterSection[] = [
     {
       heading: 'Your notes',
-      rows: (notes.data ?? []).map((note) => ({
+      rows: notes.map((note) => ({
         text: note.body,
         detail: formatDate(note.updatedAt),
         target: { kind: 'note', noteId: note.id },

@@ -1,10 +1,13 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Highlighter from 'lucide-react-native/icons/highlighter';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TagChip } from '../../components/TagChip';
 import type { Highlight, Item } from '../../core/db/schema';
 import { useItemTags } from '../../state/queries';
+import { useNavigator } from '../../state/routes';
+import { useNotes } from '../../state/use-notes';
 import { formatDate, formatNumber } from '../../ui/format';
 import { Hairline } from '../../ui/Hairline';
 import { IconButton } from '../../ui/IconButton';
@@ -20,6 +23,8 @@ import { ReaderSheet } from './sheets/ReaderSheet';
 export function LinkView({ item, highlights }: { item: Item; highlights: Highlight[] }): ReactNode {
   const [sheet, open] = useState<OpenSheet | null>(null);
   const tags = useItemTags(item.id).data ?? [];
+  const notes = useNotes(item.id).data ?? [];
+  const { navigate } = useNavigator();
   const description = item.summary ?? item.excerpt;
   return (
     <Screen actions={<IconButton icon={Ellipsis} label="More" onPress={() => open({ kind: 'menu' })} />}>
@@ -44,6 +49,15 @@ export function LinkView({ item, highlights }: { item: Item; highlights: Highlig
       </View>
       <Hairline />
       <LinkStatus item={item} onPaste={() => open({ kind: 'paste' })} />
+      {notes.map(({ id: noteId, body }) => (
+        <Row
+          key={noteId}
+          icon={NotebookPen}
+          label={<Text numberOfLines={4}>{body}</Text>}
+          leadsOn
+          onPress={() => navigate('Note', { itemId: item.id, noteId })}
+        />
+      ))}
       {highlights.length > 0 && (
         <Row
           icon={Highlighter}
