@@ -2,8 +2,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'jotai';
 import { systemClock } from '../core/clock';
 import type { Library } from '../core/db/library';
-import { type Device, openLibrary } from '../core/db/open-library';
+import { type Device, eraseLibrary, openLibrary } from '../core/db/open-library';
 import { keyStore } from '../platform/key-store';
+import { findLeftRecordings } from '../platform/recorder';
 import { sqlStore } from '../platform/sql';
 import { clearTemporaryFiles } from '../platform/temporary-file';
 import { stopListening } from '../state/listening';
@@ -46,4 +47,10 @@ export async function openSession(): Promise<Session> {
       queries.clear();
     },
   };
+}
+
+/** Wipe. Temporary files go as the next session opens. */
+export async function eraseEverything(): Promise<void> {
+  for (const recording of await findLeftRecordings()) await recording.remove();
+  await eraseLibrary(device);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { eraseLibrary, setLibraryAside } from '../core/db/open-library';
+import { setLibraryAside } from '../core/db/open-library';
 import { claimLibrary } from '../platform/instance';
-import { device, openSession, type Session } from './session';
+import { device, eraseEverything, openSession, type Session } from './session';
 
 export type ClosedState = { kind: 'elsewhere' } | { kind: 'failed'; error: unknown };
 type SessionState =
@@ -45,11 +45,11 @@ function manageSession(show: (state: SessionState) => void): { reopen: Reopen; c
 
   const close = (): Promise<void> => step({ kind: 'elsewhere' });
 
-  function open(prepare?: typeof eraseLibrary, startsAtImport = false): void {
+  function open(prepare?: () => Promise<void>, startsAtImport = false): void {
     claimLibrary(close).then(
       () =>
         step({ kind: 'opening' }, async () => {
-          await prepare?.(device);
+          await prepare?.();
           session = await openSession();
           show({ kind: 'open', session, startsAtImport });
         }),
@@ -61,8 +61,8 @@ function manageSession(show: (state: SessionState) => void): { reopen: Reopen; c
     close,
     reopen: {
       asItIs: () => open(),
-      wiped: () => open(eraseLibrary),
-      afresh: (startsAtImport) => open(setLibraryAside, startsAtImport),
+      wiped: () => open(eraseEverything),
+      afresh: (startsAtImport) => open(() => setLibraryAside(device), startsAtImport),
     },
   };
 }

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Figures } from '../../components/Figures';
 import type { Dashboard } from '../../core/dashboard/read-dashboard';
 import type { ReadingWeek } from '../../core/dashboard/weeks';
-import { formatNumber } from '../../ui/format';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { LAYOUT } from '../../ui/tokens';
@@ -21,22 +21,7 @@ export function ReadingFigures({
   return (
     <Section title="Your reading">
       <View style={LAYOUT.block}>
-        <View style={LAYOUT.wrap}>
-          {Object.entries(figures).map(([label, value]) => (
-            <View
-              key={label}
-              accessible
-              role="group"
-              aria-label={`${label}: ${formatNumber(value)}`}
-              style={styles.figure}
-            >
-              <Text variant="title">{formatNumber(value)}</Text>
-              <Text variant="quiet" tone="muted">
-                {label}
-              </Text>
-            </View>
-          ))}
-        </View>
+        <Figures counts={figures} />
         {weeks.some(({ secondsRead }) => secondsRead > 0) && <WeeksChart weeks={weeks} />}
       </View>
     </Section>
@@ -88,7 +73,6 @@ function WeeksChart({ weeks }: { weeks: ReadingWeek[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, alignItems: 'flex-start' },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, marginTop: 4 },
   week: { flex: 1, alignItems: 'center', gap: 2 },
   bar: { alignSelf: 'stretch', borderRadius: 3 },
