@@ -38,6 +38,8 @@ function openKeyed(path: string, { keyPragma, journalPragma }: Keying): Database
   try {
     db.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; ${keyPragma}`);
     db.exec(`SELECT count(*) FROM sqlite_schema; ${journalPragma}`);
+    // SQLite's own default, which phones have. This binding's is eight times that.
+    db.exec('PRAGMA cache_size = -2000');
     return db;
   } catch (error) {
     db.close();

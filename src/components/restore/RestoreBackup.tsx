@@ -89,9 +89,13 @@ export function RestoreBackup({ source, onClose }: Props): ReactNode {
               ? 'Any items that came back are whole. Continue to add the rest.'
               : 'Your library is as it was.')
           }
-          action={backup && { label: 'Continue', onPress: () => restore(backup) }}
+          action={
+            backup
+              ? { label: 'Continue', onPress: () => restore(backup) }
+              : { label: 'Close', onPress: onClose }
+          }
         >
-          <Button kind={backup ? 'plain' : 'secondary'} label="Close" onPress={onClose} />
+          {backup && <Button kind="plain" label="Close" onPress={onClose} />}
         </EmptyState>
       );
     }

@@ -1,3 +1,6 @@
+import { sql } from 'kysely';
+import type { Library } from '../db/library';
+
 /** Groups values so that a batch ends once its `shareOf` adds up to 1. */
 export async function* inBatches<Value>(
   values: AsyncIterable<Value> | Iterable<Value>,
@@ -27,4 +30,9 @@ export function groupBy<Row, Field extends keyof Row>(
     else groups.set(row[field], [row]);
   }
   return groups;
+}
+
+/** For between batches: what streams past once would fill SQLite's cache to no purpose. */
+export async function emptyCache({ db }: Library): Promise<void> {
+  await sql`PRAGMA shrink_memory`.execute(db);
 }

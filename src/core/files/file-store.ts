@@ -200,21 +200,21 @@ async function insertSmall(tx: Kysely<FileTables>, bytes: Uint8Array): Promise<S
   return { path: String(id), sizeBytes };
 }
 
+/** Each chunk is overwritten by the next, so that a large file leaves no garbage of its own size. */
 async function* inChunks(next: () => Promise<Uint8Array | null>): AsyncGenerator<Uint8Array> {
-  let held: Uint8Array[] = [];
-  let heldBytes = 0;
+  const chunk = new Uint8Array(CHUNK_BYTES);
+  let filled = 0;
   for (let piece = await next(); piece; piece = await next()) {
-    while (heldBytes + piece.length >= CHUNK_BYTES) {
-      const taken = CHUNK_BYTES - heldBytes;
-      yield joinBytes([...held, piece.subarray(0, taken)]);
-      piece = piece.subarray(taken);
-      held = [];
-      heldBytes = 0;
+    while (filled + piece.length >= CHUNK_BYTES) {
+      chunk.set(piece.subarray(0, CHUNK_BYTES - filled), filled);
+      yield chunk;
+      piece = piece.subarray(CHUNK_BYTES - filled);
+      filled = 0;
     }
-    if (piece.length > 0) held.push(piece);
-    heldBytes += piece.length;
+    chunk.set(piece, filled);
+    filled += piece.length;
   }
-  if (heldBytes > 0) yield joinBytes(held);
+  if (filled > 0) yield chunk.subarray(0, filled);
 }
 
 function fileMissing(): AppError {

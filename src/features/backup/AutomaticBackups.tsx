@@ -97,6 +97,7 @@ export function AutomaticBackups({ automatic }: Pick<BackupStatus, 'automatic'>)
               danger={automatic.failure !== null}
               label={automatic.failure ? 'The last one failed. Try again' : 'Back up now'}
               detail={automatic.failure}
+              disabled={!worker}
               onPress={() => act(async () => worker?.backUpNow())}
             />
           )}

@@ -25,6 +25,12 @@ export default {
     });
   },
 
+  async pickDirectory() {
+    showDialog();
+    const [uri = ''] = documentPicker.picks;
+    return { uri, bookmarkStatus: 'success', bookmark: btoa(uri) };
+  },
+
   keepLocalCopy: async ({ files }: { files: { uri: string; fileName: string }[] }) =>
     files.map(({ uri: sourceUri, fileName }) => {
       const path = join(folders.cache, randomUUID(), fileName);

@@ -32,6 +32,7 @@ export function startBackupWorker(
   async function backUp(mayAsk: boolean, signal: AbortSignal): Promise<void> {
     const schedule = await readSchedule.executeTakeFirst();
     if (!schedule) return;
+    onProgress({ stage: 'writing', share: 0 });
     try {
       const folder = await folders.open(schedule.folderToken, mayAsk);
       if (!folder)

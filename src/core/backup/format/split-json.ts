@@ -2,7 +2,9 @@ import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { FileSource } from '../../ports';
 import { cutOff, damaged } from './refusals';
 
-const READ_BYTES = 256 * 1024;
+const READ_BYTES = 512 * 1024;
+/** Engines collect short strings far more cheaply than long ones. */
+const DECODE_BYTES = 16 * 1024;
 const MAX_RECORD_LENGTH = 64 * 1024 * 1024;
 const MAX_DEPTH = 16;
 const BACKSLASH = 92;
@@ -28,12 +30,15 @@ export async function* splitJson(source: FileSource): AsyncGenerator<JsonPiece> 
   let text = '';
   let at = 0;
   let bytesRead = 0;
+  let undecoded: Uint8Array = new Uint8Array();
 
   /** Drops the text before `at`. */
   async function readMore(): Promise<void> {
     if (text.length - at > MAX_RECORD_LENGTH) throw damaged('one of its records is larger than 64 MB');
-    const bytes = await source.read(bytesRead, Math.max(READ_BYTES, text.length - at));
-    if (bytes.length === 0) throw cutOff();
+    if (undecoded.length === 0) undecoded = await source.read(bytesRead, READ_BYTES);
+    if (undecoded.length === 0) throw cutOff();
+    const bytes = undecoded.subarray(0, Math.max(DECODE_BYTES, text.length - at));
+    undecoded = undecoded.subarray(bytes.length);
     bytesRead += bytes.length;
     text = text.slice(at) + decoder.decode(bytes, { stream: true });
     at = 0;

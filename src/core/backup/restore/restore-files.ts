@@ -1,6 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { Library } from '../../db/library';
-import { joinBytes } from '../../files/bytes';
 import { CHUNK_BYTES } from '../../files/file-store';
 import type { FileSource } from '../../ports';
 import { readSection } from '../format/read-records';
@@ -27,13 +26,14 @@ export async function restoreFiles(
   );
   const pieces = readSection(json, 'files', task.signal);
   let doneBytes = 0;
-  let committedBytes = 0;
+  const smallBytes = new Uint8Array(BYTES_A_COMMIT + CHUNK_BYTES);
+  let filled = 0;
   const small = new Map<string, Uint8Array>();
 
   async function commitSmall(): Promise<void> {
     for (const [path, newPath] of await files.putAll(small)) stored.set(path, newPath);
     small.clear();
-    committedBytes = doneBytes;
+    filled = 0;
   }
 
   async function* bytesOfFile(first: {
@@ -58,10 +58,13 @@ export async function restoreFiles(
       stored.set(first.path, (await files.write(async () => (await bytes.next()).value)).path);
       continue;
     }
-    const parts: Uint8Array[] = [];
-    for await (const part of bytes) parts.push(part);
-    small.set(first.path, joinBytes(parts));
-    if (small.size >= FILES_A_COMMIT || doneBytes - committedBytes >= BYTES_A_COMMIT) await commitSmall();
+    const start = filled;
+    for await (const part of bytes) {
+      smallBytes.set(part, filled);
+      filled += part.length;
+    }
+    small.set(first.path, smallBytes.subarray(start, filled));
+    if (small.size >= FILES_A_COMMIT || filled >= BYTES_A_COMMIT) await commitSmall();
   }
   await commitSmall();
 }

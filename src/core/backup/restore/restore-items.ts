@@ -5,7 +5,7 @@ import { cleanHtml } from '../../extract/clean-html';
 import { placeHighlights } from '../../highlights/place-highlights';
 import type { Body } from '../../items/body';
 import type { FileSource } from '../../ports';
-import { inBatches } from '../batches';
+import { emptyCache, inBatches } from '../batches';
 import { readSection } from '../format/read-records';
 import { filesOf, hasText, type ItemRecord } from '../format/records';
 import { startStage, type Task } from '../task';
@@ -76,6 +76,7 @@ export async function restoreItems(
       }
       changed('items', 'bodies', 'tags', 'highlights', 'notes', 'reading-events', 'progress', 'enrichment');
     });
+    await emptyCache(library);
   }
   return { ...report, unchanged: doneCount - report.added - report.updated };
 }

@@ -3,7 +3,7 @@ import { canonicalJson, createChecksums } from '../format/checksums';
 import { type Records, type Section, SECTIONS } from '../format/records';
 import type { BackupDevice } from '../ports';
 
-const WRITE_LENGTH = 256 * 1024;
+const WRITE_BYTES = 512 * 1024;
 
 export interface JsonWriter {
   field(name: string, value: unknown): Promise<void>;
@@ -15,38 +15,57 @@ export interface JsonWriter {
   finish(): Promise<void>;
 }
 
-/** What it gives to `write` always ends between two records, where JSON allows a line break. */
+/**
+ * What it gives to `write` ends where JSON allows a line break, and is valid until that call resolves.
+ */
 export function createJsonWriter(
   device: BackupDevice,
   write: (bytes: Uint8Array) => Promise<void>,
 ): JsonWriter {
   const checksums = createChecksums(device);
   const encoder = new TextEncoder();
-  let text = '{';
+  // Used again for every write, which spares the collector a copy of the whole backup.
+  const buffer = new Uint8Array(WRITE_BYTES);
+  let filled = 0;
+  let opening = '{';
+
+  async function put(text: string): Promise<void> {
+    const mostBytes = text.length * 3;
+    if (filled + mostBytes > WRITE_BYTES) await flush();
+    if (mostBytes > WRITE_BYTES) await write(encoder.encode(text));
+    else filled += encoder.encodeInto(text, buffer.subarray(filled)).written;
+  }
 
   async function flush(): Promise<void> {
-    const bytes = encoder.encode(text);
-    text = '';
-    await write(bytes);
+    if (filled > 0) await write(buffer.subarray(0, filled));
+    filled = 0;
+  }
+
+  async function startField(name: string): Promise<void> {
+    await put(`${opening}\n"${name}":`);
+    opening = ',';
   }
 
   return {
     async field(name, value) {
-      text += `\n"${name}":${await checksums.add(name, value)},`;
+      await startField(name);
+      await put(await checksums.add(name, value));
     },
     async section(name, fill) {
       const schema: z.ZodType = SECTIONS[name];
       let separator = '\n';
-      text += `\n"${name}":[`;
+      await startField(name);
+      await put('[');
       await fill(async (record) => {
-        text += separator + (await checksums.add(name, schema.encode(record)));
+        await put(separator);
+        await put(await checksums.add(name, schema.encode(record)));
         separator = ',\n';
-        if (text.length >= WRITE_LENGTH) await flush();
       });
-      text += '\n],';
+      await put('\n]');
     },
     async finish() {
-      text += `\n"checksums":${canonicalJson(await checksums.finish())}\n}\n`;
+      await startField('checksums');
+      await put(`${canonicalJson(await checksums.finish())}\n}\n`);
       await flush();
     },
   };

@@ -1,9 +1,10 @@
 import { type Selectable, sql } from 'kysely';
 import type { Library, Tx } from '../../db/library';
 import type { Schema } from '../../db/schema';
+import { emptyCache } from '../batches';
 import type { Header } from '../format/records';
 
-const IDS_A_PAGE = 250;
+const IDS_A_PAGE = 100;
 
 /** The tables that a backup holds, each with the integer column by which it is read. */
 export const SNAPSHOT_KEYS = {
@@ -67,8 +68,10 @@ export function withSnapshot<Result>(
         counts,
         rows,
         async *pages(table) {
-          for (let first = 1; first <= lastKeys[table]; first += IDS_A_PAGE)
+          for (let first = 1; first <= lastKeys[table]; first += IDS_A_PAGE) {
             yield await rows(table, first, Math.min(first + IDS_A_PAGE - 1, lastKeys[table]));
+            await emptyCache(library);
+          }
         },
       });
     } finally {

@@ -20,8 +20,8 @@ import { startStage, type Task } from '../task';
 import { createJsonWriter } from './json-writer';
 import { type Row, type Snapshot, type Table, withSnapshot } from './snapshot';
 
-const PIECE_BYTES = CHUNK_BYTES / 8;
-const WORDS_A_STEP = 25_000;
+const PIECE_BYTES = CHUNK_BYTES / 32;
+const WORDS_A_STEP = 10_000;
 /** Only for showing progress. */
 const TYPICAL_ITEM_BYTES = 20_000;
 
