@@ -87,29 +87,22 @@ async function copyFile(file: FileSource, write: Write, task: Task, stage: Stage
 }
 
 async function jsonIn(db: Container, name: string): Promise<FileSource> {
-  const pieces = db.selectFrom('backup');
-  const last = await pieces
+  const lastPiece = db.selectFrom('backup').orderBy('position', 'desc').limit(1);
+  const last = await lastPiece
     .select(sql<number>`position + length(json)`.as('end'))
-    .orderBy('position', 'desc')
-    .limit(1)
     .executeTakeFirstOrThrow();
   return {
     name,
     mimeType: 'application/json',
     sizeBytes: last.end,
+    // A read stops at the end of its piece, so that reading on decrypts each piece only once.
     async read(offset, length) {
-      const rows = await pieces
+      const { position, json } = await lastPiece
         .select(['position', 'json'])
-        .where('position', '>=', sql<number>`(SELECT max(position) FROM backup WHERE position <= ${offset})`)
-        .where('position', '<', offset + length)
-        .orderBy('position')
-        .execute()
+        .where('position', '<=', offset)
+        .executeTakeFirstOrThrow()
         .catch(explain);
-      return joinBytes(
-        rows.map(({ position, json }) =>
-          json.subarray(Math.max(0, offset - position), offset + length - position),
-        ),
-      );
+      return json.subarray(offset - position, offset + length - position);
     },
     release: () => disconnect(db),
   };

@@ -16,10 +16,13 @@ export function createChecksums({ sha256 }: BackupDevice): ChecksumMaker {
   const sums = new Map<string, string>();
   let current = '';
   let block = '';
+  let buffer = new Uint8Array();
 
   async function closeBlock(): Promise<void> {
-    if (block !== '')
-      sums.set(current, toHex(await sha256(encoder.encode((sums.get(current) ?? '') + block))));
+    if (block === '') return;
+    const text = (sums.get(current) ?? '') + block;
+    if (buffer.length < text.length * 3) buffer = new Uint8Array(text.length * 3);
+    sums.set(current, toHex(await sha256(buffer.subarray(0, encoder.encodeInto(text, buffer).written))));
     block = '';
   }
 
