@@ -13,7 +13,8 @@ export type FromPdfPage =
   | { type: 'ask'; id: number; wanted: Wanted }
   | { type: 'locked'; wasTried: boolean }
   | { type: 'damaged' }
-  | { type: 'place'; page: number; pageCount: number; progress: number }
+  /** `isReading` is false while only a search has moved the page. */
+  | { type: 'place'; page: number; pageCount: number; progress: number; isReading: boolean }
   | { type: 'link'; url: string }
   | { type: 'inspected'; text: string; jpegBase64: string | null };
 

@@ -15,7 +15,7 @@ export interface ShownPdf {
   zoomBy(factor: number): void;
 }
 
-/** Lays the pages out one under the other, at `firstPage` or at the first match of `words`. */
+/** Lays the pages out one under the other, at `firstPage` or at the next match of `words`. */
 export async function show(pdf: PDFDocumentProxy, firstPage: number, words: string[]): Promise<ShownPdf> {
   // Some damage shows only now.
   await pdf.getPage(1);
@@ -56,11 +56,15 @@ export async function show(pdf: PDFDocumentProxy, firstPage: number, words: stri
     });
   }
 
+  let isReading = words.length === 0;
+  for (const name of ['pointerdown', 'wheel', 'keydown'])
+    container.addEventListener(name, () => (isReading = true), { passive: true });
+
   function tellPlace(): void {
     const { scrollTop, scrollHeight, clientHeight } = container;
     if (clientHeight === 0) return;
     const progress = scrollHeight > clientHeight ? scrollTop / (scrollHeight - clientHeight) : 1;
-    send({ type: 'place', page: viewer.currentPageNumber, pageCount: pdf.numPages, progress });
+    send({ type: 'place', page: viewer.currentPageNumber, pageCount: pdf.numPages, progress, isReading });
   }
 
   function turnTo(page: number): void {
@@ -70,7 +74,7 @@ export async function show(pdf: PDFDocumentProxy, firstPage: number, words: stri
 
   eventBus.on('pagesinit', () => {
     fit();
-    turnTo(words.length > 0 ? 1 : firstPage);
+    turnTo(firstPage);
     if (words.length > 0) eventBus.dispatch('find', { type: '', query: words, highlightAll: true });
     eventBus.on('updateviewarea', tellPlace);
     window.addEventListener('resize', fit);
@@ -79,5 +83,11 @@ export async function show(pdf: PDFDocumentProxy, firstPage: number, words: stri
   linkService.setViewer(viewer);
   linkService.setDocument(pdf);
   viewer.setDocument(pdf);
-  return { turnTo, zoomBy };
+  return {
+    zoomBy,
+    turnTo(page) {
+      isReading = true;
+      turnTo(page);
+    },
+  };
 }

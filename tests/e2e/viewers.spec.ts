@@ -62,6 +62,9 @@ test('a linked PDF is found by its text before it is opened, and keeps its page'
   await search(page, 'inflorescence');
   await row(page, 'PDF').click();
   await expect(pdfText(page, 'Pinch out the')).toBeInViewport();
+  await button(page, 'Back').click();
+  await openItem(page, 'PDF');
+  await expect(pageNumber(page)).toHaveText('1 of 6');
 
   await pageNumber(page).click();
   await page.getByRole('dialog').getByRole('textbox').fill('4');

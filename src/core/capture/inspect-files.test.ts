@@ -4,7 +4,7 @@ import type { Library } from '../db/library';
 import { readBody } from '../items/body';
 import { changeItems } from '../items/change-items';
 import { readItem } from '../items/read-item';
-import { type Inspect, startInspector } from './inspect-files';
+import { type Inspect, inspectAgain, startInspector } from './inspect-files';
 
 const thumbnail = { bytes: Uint8Array.of(1, 2, 3), mimeType: 'image/webp' };
 const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 20_000, interval: 10 });
@@ -34,7 +34,7 @@ test('looks once at a file that gives nothing, and not at one that is known', as
   expect(inspect.mock.calls.map(([item]) => item.id)).toEqual([id]);
 });
 
-test('passes over a file that three launches died on', async () => {
+test('passes over a file that three launches died on, until it is asked for again', async () => {
   const library = await testLibrary();
   const good = await addItem(library, { type: 'audio', filePath: '90' });
   const fatal = await addItem(library, { type: 'image', filePath: '91' });
@@ -45,4 +45,8 @@ test('passes over a file that three launches died on', async () => {
     stop();
   }
   expect(seen).toEqual([fatal, fatal, fatal, good]);
+
+  await inspectAgain(library, fatal);
+  onTestFinished(startInspector(library, async () => ({})));
+  await queueEmpties(library);
 });

@@ -19,8 +19,11 @@ import { ViewerActions } from './ViewerActions';
 /** A screen for what has nothing to look at: its title and tags, its own controls, and its notes. */
 export function ItemPage({ item, children }: { item: Item; children: ReactNode }): ReactNode {
   const tags = useItemTags(item.id).data ?? [];
+  const kind = item.type === 'code' ? nameOfCodeFormat(item.codeFormat) : TYPE_NAMES[item.type];
+  // A code's value stands right below.
+  const isUntitled = item.title === item.codeValue;
   const facts = [
-    item.type === 'code' ? nameOfCodeFormat(item.codeFormat) : TYPE_NAMES[item.type],
+    isUntitled ? 'Scanned' : kind,
     item.host,
     item.sizeBytes !== null && formatBytes(item.sizeBytes),
     formatDate(item.createdAt),
@@ -29,7 +32,7 @@ export function ItemPage({ item, children }: { item: Item; children: ReactNode }
     <Screen actions={<ViewerActions item={item} />}>
       <View style={LAYOUT.block}>
         <Text role="heading" variant="title" numberOfLines={4}>
-          {item.title}
+          {isUntitled ? kind : item.title}
         </Text>
         <View style={LAYOUT.line}>
           <Icon icon={TYPE_ICONS[item.type]} size={16} tone="muted" />

@@ -29,7 +29,7 @@ export async function addFiles(page: Page, files: TestFile[]): Promise<void> {
 
 /** Pastes or drops something on the app, which opens the share sheet. */
 export async function handOver(page: Page, how: 'paste' | 'drop', what: string | TestFile[]): Promise<void> {
-  await page.getByRole('tab', { name: 'Library' }).waitFor();
+  await page.getByRole('tab', { name: 'Library', includeHidden: true }).waitFor();
   const sent = typeof what === 'string' ? what : what.map((file) => ({ ...file, buffer: [...file.buffer] }));
   await page.evaluate(
     ([how, sent]) => {

@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkMenu } from '../../../components/LinkMenu';
+import { inspectAgain } from '../../../core/capture/inspect-files';
 import type { Item } from '../../../core/db/schema';
 import type { FromPdfPage } from '../../../pdf-page/protocol';
 import { describeFailure } from '../../../state/failure';
+import { useAction } from '../../../state/use-action';
 import { useReading } from '../../../state/use-reading';
 import { Spinner } from '../../../ui/Spinner';
 import { useTheme } from '../../../ui/use-theme';
@@ -15,6 +17,7 @@ import { type PdfHandle, PdfPage } from './PdfPage';
 
 export function PdfViewer({ item, words }: { item: Item; words: string[] }): ReactNode {
   const { colors, isDark } = useTheme();
+  const act = useAction();
   const reading = useReading(item.id);
   const [page, setPage] = useState<PdfHandle>();
   const [place, setPlace] = useState<Place>();
@@ -23,6 +26,12 @@ export function PdfViewer({ item, words }: { item: Item; words: string[] }): Rea
   const [problem, setProblem] = useState<string>();
 
   useEffect(() => page?.send({ type: 'look', background: colors.surface, isDark }), [page, colors, isDark]);
+
+  const isShown = place !== undefined;
+  useEffect(
+    () => (isShown ? act((library) => inspectAgain(library, item.id)) : undefined),
+    [isShown, act, item.id],
+  );
 
   function begin(handle: PdfHandle, sizeBytes: number): void {
     setPage(handle);
@@ -41,7 +50,7 @@ export function PdfViewer({ item, words }: { item: Item; words: string[] }): Rea
     else if (message.type === 'place') {
       setLock(undefined);
       setPlace(message);
-      reading.moveTo({ progress: message.progress, anchor: message.page });
+      if (message.isReading) reading.moveTo({ progress: message.progress, anchor: message.page });
     }
   }
 
