@@ -88,6 +88,7 @@ describe('what surrounds or interrupts the article', () => {
       'a signpost',
       '<p><b>Read more:</b> <a href="/mint">How to stop mint from taking over</a></p><p>Advertisement</p>',
     ],
+    ['a hidden copy', `<div hidden itemprop="articleBody">${PROSE.join(' ')}</div>`],
     ['an empty table', '<table><tr><th></th><th></th></tr><tr><td></td><td></td></tr></table>'],
   ])('is left out: %s', async (_, markup) => {
     expect((await extractArticle(markup)).inner).toBe('');
@@ -106,6 +107,13 @@ describe('what surrounds or interrupts the article', () => {
       after: `<section id="comments"><h2>9 comments</h2>${posts('comment')}</section>`,
     });
     expect(lines(page)).toEqual(PROSE);
+  });
+
+  it('includes the comments under a post of one paragraph', async () => {
+    const page = await extractHtml(
+      `<h1>Open thread</h1><div class="entry-content"><p>${PROSE[0]}</p></div>${posts('comment')}`,
+    );
+    expect(lines(page)).toEqual([PROSE[0]]);
   });
 
   it('does not include the replies of a forum thread', async () => {

@@ -63,6 +63,7 @@ export function listTitleCandidates(page: Page): Candidate[] {
     pageIsArticle: isArticle(claims),
     pageIsFront: path === '',
   };
+  if (found.size > 1 && !path) found.delete('home');
   // A site's name is the title only of its front page, or for want of any other.
   for (const name of [claims.meta('og:site_name'), hostOf(url)])
     if (path && found.size > 1) found.delete(keyOf(name));

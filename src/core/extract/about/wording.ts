@@ -3,7 +3,7 @@ import { elementsNamed, labelOf } from '../parse/tree';
 import type { Page } from '../read-page';
 import { findThing, lineOf } from './claims';
 
-export const TITLE_SEPARATOR = /( [|\-–—·•»«›/~]{1,2} | ::? |\s?[|｜]\s?|(?<=[\u3040-\u9fff])[_-])/;
+export const TITLE_SEPARATOR = /( [|\-–—·•»«›/~]{1,2} | ::? |\s?[|｜│]\s?|(?<=[\u3040-\u9fff])[_-])/;
 
 /** Equal for two wordings that differ only in case, spacing and punctuation. */
 export function keyOf(text: string | null): string {

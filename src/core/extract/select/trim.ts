@@ -9,9 +9,12 @@ import { isCredit, isSignpost } from './phrases';
 import { type Selection, totalKept } from './selection';
 
 const COMMENTS = maskOf('comments');
+const BODY = maskOf('body');
+const HIDDEN = maskOf('hidden');
 const QUOTE = maskOf('quote');
 const SWITCHED = maskOf('hidden', 'teaser');
 const LEAST_ARTICLE_SIZE = 1000;
+const LEAST_NAMED_ARTICLE_SIZE = 150;
 const LEAST_COMMENT_PARTS = 4;
 const OPENING_BLOCKS = 4;
 
@@ -25,16 +28,18 @@ export function* dropComments(selection: Selection): Steps<void> {
     if (isNamed && outline.prose(region) > 40 && !holds(region, subject.headline)) comments.push(region);
   });
   const start = comments[0]?.start ?? 0;
-  if (
-    comments.length < LEAST_COMMENT_PARTS ||
-    totalKept(selection)({ start: 0, end: start }) < LEAST_ARTICLE_SIZE
-  )
+  const isNamedBody = outline.homes.some(
+    ({ hints }, index) => index < start && index !== subject.headline && kept[index] && hints & BODY,
+  );
+  const leastSize = isNamedBody ? LEAST_NAMED_ARTICLE_SIZE : LEAST_ARTICLE_SIZE;
+  if (comments.length < LEAST_COMMENT_PARTS || totalKept(selection)({ start: 0, end: start }) < leastSize)
     return;
   for (const { start, end } of comments) kept.fill(false, start, end);
 }
 
-/** Drops signposts, and the second copy of text that a page holds for two sizes of screen. */
+/** Drops signposts, and the second copy of text that a page holds for other screens or for search engines. */
 export function* dropFiller({ outline: { blocks, homes }, kept }: Selection): Steps<void> {
+  const sample = blocks.find(({ size, owner }, index) => kept[index] && owner.tag === 'p' && size > 100);
   const seen = new Map<string, Region>();
   yield* inBatches(blocks, (block, index) => {
     if (!kept[index]) return;
@@ -43,7 +48,12 @@ export function* dropFiller({ outline: { blocks, homes }, kept }: Selection): St
     seen.set(block.text, first);
     const mayRepeat = first.wider === home.wider || block.owner.tag === 'pre' || (home.hints & QUOTE) !== 0;
     const isCopy = !mayRepeat && block.size > ((first.hints | home.hints) & SWITCHED ? 30 : 300);
-    kept[index] = !isCopy && !isSignpost(block);
+    const isWholeCopy =
+      sample &&
+      home.hints & HIDDEN &&
+      block.size > Math.max(LEAST_ARTICLE_SIZE, sample.size * 2) &&
+      block.text.includes(sample.text.slice(0, 50));
+    kept[index] = !isCopy && !isWholeCopy && !isSignpost(block);
   });
 }
 
