@@ -7,6 +7,7 @@ import { chooseTags } from './tags/choose-tags';
 import { rankKeyPhrases } from './tags/key-phrases';
 import { looseKey, studyName, type TagName } from './tags/tag-names';
 import { learnVocabulary, readNewNames, type Vocabulary } from './tags/vocabulary';
+import { ENGLISH } from './text/languages';
 import { type Reading, readText } from './text/read-text';
 import { summarise } from './text/summary';
 import { findTitle } from './text/title';
@@ -43,7 +44,7 @@ export async function createDeviceEnricher(library: Library, model: Model | null
     pace: () => Promise<void>,
   ): Promise<string[]> {
     async function findPhrases(): Promise<TagName[]> {
-      await pace();
+      await parse(reading, pace);
       const fitting = profile.space === model?.edition ? model : null;
       return rankKeyPhrases(reading, profile, statistics.weigh(profile.terms), fitting).map((phrase) =>
         studyName(spellings.get(looseKey(phrase)) ?? phrase, statistics, fitting),
@@ -65,10 +66,19 @@ export async function createDeviceEnricher(library: Library, model: Model | null
       const tags = wanted.tags ? await suggestTags(request, reading, profile, pace) : [];
       if (hasOwnText && ownerTags.length > 0) unstoredExamples++;
       await pace();
-      const title = wanted.title ? findTitle(reading, statistics) : null;
+      const title = wanted.title ? findTitle(await parse(reading, pace), statistics) : null;
       const summary = wanted.summary ? summarise(reading) : null;
       await pace();
       return { suggestions: { tags, title, summary }, profile: hasOwnText ? profile : undefined };
     },
   };
+}
+
+/** Only new tags and titles need the grammar, so an owner with a vocabulary rarely loads it. */
+async function parse(reading: Reading, pace: () => Promise<void>): Promise<Reading> {
+  if (reading.language === ENGLISH.code) {
+    const { markPartsOfSpeech } = await import('./text/parts-of-speech');
+    await markPartsOfSpeech(reading, pace);
+  }
+  return reading;
 }

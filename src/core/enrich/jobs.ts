@@ -50,7 +50,7 @@ export async function readJobs(
       titleSource = 'placeholder' OR (titleSource != 'owner' AND items.title IN (url, fileName)) AS titleIsOpen,
       summarySource IS 'ai' OR (items.summary IS NULL AND summarySource IS NOT 'owner') AS summaryIsOpen
     FROM items JOIN enrichQueue ON enrichQueue.itemId = id LEFT JOIN aiSettings AS own ON own.itemId = id
-    WHERE id IN ${anyOf(itemIds)}`.execute(db);
+    WHERE id IN ${anyOf(itemIds)} ORDER BY id DESC`.execute(db);
 
   return rows.map((row) => {
     const suggests = row.suggests === 1;

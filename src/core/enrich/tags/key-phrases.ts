@@ -7,7 +7,6 @@ import type { Reading } from '../text/read-text';
 
 const SHORTLIST = 40;
 const PHRASES_MAX = 10;
-const ENGLISH_ADJECTIVE_OR_VERB = /[a-z]{3}(?:ing|al|ic|ive|ous|ble|ful)$/;
 
 /** The phrases that best name what a text is about, best first. None is part of another. */
 export function rankKeyPhrases(
@@ -32,25 +31,29 @@ export function rankKeyPhrases(
 }
 
 /** A key phrase comes early and often, is made of the text's main words, and is a whole name. */
-function scoreOf(phrase: Phrase, { language }: Reading, weights: TermWeights): number {
-  const { text, words, count, place, opens, closes, asVerb } = phrase;
-  const weight = Math.max(...words.map(({ form }) => weights.get(form.term) ?? 0.01));
+function scoreOf(phrase: Phrase, reading: Reading, weights: TermWeights): number {
+  const { text, words, count, place, opens, closes } = phrase;
+  const wordWeights = words.map(({ form }) => weights.get(form.term) ?? 0.01);
+  // Without a grammar, words that met once may have met by chance, so the least of them counts too.
+  const most = Math.max(...wordWeights);
+  const weight = count > 1 || words[0]?.part ? most : Math.sqrt(most * Math.min(...wordWeights));
   const prominence =
     0.5 * Math.log(count) +
     0.5 * Math.log(Math.min(opens, closes) + 0.5) +
     Math.log(weight) -
     0.75 * Math.log(place + 10);
-  const wholeness = (0.5 * opens + closes - asVerb) / count;
+  const wholeness = (0.5 * opens + closes) / count;
   const substance = Math.log(isHan(words[0]) ? text.length : text.length / words.length);
-  return prominence + wholeness + substance + shapeOf(phrase, language);
+  return prominence + wholeness + substance + shapeOf(phrase, reading);
 }
 
-function shapeOf({ text, words }: Phrase, language: string): number {
-  // English writes its compounds as several words, and German its nouns with a capital.
-  if (language === 'eng')
-    return (words.length > 1 ? 3 - words.length / 4 : 0) - (ENGLISH_ADJECTIVE_OR_VERB.test(text) ? 0.5 : 0);
-  if (language === 'deu') return /(?:^| )\p{Lu}\S*$/u.test(text) ? 0 : -3;
-  return words.length > 2 && !isHan(words[0]) ? -0.5 : 0;
+function shapeOf({ text, words, count, place }: Phrase, { language, title }: Reading): number {
+  // German nouns have a capital.
+  if (language === 'deu' && !/(?:^| )\p{Lu}\S*$/u.test(text)) return -3;
+  const length = words.length > 2 && !isHan(words[0]) ? -0.5 : 0;
+  if (language !== 'eng') return length;
+  // English writes its compounds as several words, so one word is a subject only when the title says so.
+  return words.length > 1 || (place < title.words.length && count > 2) ? 2.5 + length : 0;
 }
 
 function isPartOf(part: Phrase, whole: Phrase): boolean {

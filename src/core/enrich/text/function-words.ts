@@ -17,7 +17,8 @@ export const MORE_FUNCTION_WORDS: Record<string, string | undefined> = {
     towards tried try trying two unless unlike until upon us use used uses using usually various ve via want
     wanted wants wasn went weren whatever when whether whole whom whose why will within without won wouldn yes
     yesterday yet yourself monday tuesday wednesday thursday friday saturday sunday day days week weeks month
-    months year years percent million billion hundreds thousands http https www com`,
+    months year years percent million billion twenty thirty forty fifty dozen hundred thousand half hundreds
+    thousands http https www com`,
   fra: `afin ainsi alors après assez aucun aucune aujourd hui auprès aussi autant autour autre autres avant beaucoup
     bien car celle celles celui cependant certaines certains ceux chaque chez cinq comme comment contre depuis
     dernier dernière derniers deux devant devrait devraient dit dix doit doivent donc dont durant dès déjà

@@ -2,7 +2,7 @@ import type { Reading, Sentence, Word } from './read-text';
 
 /** Up to three words that stand together in a text and may name a thing. */
 export interface Phrase {
-  /** Its words' stems. */
+  /** Its words' stems, each followed by a space. */
   key: string;
   /** As written: without a capital, if it ever has none. */
   text: string;
@@ -13,74 +13,43 @@ export interface Phrase {
   /** In how many occurrences no word before, or after, belongs to the same name. */
   opens: number;
   closes: number;
-  /** How often it stands where a verb would. */
-  asVerb: number;
 }
 
 const PHRASE_MAX_WORDS = 3;
 const HAN_MAX_CHARACTERS = 4;
-const HAN = /^[\u3400-\u9fff]/;
-const ENGLISH_VERB_OR_ADVERB = /^[a-z]+(?:[^e]ed|[^pbi]ly)$/;
-const BEFORE_ENGLISH_VERB = new Set(
-  'to will ll would can could may might must should not t also i you he she it we they who which'.split(' '),
-);
 
 export function findPhrases({ language, title, sentences }: Reading): Phrase[] {
   const phrases = new Map<string, Phrase>();
   let place = 0;
   for (const sentence of [title, ...sentences]) {
-    const { words } = sentence;
-    for (const [from, to] of findNames(sentence, language)) {
-      for (let start = from; start < to; start++) {
-        const most = isHan(words[start]) ? HAN_MAX_CHARACTERS : PHRASE_MAX_WORDS;
-        let key = '';
-        for (let end = start + 1; end <= Math.min(to, start + most) && !isGlued(words[start]); end++) {
-          key += `${words[end - 1]?.form.stem} `;
-          if (isGlued(words[end])) continue;
-          const text = quote(sentence, start, end);
-          const phrase = phrases.get(key) ?? {
-            key,
-            text,
-            words: words.slice(start, end),
-            place: place + start,
-            ...{ count: 0, opens: 0, closes: 0, asVerb: 0 },
-          };
-          phrases.set(key, phrase);
-          // Small letters sort after capitals.
-          if (text > phrase.text && text.length === phrase.text.length) phrase.text = text;
-          phrase.count++;
-          if (start === from || startsProperName(words, start)) phrase.opens++;
-          if (end === to || isCapital(words[end - 1]) !== isCapital(words[end])) phrase.closes++;
-          if (language === 'eng' && BEFORE_ENGLISH_VERB.has(words[start - 1]?.form.folded ?? ''))
-            phrase.asVerb++;
-        }
-      }
+    for (const found of findNames(sentence).flatMap((name) => phrasesIn(sentence, name, place))) {
+      const phrase = phrases.get(found.key);
+      if (phrase) merge(found, phrase);
+      else phrases.set(found.key, found);
     }
-    place += words.length;
+    place += sentence.words.length;
   }
-  // Without spaces, only repetition shows which characters make a word.
+  // Without spaces, only repetition shows which characters make a word, or in Japanese the endings around them.
   return [...phrases.values()].filter(
-    ({ words, count, opens, closes }) => !isHan(words[0]) || (words.length > 1 && count + opens * closes > 1),
+    ({ words, count, opens, closes }) =>
+      !isHan(words[0]) || (words.length > 1 && (count > 1 || (language === 'jpn' && opens + closes > 1))),
   );
 }
 
-/** Where each run of nouns and adjectives starts and ends, as far as that shows without a grammar. */
-export function findNames({ words }: Sentence, language: string): [number, number][] {
+/** Where each run of nouns and adjectives starts and ends. Where those are not known, any telling word counts. */
+export function findNames({ words }: Sentence): [number, number][] {
   const runs: [number, number][] = [];
   words.forEach((word, at) => {
     const next = words[at + 1];
     const run = runs.at(-1);
     const follows = run?.[1] === at;
-    const names =
-      (word.form.telling && !(language === 'eng' && ENGLISH_VERB_OR_ADVERB.test(word.text))) ||
-      (isGlued(word) && follows) ||
-      (isGlued(next) && next?.form.telling);
-    if (!names) return;
+    const isInCompound = (isGlued(word) && follows) || (isGlued(next) && next?.form.telling);
+    if (!isInCompound && (!word.form.telling || word.part === 'other')) return;
     const joins = word.gap === '' ? isHan(word) === isHan(words[at - 1]) : word.gap === ' ' || isGlued(word);
     if (follows && joins) run[1]++;
     else runs.push([at, at + 1]);
   });
-  return runs;
+  return runs.filter(([start, end]) => end - start > 1 || !isHan(words[start]));
 }
 
 export function quote({ text, words }: Sentence, start: number, end: number): string {
@@ -89,16 +58,43 @@ export function quote({ text, words }: Sentence, start: number, end: number): st
 }
 
 export function isHan(word: Word | undefined): boolean {
-  return HAN.test(word?.text ?? '');
+  return word !== undefined && word.text >= '\u3400' && word.text <= '\u9fff';
+}
+
+function phrasesIn(sentence: Sentence, [from, to]: [number, number], wordsBefore: number): Phrase[] {
+  const { words } = sentence;
+  const most = isHan(words[from]) ? HAN_MAX_CHARACTERS : PHRASE_MAX_WORDS;
+  const phrases: Phrase[] = [];
+  for (let start = from; start < to; start++) {
+    if (isGlued(words[start])) continue;
+    for (let end = start + 1, key = ''; end <= Math.min(to, start + most); end++) {
+      key += `${words[end - 1]?.form.stem} `;
+      if (isGlued(words[end]) || words[end - 1]?.part === 'adjective') continue;
+      phrases.push({
+        key,
+        text: quote(sentence, start, end),
+        words: words.slice(start, end),
+        count: 1,
+        place: wordsBefore + start,
+        opens: Number(start === from || (isCapital(words[start]) && !isCapital(words[start - 1]))),
+        closes: Number(end === to || isCapital(words[end - 1]) !== isCapital(words[end])),
+      });
+    }
+  }
+  return phrases;
+}
+
+function merge({ text, opens, closes }: Phrase, into: Phrase): void {
+  // Small letters sort after capitals.
+  if (text > into.text && text.length === into.text.length) into.text = text;
+  into.count++;
+  into.opens += opens;
+  into.closes += closes;
 }
 
 /** As in "e-mail", "Node.js" and "R&D". */
 function isGlued(word: Word | undefined): boolean {
   return word !== undefined && word.start > 1 && (word.gap === '-' || word.gap === '.' || word.gap === '&');
-}
-
-function startsProperName(words: Word[], at: number): boolean {
-  return isCapital(words[at]) && !isCapital(words[at - 1]);
 }
 
 function isCapital(word: Word | undefined): boolean {

@@ -21,6 +21,8 @@ export interface Word {
   /** What stands between the word before and this one. */
   gap: string;
   form: Form;
+  /** Known only in English, once `markPartsOfSpeech` has run. */
+  part?: 'noun' | 'adjective' | 'other';
 }
 
 /** What the occurrences of one spelling share. */

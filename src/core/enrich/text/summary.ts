@@ -58,7 +58,12 @@ export function summarise(reading: Reading): string | null {
     }
   }
   if (best.chosen.length === reading.sentences.length) return null;
-  return best.chosen.map(({ text }) => text).join(' ') || null;
+  return (
+    best.chosen
+      .map(({ text }) => (/[。！？]$/.test(text) ? text : `${text} `))
+      .join('')
+      .trim() || null
+  );
 }
 
 function toCandidate({ text, words }: Sentence, place: number): Candidate {

@@ -1,6 +1,7 @@
 import type { WordStatistics } from '../profiles/word-statistics';
 import { findNames, quote } from './phrases';
 import type { Reading, Sentence, Word } from './read-text';
+import { isFinished } from './sentences';
 
 const TITLE_MAX_LENGTH = 110;
 const TITLE_MAX_WORDS = 10;
@@ -16,22 +17,22 @@ const NO_HEADING = /[.。:,;]$|^\W*\p{Ll}|\/\/|@/u;
 
 /** A text's first line when that is a heading, and otherwise the passage that best names its subject. */
 export function findTitle(reading: Reading, statistics: WordStatistics): string | null {
-  const chances = chancesOfTerms(reading, statistics);
-  const [first, second] = reading.sentences;
-  if (first && second && isHeading(first, chances)) return first.text;
+  const [first, ...below] = reading.sentences;
+  if (first && isHeading(first, below)) return first.text;
 
+  const chances = chancesOfTerms(reading, statistics);
   let best = { text: '', score: 0 };
   reading.sentences.slice(0, SENTENCES_SEARCHED).forEach((sentence, place) => {
-    const names = findNames(sentence, reading.language);
+    const names = findNames(sentence);
+    const favour = isFinished(sentence.text) ? 1 + 0.4 / (1 + place) : 0.6;
     names.forEach(([start], at) => {
       for (const [, end] of names.slice(at, at + TITLE_MAX_WORDS)) {
         const words = sentence.words.slice(start, end);
         const text = quote(sentence, start, end);
         if (words.length > TITLE_MAX_WORDS || text.length > TITLE_MAX_LENGTH) break;
         if (!hangsTogether(words, reading.language)) break;
-        const score =
-          (expectedHits(words, chances) / (words.length + LENGTH_ALLOWANCE)) * (1 + 0.4 / (1 + place));
-        if (score > best.score) best = { text, score };
+        const score = (expectedHits(words, chances) / (words.length + LENGTH_ALLOWANCE)) * favour;
+        if (score > best.score && words.at(-1)?.part !== 'adjective') best = { text, score };
       }
     });
   });
@@ -59,13 +60,12 @@ function chancesOfTerms({ sentences }: Reading, statistics: WordStatistics): Map
 }
 
 /** A date, a byline or a page number has nothing to do with the text below it. */
-function isHeading({ text, words }: Sentence, chances: Map<number, number>): boolean {
+function isHeading({ text, words }: Sentence, below: Sentence[]): boolean {
+  if (text.length > TITLE_MAX_LENGTH || NO_HEADING.test(text)) return false;
+  const terms = new Set(below.flatMap((sentence) => sentence.words.map(({ form }) => form.term)));
   const telling = words.filter(({ form }) => form.telling);
   return (
-    text.length <= TITLE_MAX_LENGTH &&
-    !NO_HEADING.test(text) &&
-    telling.length > 1 &&
-    expectedHits(telling, chances) > 0.5
+    telling.length > 1 && telling.filter(({ form }) => terms.has(form.term)).length >= telling.length / 2
   );
 }
 

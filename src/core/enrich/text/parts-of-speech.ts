@@ -1,0 +1,29 @@
+import model from 'wink-eng-lite-web-model';
+import winkNLP from 'wink-nlp';
+import type { Reading, Word } from './read-text';
+
+const nlp = winkNLP(model, ['pos']);
+const PARTS: Record<string, Word['part']> = { NOUN: 'noun', PROPN: 'noun', X: 'noun', ADJ: 'adjective' };
+
+/** Gives each word of an English text its `part`. This module is slow to load, so import it when it is needed. */
+export async function markPartsOfSpeech(
+  { title, sentences }: Reading,
+  pace: () => Promise<void>,
+): Promise<void> {
+  // In a title, any word may have a capital.
+  const lowered = title.text.replace(/[A-Z](?=[a-z])/g, (letter) => letter.toLowerCase());
+  for (const { text, words } of [{ ...title, text: lowered }, ...sentences]) {
+    const tokens = nlp.readDoc(text).tokens();
+    // eslint-disable-next-line @typescript-eslint/unbound-method -- wink-nlp knows its helpers by identity.
+    const parts = tokens.out(nlp.its.pos);
+    let end = 0;
+    let at = 0;
+    tokens.out().forEach((token, place) => {
+      end = Math.max(end, text.indexOf(token, end) + token.length);
+      for (let word = words[at]; word && word.start < end; word = words[++at]) {
+        word.part = PARTS[parts[place] ?? ''] ?? (/\d/.test(word.text) ? 'noun' : 'other');
+      }
+    });
+    await pace();
+  }
+}
