@@ -1,4 +1,3 @@
-import { statSync } from 'node:fs';
 import { expect, onTestFinished, vi } from 'vitest';
 import type { Library } from '../../src/core/db/library';
 import { openDeviceAi } from '../../src/core/enrich/device-ai';
@@ -6,9 +5,6 @@ import type { Enricher } from '../../src/core/enrich/enricher';
 import { startEnrichQueue } from '../../src/core/enrich/queue';
 import { readItem } from '../../src/core/items/read-item';
 import { readModelFile } from '../../tools/node/model-file';
-
-/** False where the hub could not be reached, or with READ_LATER_MODEL=off. */
-export const hasModel = statSync('public/generated/meaning.model').size > 0;
 
 export function openAi(library: Library, withModel = true) {
   return openDeviceAi(library, withModel ? readModelFile : async () => new ArrayBuffer(0));

@@ -6,36 +6,19 @@ import { readWordStatistics } from './profiles/profile-store';
 import { chooseTags } from './tags/choose-tags';
 import { rankKeyPhrases } from './tags/key-phrases';
 import { looseKey, studyName, type TagName } from './tags/tag-names';
-import { learnVocabulary, readNewNames, type Vocabulary } from './tags/vocabulary';
+import { followVocabulary } from './tags/vocabulary';
 import { ENGLISH } from './text/languages';
 import { type Reading, readText } from './text/read-text';
 import { summarise } from './text/summary';
 import { findTitle } from './text/title';
-
-/** The owner's habits are learned again once the examples have grown by this share. */
-const GROWTH_TO_RELEARN = 0.25;
 
 /** The embedding model together with the library's word statistics, or those alone. */
 export async function createDeviceEnricher(library: Library, model: Model | null): Promise<Enricher> {
   const statistics = await readWordStatistics(library);
   /** Items of one batch cannot find each other's new tags in the library yet. */
   const spellings = new Map<string, string>();
-  let vocabulary: Vocabulary | undefined;
-  let newExamples = 0;
-  let unstoredExamples = 0;
-  library.subscribe((topics) => {
-    if (topics.has('tags')) spellings.clear();
-    if (topics.has('enrichment')) [newExamples, unstoredExamples] = [newExamples + unstoredExamples, 0];
-    else if (topics.has('tags') || topics.has('purged')) newExamples = Infinity;
-  });
-
-  async function readVocabulary(pace: () => Promise<void>): Promise<Vocabulary> {
-    if (newExamples > GROWTH_TO_RELEARN * (vocabulary?.exampleCount ?? 0))
-      [vocabulary, newExamples] = [undefined, 0];
-    vocabulary ??= await learnVocabulary(library, model, pace);
-    await readNewNames(library, vocabulary, pace);
-    return vocabulary;
-  }
+  library.subscribe((topics) => topics.has('tags') && spellings.clear());
+  const vocabulary = followVocabulary(library, model);
 
   async function suggestTags(
     request: EnrichRequest,
@@ -50,7 +33,7 @@ export async function createDeviceEnricher(library: Library, model: Model | null
         studyName(spellings.get(looseKey(phrase)) ?? phrase, statistics, fitting),
       );
     }
-    const tags = await chooseTags({ request, profile, findPhrases }, await readVocabulary(pace));
+    const tags = await chooseTags({ request, profile, findPhrases }, await vocabulary.read(pace));
     for (const name of tags) spellings.set(looseKey(name), name);
     return tags;
   }
@@ -64,7 +47,7 @@ export async function createDeviceEnricher(library: Library, model: Model | null
       if (hasOwnText) statistics.learn(itemId, profile.terms);
       await pace();
       const tags = wanted.tags ? await suggestTags(request, reading, profile, pace) : [];
-      if (hasOwnText && ownerTags.length > 0) unstoredExamples++;
+      if (hasOwnText && ownerTags.length > 0) vocabulary.noteExample();
       await pace();
       const title = wanted.title ? findTitle(await parse(reading, pace), statistics) : null;
       const summary = wanted.summary ? summarise(reading) : null;

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TextSheet } from '../../components/TextSheet';
 import type { Item } from '../../core/db/schema';
 import { editSummary, suggestSummaryAgain } from '../../core/enrich/controls';
@@ -59,6 +59,7 @@ export function Summary({ item: { id, summary, summarySource, aiState } }: { ite
           hideLabel
           title="Edit summary"
           label="Summary"
+          style={styles.field}
           initial={summary ?? ''}
           save={(library, text) => editSummary(library, id, text)}
           onClose={() => setEditing(false)}
@@ -67,3 +68,5 @@ export function Summary({ item: { id, summary, summarySource, aiState } }: { ite
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ field: { minHeight: 200 } });

@@ -38,16 +38,29 @@ export async function shortlistNearest(
     for (let row = 0; row < itemIds.length; row++) {
       const itemId = itemIds[row] ?? 0;
       if (allowed && !allowed[itemId]) continue;
-      let score = 0;
-      for (let at = row * SIGNATURE_BYTES, base = 0; base < 256 * SIGNATURE_BYTES; base += 256) {
-        score += table[base + (signatures[at++] as number)] as number;
-      }
+      const score = scoreOf(signatures, row * SIGNATURE_BYTES, table, bar);
       if (score > bar) keys.push(score * ID_COUNT + itemId);
     }
     if (keys.length > best.length) best = Float64Array.from(keys).sort().slice(-count);
     await pace();
   }
   return [...new Set(Array.from(best, (key) => key % ID_COUNT))];
+}
+
+/** Gives up, with 0, on a signature that falls a quarter behind the pace that would reach `bar`. */
+function scoreOf(signatures: Uint8Array, start: number, table: Int16Array, bar: number): number {
+  let score = 0;
+  for (let done = 0; done < SIGNATURE_BYTES; done += 4) {
+    if (done >= 8 && score * SIGNATURE_BYTES < bar * (done - 8)) return 0;
+    const at = start + done;
+    const base = 256 * done;
+    score +=
+      (table[base + (signatures[at] as number)] as number) +
+      (table[base + 256 + (signatures[at + 1] as number)] as number) +
+      (table[base + 512 + (signatures[at + 2] as number)] as number) +
+      (table[base + 768 + (signatures[at + 3] as number)] as number);
+  }
+  return score;
 }
 
 /** For each byte of a signature and each of its values, the product with that part of the vector. */

@@ -13,6 +13,8 @@ interface Subject {
 
 /** A short note has not said enough for five tags. */
 const TERMS_A_NEW_TAG = 6;
+const OWN_TAGS_OF_A_VOCABULARY = 8;
+const TAGS_OF_A_FIRST_SET = 50;
 
 /** The owner's tags that fit come first. Key phrases fill up, under the name of an existing tag where there is one. */
 export async function chooseTags(
@@ -31,7 +33,8 @@ export async function chooseTags(
 
   tagger(request.itemId, profile).forEach(choose);
   const enough = Math.min(enoughTags(vocabulary), Math.floor(profile.terms.length / TERMS_A_NEW_TAG));
-  if (request.hasOwnText && taken.size < enough) {
+  const wantsPhrases = taken.size < enough || (enough > 0 && ownTags.length < OWN_TAGS_OF_A_VOCABULARY);
+  if (request.hasOwnText && wantsPhrases) {
     const known = [...ownTags];
     const phrases = (await findPhrases()).filter(({ name }) => name.length <= TAG_NAME_MAX);
     phrases.forEach((phrase, rank) => {
@@ -46,9 +49,6 @@ export async function chooseTags(
   }
   return chosen.slice(0, TAGS_MAX);
 }
-
-const OWN_TAGS_OF_A_VOCABULARY = 8;
-const TAGS_OF_A_FIRST_SET = 50;
 
 /** An item with this many tags gets no new one. The more tags a library has, the fewer it needs. */
 function enoughTags({ ownTags, names }: Vocabulary): number {

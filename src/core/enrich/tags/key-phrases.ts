@@ -2,7 +2,7 @@ import type { Model } from '../model/read-model';
 import { cosine } from '../model/vectors';
 import type { Profile } from '../profiles/profile';
 import type { TermWeights } from '../profiles/word-statistics';
-import { findPhrases, isHan, type Phrase } from '../text/phrases';
+import { findPhrases, isHan, type Phrase, withoutCapitals } from '../text/phrases';
 import type { Reading } from '../text/read-text';
 
 const SHORTLIST = 40;
@@ -27,7 +27,13 @@ export function rankKeyPhrases(
   for (const { phrase } of shortlist.sort((a, b) => b.score - a.score)) {
     if (!chosen.some((other) => isPartOf(phrase, other) || isPartOf(other, phrase))) chosen.push(phrase);
   }
-  return chosen.slice(0, PHRASES_MAX).map(({ text }) => text);
+  return chosen.slice(0, PHRASES_MAX).map((phrase) => spell(phrase, reading));
+}
+
+/** Common words lose a capital that they had only from a title, or from starting their one sentence. */
+function spell({ text, words, count, place }: Phrase, { title }: Reading): string {
+  const isCommon = count === 1 && words.every(({ part }) => part === 'noun' || part === 'adjective');
+  return isCommon && (place < title.words.length || words[0]?.start === 0) ? withoutCapitals(text) : text;
 }
 
 /** A key phrase comes early and often, is made of the text's main words, and is a whole name. */
@@ -47,13 +53,17 @@ function scoreOf(phrase: Phrase, reading: Reading, weights: TermWeights): number
   return prominence + wholeness + substance + shapeOf(phrase, reading);
 }
 
-function shapeOf({ text, words, count, place }: Phrase, { language, title }: Reading): number {
+function shapeOf(
+  { text, words, count, place, isWholeAtFirst }: Phrase,
+  { language, title }: Reading,
+): number {
   // German nouns have a capital.
   if (language === 'deu' && !/(?:^| )\p{Lu}\S*$/u.test(text)) return -3;
   const length = words.length > 2 && !isHan(words[0]) ? -0.5 : 0;
-  if (language !== 'eng') return length;
+  if (language !== 'eng') return words.length > 1 && count === 1 && !isHan(words[0]) ? length - 0.5 : length;
   // English writes its compounds as several words, so one word is a subject only when the title says so.
-  return words.length > 1 || (place < title.words.length && count > 2) ? 2.5 + length : 0;
+  const isInTitle = count > 2 && isWholeAtFirst && place < title.words.length;
+  return words.length > 1 || isInTitle ? 2.5 + length : 0;
 }
 
 function isPartOf(part: Phrase, whole: Phrase): boolean {

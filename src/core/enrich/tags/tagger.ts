@@ -4,6 +4,13 @@ import type { Example, Signs, WeighEvidence } from './evidence';
 /** The owner's tags that fit an item, best first. */
 export type Tagger = (itemId: number, profile: Profile) => string[];
 
+/** How much each sign counts for this owner, and how sure a suggestion has to be. */
+export interface Habits {
+  weights: Weights;
+  bar: number;
+  exampleCount: number;
+}
+
 type Weights = Signs & { bias: number };
 interface Trial {
   signs: Signs;
@@ -12,27 +19,37 @@ interface Trial {
 
 /** Where learning starts: one clearly similar item, or a name that stands out, is enough. */
 const FIRST_WEIGHTS: Weights = { bias: -6, vote: 2, anyVote: 4, cue: 1, named: 4, namedEarly: 2, meant: 4 };
-const TRIAL_ITEMS = 250;
+/** A trial compares an item with every example, so a large library gets fewer trials. */
+const COMPARISONS = 150_000;
 const ROUNDS = 10;
 const FIRST_STEP = 0.2;
 const LEAST_CHANCE = 0.25;
 /** The best tag may be less sure than the others, since the alternative is a new one. */
 const LEAST_CHANCE_OF_BEST = 0.12;
 
+export function createTagger(weigh: WeighEvidence, { weights, bar }: Habits): Tagger {
+  return (itemId, profile) =>
+    [...weigh(itemId, profile)]
+      .map(([tag, signs]) => ({ tag, chance: chanceOf(signs, weights) }))
+      .sort((a, b) => b.chance - a.chance)
+      .filter(({ chance }, rank) => chance >= (rank === 0 ? LEAST_CHANCE_OF_BEST : bar))
+      .map(({ tag }) => tag);
+}
+
 /**
  * Logistic regression on the owner's own items: each is tagged as if it were new, and the weights of
  * the signs move towards what the owner chose.
  */
-export async function learnTagger(
+export async function learnHabits(
   weigh: WeighEvidence,
   examples: readonly Example[],
   pace: () => Promise<void>,
-): Promise<Tagger> {
+): Promise<Habits> {
   const uses = new Map<string, number>();
   for (const tag of examples.flatMap(({ tags }) => tags)) uses.set(tag, (uses.get(tag) ?? 0) + 1);
   const trials: Trial[] = [];
   let givenCount = 0;
-  for (const example of mixed(examples).slice(0, TRIAL_ITEMS)) {
+  for (const example of mixed(examples).slice(0, COMPARISONS / examples.length)) {
     givenCount += example.tags.length;
     for (const [tag, signs] of weigh(example.itemId, example)) {
       const given = example.tags.includes(tag);
@@ -53,14 +70,7 @@ export async function learnTagger(
   // Suggestions and the owner's choices agree best when the bar is half of their F1 score.
   const suggested = trials.filter(({ signs }) => chanceOf(signs, weights) >= LEAST_CHANCE);
   const halfF1 = suggested.filter(({ given }) => given).length / (suggested.length + givenCount + 20);
-  const bar = Math.max(LEAST_CHANCE, halfF1);
-
-  return (itemId, profile) =>
-    [...weigh(itemId, profile)]
-      .map(([tag, signs]) => ({ tag, chance: chanceOf(signs, weights) }))
-      .sort((a, b) => b.chance - a.chance)
-      .filter(({ chance }, rank) => chance >= (rank === 0 ? LEAST_CHANCE_OF_BEST : bar))
-      .map(({ tag }) => tag);
+  return { weights, bar: Math.max(LEAST_CHANCE, halfF1), exampleCount: examples.length };
 }
 
 function chanceOf(signs: Signs, weights: Weights): number {

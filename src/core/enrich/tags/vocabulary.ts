@@ -3,28 +3,60 @@ import type { Library } from '../../db/library';
 import type { Model } from '../model/read-model';
 import { readProfiles, readWordStatistics } from '../profiles/profile-store';
 import { type Example, studyExamples } from './evidence';
-import { learnTagger, type Tagger } from './tagger';
+import { createTagger, type Habits, learnHabits, type Tagger } from './tagger';
 import { looseKey, type TagName, studyName } from './tag-names';
 
 /** The library's tags, and how the owner uses theirs. */
 export interface Vocabulary {
   ownTags: TagName[];
   tagger: Tagger;
+  habits: Habits;
   exampleCount: number;
   /** Every tag's name by its loose key, earlier suggestions included. */
   names: Map<string, string>;
   lastTagId: number;
 }
 
+/** What was learned holds until the examples have grown by this share. */
+const GROWTH_TO_RELEARN = 0.25;
 const OWN_TAGS_MAX = 2000;
 const LATEST_EXAMPLES = 1000;
 /** So that a tag which was last used long ago is not forgotten. */
 const EXAMPLES_A_TAG = 3;
 const EXAMPLES_BY_TAG = 600;
 
-export async function learnVocabulary(
+interface FollowedVocabulary {
+  read(pace: () => Promise<void>): Promise<Vocabulary>;
+  /** An item with the owner's tags is about to get its profile. */
+  noteExample(): void;
+}
+
+/** Learns on first use, and again after the owner has changed a tag or many tagged items have arrived. */
+export function followVocabulary(library: Library, model: Model | null): FollowedVocabulary {
+  let vocabulary: Vocabulary | undefined;
+  let newExamples = 0;
+  let unstoredExamples = 0;
+  library.subscribe((topics) => {
+    if (topics.has('enrichment')) [newExamples, unstoredExamples] = [newExamples + unstoredExamples, 0];
+    else if (topics.has('tags') || topics.has('purged')) newExamples = Infinity;
+  });
+  return {
+    noteExample: () => void unstoredExamples++,
+    async read(pace) {
+      if (!vocabulary || newExamples > GROWTH_TO_RELEARN * vocabulary.exampleCount) {
+        newExamples = 0;
+        vocabulary = await learnVocabulary(library, model, vocabulary?.habits, pace);
+      }
+      await readNewNames(library, vocabulary, pace);
+      return vocabulary;
+    },
+  };
+}
+
+async function learnVocabulary(
   library: Library,
   model: Model | null,
+  earlier: Habits | undefined,
   pace: () => Promise<void>,
 ): Promise<Vocabulary> {
   const statistics = await readWordStatistics(library);
@@ -39,12 +71,14 @@ export async function learnVocabulary(
   }
   const examples = await readExamples(library, pace);
   const weigh = await studyExamples(ownTags, examples, statistics, model, pace);
-  const tagger = await learnTagger(weigh, examples, pace);
-  return { ownTags, tagger, exampleCount: examples.length, names: new Map(), lastTagId: 0 };
+  const holds = earlier && examples.length <= earlier.exampleCount * (1 + GROWTH_TO_RELEARN);
+  const habits = holds ? earlier : await learnHabits(weigh, examples, pace);
+  const tagger = createTagger(weigh, habits);
+  return { ownTags, tagger, habits, exampleCount: examples.length, names: new Map(), lastTagId: 0 };
 }
 
 /** Adds the tags that were made since the last call. */
-export async function readNewNames(
+async function readNewNames(
   library: Library,
   vocabulary: Vocabulary,
   pace: () => Promise<void>,

@@ -1,9 +1,10 @@
 import model from 'wink-eng-lite-web-model';
 import winkNLP from 'wink-nlp';
+import { withoutCapitals } from './phrases';
 import type { Reading, Word } from './read-text';
 
 const nlp = winkNLP(model, ['pos']);
-const PARTS: Record<string, Word['part']> = { NOUN: 'noun', PROPN: 'noun', X: 'noun', ADJ: 'adjective' };
+const PARTS: Record<string, Word['part']> = { NOUN: 'noun', PROPN: 'name', X: 'name', ADJ: 'adjective' };
 
 /** Gives each word of an English text its `part`. This module is slow to load, so import it when it is needed. */
 export async function markPartsOfSpeech(
@@ -11,8 +12,7 @@ export async function markPartsOfSpeech(
   pace: () => Promise<void>,
 ): Promise<void> {
   // In a title, any word may have a capital.
-  const lowered = title.text.replace(/[A-Z](?=[a-z])/g, (letter) => letter.toLowerCase());
-  for (const { text, words } of [{ ...title, text: lowered }, ...sentences]) {
+  for (const { text, words } of [{ ...title, text: withoutCapitals(title.text) }, ...sentences]) {
     const tokens = nlp.readDoc(text).tokens();
     // eslint-disable-next-line @typescript-eslint/unbound-method -- wink-nlp knows its helpers by identity.
     const parts = tokens.out(nlp.its.pos);

@@ -10,6 +10,8 @@ export interface Phrase {
   count: number;
   /** How many words come before its first occurrence. */
   place: number;
+  /** Whether that occurrence is a whole name. */
+  isWholeAtFirst: boolean;
   /** In how many occurrences no word before, or after, belongs to the same name. */
   opens: number;
   closes: number;
@@ -57,6 +59,11 @@ export function quote({ text, words }: Sentence, start: number, end: number): st
   return last ? text.slice(words[start]?.start, last.start + last.text.length) : '';
 }
 
+/** Abbreviations keep theirs. */
+export function withoutCapitals(text: string): string {
+  return text.replace(/\b[A-Z](?=[a-z]+\b)/g, (letter) => letter.toLowerCase());
+}
+
 export function isHan(word: Word | undefined): boolean {
   return word !== undefined && word.text >= '\u3400' && word.text <= '\u9fff';
 }
@@ -76,6 +83,7 @@ function phrasesIn(sentence: Sentence, [from, to]: [number, number], wordsBefore
         words: words.slice(start, end),
         count: 1,
         place: wordsBefore + start,
+        isWholeAtFirst: start === from && end === to,
         opens: Number(start === from || (isCapital(words[start]) && !isCapital(words[start - 1]))),
         closes: Number(end === to || isCapital(words[end - 1]) !== isCapital(words[end])),
       });

@@ -22,7 +22,7 @@ export interface Word {
   gap: string;
   form: Form;
   /** Known only in English, once `markPartsOfSpeech` has run. */
-  part?: 'noun' | 'adjective' | 'other';
+  part?: 'noun' | 'name' | 'adjective' | 'other';
 }
 
 /** What the occurrences of one spelling share. */

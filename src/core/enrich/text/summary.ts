@@ -1,7 +1,7 @@
 import { SUMMARY_MAX_SENTENCES } from '../enricher';
 import { isHan } from './phrases';
 import type { Reading, Sentence } from './read-text';
-import { isFinished } from './sentences';
+import { isFinished, splitSentences } from './sentences';
 
 interface Candidate extends Sentence {
   place: number;
@@ -54,16 +54,18 @@ export function summarise(reading: Reading): string | null {
       const chosen = [...draft.chosen, next];
       const longer = { chosen, length, score: expectedHits(chosen, chances) / (length + USUAL_WORDS) };
       if (chosen.length < SUMMARY_MAX_SENTENCES) drafts.push(longer);
-      if (longer.score > best.score) best = longer;
+      // Out of their context, sentences can seem to end elsewhere.
+      if (longer.score > best.score && splitSentences(join(chosen)).length <= chosen.length) best = longer;
     }
   }
-  if (best.chosen.length === reading.sentences.length) return null;
-  return (
-    best.chosen
-      .map(({ text }) => (/[。！？]$/.test(text) ? text : `${text} `))
-      .join('')
-      .trim() || null
-  );
+  return best.chosen.length < reading.sentences.length ? join(best.chosen) || null : null;
+}
+
+function join(sentences: readonly Sentence[]): string {
+  return sentences
+    .map(({ text }) => text)
+    .join(' ')
+    .replace(/([。！？]) /g, '$1');
 }
 
 function toCandidate({ text, words }: Sentence, place: number): Candidate {

@@ -3,8 +3,15 @@ import { findNames, quote } from './phrases';
 import type { Reading, Sentence, Word } from './read-text';
 import { isFinished } from './sentences';
 
-const TITLE_MAX_LENGTH = 110;
+interface Passage extends Sentence {
+  favour: number;
+}
+
+const TITLE_MAX_LENGTH = 95;
 const TITLE_MAX_WORDS = 10;
+const SUBJECT_MAX_WORDS = 3;
+/** Of the passage's score, which a subject must reach to be named too. */
+const SUBJECT_SHARE = 0.45;
 const SENTENCES_SEARCHED = 40;
 /** The higher, the longer the titles. */
 const LENGTH_ALLOWANCE = 12;
@@ -21,22 +28,51 @@ export function findTitle(reading: Reading, statistics: WordStatistics): string 
   if (first && isHeading(first, below)) return first.text;
 
   const chances = chancesOfTerms(reading, statistics);
-  let best = { text: '', score: 0 };
-  reading.sentences.slice(0, SENTENCES_SEARCHED).forEach((sentence, place) => {
-    const names = findNames(sentence);
-    const favour = isFinished(sentence.text) ? 1 + 0.4 / (1 + place) : 0.6;
-    names.forEach(([start], at) => {
-      for (const [, end] of names.slice(at, at + TITLE_MAX_WORDS)) {
-        const words = sentence.words.slice(start, end);
-        const text = quote(sentence, start, end);
-        if (words.length > TITLE_MAX_WORDS || text.length > TITLE_MAX_LENGTH) break;
-        if (!hangsTogether(words, reading.language)) break;
-        const score = (expectedHits(words, chances) / (words.length + LENGTH_ALLOWANCE)) * favour;
-        if (score > best.score && words.at(-1)?.part !== 'adjective') best = { text, score };
-      }
-    });
+  const scored = (passage: Passage): Passage & { score: number } => ({
+    ...passage,
+    score:
+      (passage.favour * expectedHits(passage.words, chances)) / (passage.words.length + LENGTH_ALLOWANCE),
   });
-  return best.text.replace(/^\p{Ll}(?![^\s]*[\p{Lu}.])/u, (letter) => letter.toUpperCase()) || null;
+  const passages = reading.sentences
+    .slice(0, SENTENCES_SEARCHED)
+    .flatMap((sentence, place) => passagesIn(sentence, place, reading.language))
+    .map(scored)
+    .sort((a, b) => b.score - a.score);
+  const [best] = passages;
+  if (!best) return null;
+
+  // A main subject that the passage leaves out is named with it, as in "Comets: Ice and dust".
+  const terms = new Set(best.words.map(({ form }) => form.term));
+  const subject = passages.find(
+    ({ words }) =>
+      words.length <= SUBJECT_MAX_WORDS &&
+      words.every(({ form, part }) => form.telling && part !== 'other' && !terms.has(form.term)),
+  );
+  const parts = subject && subject.score > SUBJECT_SHARE * best.score ? [subject, best] : [best];
+  if (best.words.length < SUBJECT_MAX_WORDS) parts.reverse();
+  return parts.map(({ text }) => capitalise(text)).join(': ');
+}
+
+/** Each stretch of a sentence that runs from one name to another without a break. */
+function passagesIn(sentence: Sentence, place: number, language: string): Passage[] {
+  const names = findNames(sentence);
+  const favour = isFinished(sentence.text) ? 1 + 0.4 / (1 + place) : 0.6;
+  const passages: Passage[] = [];
+  names.forEach(([start], at) => {
+    for (const [, end] of names.slice(at, at + TITLE_MAX_WORDS)) {
+      const words = sentence.words.slice(start, end);
+      const text = quote(sentence, start, end);
+      if (words.length > TITLE_MAX_WORDS || text.length > TITLE_MAX_LENGTH || !hangsTogether(words, language))
+        break;
+      if (words.at(-1)?.part !== 'adjective') passages.push({ text, words, favour });
+    }
+  });
+  return passages;
+}
+
+/** Leaves "iPhone" and "cloud.gov" alone. */
+function capitalise(text: string): string {
+  return text.replace(/^\p{Ll}(?!\S*[\p{Lu}.])/u, (letter) => letter.toUpperCase());
 }
 
 /** A title is likely to have the words that come early and often. */

@@ -1,0 +1,126 @@
+import { expect, type Page } from '@playwright/test';
+import { addItem } from '../support/add-item';
+import { BASIL } from '../support/articles';
+import { hasModel } from '../support/has-model';
+import { BAGUETTES, COMETS, INSOMNIA, SOURDOUGH } from '../support/subjects';
+import { addFiles } from './support/capture-steps';
+import { articleOf } from './support/reader-steps';
+import { openWith } from './support/seed';
+import { button, openItem, openTab, row, saveLink } from './support/steps';
+import { test } from './support/test';
+
+const toggle = (page: Page, name: string) => page.getByRole('switch', { name: new RegExp(`^${name}`) });
+const state = (page: Page, text: string) => page.getByRole('status').filter({ hasText: text });
+const suggestions = (page: Page) => page.getByRole('button', { name: /^Remove / });
+
+async function openSuggestions(page: Page, title: string, expected = 'Done') {
+  await openItem(page, title);
+  await button(page, 'More').click();
+  await button(page, 'AI suggestions').click();
+  await expect(state(page, expected)).toBeVisible();
+}
+
+async function openAiSettings(page: Page) {
+  await openTab(page, 'Settings');
+  await button(page, 'On-device AI').click();
+}
+
+async function addScan(page: Page) {
+  await addFiles(page, [{ name: 'scan.txt', mimeType: 'text/plain', buffer: Buffer.from(COMETS.text) }]);
+}
+
+test('acceptance 11: a re-run with the summary switched off changes only tags and title', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await openAiSettings(page);
+  for (const name of ['Tags', 'Title', 'Summary']) await toggle(page, name).click();
+  await addScan(page);
+  await openSuggestions(page, 'scan.txt');
+
+  for (const name of ['Tags', 'Title']) await toggle(page, name).click();
+  await button(page, 'Re-run AI').click();
+  await expect(button(page, 'Keep comets')).toBeVisible();
+  await expect(page.getByText('Suggested title')).toBeVisible();
+  await expect(page.getByText('No summary.')).toBeVisible();
+
+  await toggle(page, 'Summary').click();
+  await button(page, 'Re-run AI').click();
+  await expect(page.getByText('Comets are lumps of ice').filter({ visible: true })).toBeVisible();
+});
+
+test('kept and removed tags and an edited summary outlast a re-run, and one tap clears the rest', async ({
+  page,
+  site,
+}) => {
+  await saveLink(page, site.url(BASIL.path));
+  await openSuggestions(page, BASIL.title);
+  await expect(suggestions(page)).toHaveCount(5);
+  await button(page, 'Keep basil').click();
+  await expect(suggestions(page)).toHaveCount(4);
+  await suggestions(page).first().click();
+  await button(page, 'Edit summary').click();
+  await page.getByRole('textbox', { name: 'Summary' }).fill('Split the pot.');
+  await button(page, 'Save').click();
+
+  await button(page, 'Re-run AI').click();
+  await page.reload();
+  await openSuggestions(page, BASIL.title);
+  await expect(page.getByText('Split the pot.').filter({ visible: true })).toBeVisible();
+  await expect(suggestions(page)).toHaveCount(3);
+
+  await page.goto('/');
+  await openAiSettings(page);
+  await button(page, 'Clear 3 one-use tags').click();
+  await expect(page.getByText('None to clear')).toBeVisible();
+});
+
+test('the real model finds an item by meaning, and related ones, with no request leaving the app', async ({
+  page,
+  context,
+  appServer,
+}) => {
+  test.skip(!hasModel, 'This build has no language model.');
+  const requests: string[] = [];
+  context.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
+  await openWith(page, async (library) => {
+    for (const item of [INSOMNIA, SOURDOUGH, BAGUETTES]) await addItem(library, item);
+  });
+
+  await openItem(page, SOURDOUGH.title);
+  await expect(articleOf(page).getByText(BAGUETTES.title)).toBeVisible();
+  await expect(articleOf(page).getByText(INSOMNIA.title)).toBeHidden();
+  await button(page, 'Back').click();
+
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').fill('sleep better');
+  await expect(row(page, INSOMNIA.title)).toBeVisible();
+  await expect(row(page, SOURDOUGH.title)).toBeHidden();
+
+  // The relay, the only way out, takes a POST.
+  expect(
+    requests.filter((line) => !line.startsWith(`GET ${appServer.origin}/`) && !line.startsWith('GET blob:')),
+  ).toEqual([]);
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('when the model cannot be loaded, word statistics suggest tags and Settings says so', async ({
+    page,
+  }) => {
+    await page.route('**/meaning.model', (route) => route.fulfill({ body: 'damaged' }));
+    await page.goto('/');
+    await addScan(page);
+    await expect(row(page, 'Comets').getByText('comets', { exact: true })).toBeVisible();
+    await openAiSettings(page);
+    await expect(page.getByText('It could not be loaded')).toBeVisible();
+  });
+
+  test('when no model can run, the item says that AI is unavailable', async ({ page }) => {
+    await page.route('**/device-ai-*.js', (route) => route.abort());
+    await page.goto('/');
+    await addScan(page);
+    await openSuggestions(page, 'scan.txt', 'AI unavailable on this device');
+  });
+});

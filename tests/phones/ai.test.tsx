@@ -1,0 +1,43 @@
+import { readFileSync } from 'node:fs';
+import { waitFor } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
+import { findRelated } from '../../src/core/enrich/similar/related';
+import { readItemRows } from '../../src/core/items/item-rows';
+import { settleSearch } from '../../src/core/search/settle-search';
+import { findOrCreateTag } from '../../src/core/tags/tags';
+import { loadDeviceAi } from '../../src/state/enrichment';
+import { addItem } from '../support/add-item';
+import { hasModel } from '../support/has-model';
+import { BAGUETTES, INSOMNIA, SOURDOUGH } from '../support/subjects';
+import { launchApp } from './support/app';
+import { fileElsewhere } from './support/phone';
+
+// Metro makes a number of an asset.
+jest.mock('../../public/generated/meaning.model', () => 1);
+
+test('the bundled model loads, and tags, Related and search by meaning work on the phone’s SQLite', async () => {
+  const localUri = fileElsewhere('meaning.model', readFileSync('public/generated/meaning.model'));
+  const library = await launchApp();
+  jest.spyOn(Asset, 'fromModule').mockReturnValueOnce({ downloadAsync: async () => ({ localUri }) } as Asset);
+  async function save(item: Parameters<typeof addItem>[1]) {
+    const id = await addItem(library, item);
+    await waitFor(
+      async () => expect(await library.db.selectFrom('enrichQueue').selectAll().execute()).toEqual([]),
+      { timeout: 120_000 },
+    );
+    return { id, tags: (await readItemRows(library, [id]))[0]!.tags.map(({ name }) => name) };
+  }
+
+  const insomnia = await save(INSOMNIA);
+  const sourdough = await save({ ...SOURDOUGH, tagIds: [await findOrCreateTag(library, 'weekend')] });
+  const baguettes = await save(BAGUETTES);
+  expect(insomnia.tags).toContain('chronic insomnia');
+  expect(baguettes.tags).toContain('weekend');
+  expect(await findRelated(library, baguettes.id)).toEqual([sourdough.id]);
+
+  const { model, blend } = await loadDeviceAi(library);
+  expect(model).toBe(hasModel ? 'loaded' : 'left-out');
+  expect((await settleSearch(library, 'sleep better', { blend })).nearest).toEqual(
+    hasModel ? [insomnia.id] : [],
+  );
+});
