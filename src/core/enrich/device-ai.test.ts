@@ -10,6 +10,7 @@ import { deleteItems } from '../items/delete-items';
 import { indexFor } from '../search/indexer';
 import { settleSearch } from '../search/settle-search';
 import { tagItems } from '../tags/item-tags';
+import { readTags } from '../tags/read-tags';
 import { findOrCreateTag } from '../tags/tags';
 import { rerunAi, skipAiBacklog } from './controls';
 import { openDeviceAi } from './device-ai';
@@ -51,7 +52,7 @@ describe.each(hasModel ? [true, false] : [false])('with the model: %s', (withMod
     expect(suggested.length).toBeGreaterThan(3);
     expect(suggested.map(looseKey)).toContain('comet');
     expect(title).toMatch(/comet/i);
-    for (const words of [...suggested, title, ...splitSentences(summary!)]) {
+    for (const words of [...suggested, ...title.split(': '), ...splitSentences(summary!)]) {
       expect(COMETS.text.toLowerCase()).toContain(words.toLowerCase());
     }
   });
@@ -130,6 +131,20 @@ test('keeping one suggested tag leaves the others in place after a re-run', asyn
   await tagItems(library, [id], [await tag(kept!)]);
   await rerunAi(library, id);
   expect(await enriched(library, id)).toMatchObject({ own: [kept], suggested: others });
+});
+
+test('a subject gets one tag however its texts spell it, also when they arrive together', async () => {
+  const library = await testLibrary();
+  const texts = ['solar system', 'Solar Systems', 'solar-system'].map((name) =>
+    COMETS.text.replace('solar system', name),
+  );
+  for (const text of texts.slice(1)) await addItem(library, { text });
+  startQueue(library, (await openAi(library)).enricher);
+  await queueEmptied(library);
+  await enriched(library, await addItem(library, { text: texts[0] }));
+  expect((await readTags(library)).filter(({ name }) => /system/i.test(name))).toMatchObject([
+    { itemCount: 3 },
+  ]);
 });
 
 test('any text gives valid suggestions', async () => {

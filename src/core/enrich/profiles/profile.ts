@@ -15,24 +15,24 @@ export interface Profile {
 const WORD_SPACE = 'words';
 
 const TERMS_KEPT = 160;
-const TITLE_WEIGHT = 3;
-const OPENING_WEIGHT = 2;
-const OPENING_SENTENCES = 3;
+/** How much the words of the title count, and those of the first sentences. */
+const EMPHASIS_OF_TERMS = [3, 2, 2, 2];
+const EMPHASIS_OF_MEANING = [2];
 
 export function profileOf(reading: Reading, statistics: WordStatistics, model: Model | null): Profile {
-  const counts = countForms(reading);
-  const terms = commonestTerms(counts);
+  const terms = commonestTerms(countForms(reading, EMPHASIS_OF_TERMS));
   if (!model || reading.language !== MODEL_LANGUAGE) {
     return { terms, space: WORD_SPACE, vector: project(statistics.weigh(terms)) };
   }
+  const counts = countForms(reading, EMPHASIS_OF_MEANING);
   const vector = model.embed([...counts].map(([{ folded }, count]) => [folded, count]));
   return { terms, space: model.edition, vector };
 }
 
-function countForms({ title, sentences }: Reading): Map<Form, number> {
+function countForms({ title, sentences }: Reading, emphasis: number[]): Map<Form, number> {
   const counts = new Map<Form, number>();
   [title, ...sentences].forEach(({ words }, at) => {
-    const weight = at === 0 ? TITLE_WEIGHT : at <= OPENING_SENTENCES ? OPENING_WEIGHT : 1;
+    const weight = emphasis[at] ?? 1;
     for (const { form } of words) if (form.telling) counts.set(form, (counts.get(form) ?? 0) + weight);
   });
   return counts;

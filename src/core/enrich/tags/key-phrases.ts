@@ -38,11 +38,15 @@ function spell({ text, words, count, place }: Phrase, { title }: Reading): strin
 
 /** A key phrase comes early and often, is made of the text's main words, and is a whole name. */
 function scoreOf(phrase: Phrase, reading: Reading, weights: TermWeights): number {
-  const { text, words, count, place, opens, closes } = phrase;
+  const { text, words, count, place } = phrase;
+  const isParsed = words[0]?.part !== undefined;
+  // Without a grammar, a verb beside a word looks like a part of its name, so repetition vouches for it.
+  const least = isParsed ? 0 : (count - 1) / 4;
+  const [opens, closes] = [Math.max(phrase.opens, least), Math.max(phrase.closes, least)];
   const wordWeights = words.map(({ form }) => weights.get(form.term) ?? 0.01);
-  // Without a grammar, words that met once may have met by chance, so the least of them counts too.
+  // And words that met once may have met by chance, so the least of them counts too.
   const most = Math.max(...wordWeights);
-  const weight = count > 1 || words[0]?.part ? most : Math.sqrt(most * Math.min(...wordWeights));
+  const weight = count > 1 || isParsed ? most : Math.sqrt(most * Math.min(...wordWeights));
   const prominence =
     0.5 * Math.log(count) +
     0.5 * Math.log(Math.min(opens, closes) + 0.5) +

@@ -18,12 +18,12 @@ const HEAD_START_OF_ENGLISH = 1.5;
 
 /** The language whose function words are commonest among these lower-case words. */
 export function detectLanguage(words: readonly string[]): Language {
-  const plain = words.filter((word) => /^[a-z\d]+$/.test(word)).length > words.length / 2;
+  const plain = words.filter((word) => /^[a-z]+$/.test(word)).length > words.length / 2;
   let best = UNKNOWN;
   let most = words.length / 20;
   for (const language of LANGUAGES) {
     let hits = plain && language.code === 'eng' ? HEAD_START_OF_ENGLISH : 0;
-    // Some lists hold every letter and digit.
+    // Some lists hold every letter.
     for (const word of words) if (language.functionWords.has(word) && (word.length > 1 || word > 'z')) hits++;
     if (hits > most) [best, most] = [language, hits];
   }

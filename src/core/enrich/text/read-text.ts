@@ -46,7 +46,9 @@ const LANGUAGE_SAMPLE_LENGTH = 1200;
 export function readText(title: string, text: string): Reading {
   const middle = Math.max(0, (text.length - LANGUAGE_SAMPLE_LENGTH) / 3);
   const sample = `${title} ${text.slice(middle, middle + LANGUAGE_SAMPLE_LENGTH)}`;
-  const language = detectLanguage(sample.normalize('NFC').toLowerCase().match(WORD) ?? []);
+  const language = detectLanguage(
+    sample.replace(/\d+/g, ' ').normalize('NFC').toLowerCase().match(WORD) ?? [],
+  );
   const read = createReader(language);
   return { language: language.code, title: read(title), sentences: splitSentences(text).map(read) };
 }

@@ -21,6 +21,8 @@ const TELLING_WORD_RATE = 33;
 const OTHER_WORD_RATE = 20;
 
 const PERSONAL = /^["“„«']|\b(?:I|[Ww]e|[Yy]ou|my|our)\b/;
+const CAPTION =
+  /\([^)]*\b(?:left|right|cent(?:re|er)|above|below|pictured)\b|\b(?:Photo(?:graph)?|Image|Credit):/;
 const LEANS_ON_THE_LAST = /^(?:He|She|They|That|These|But|And|However|Instead)\b/;
 
 /**
@@ -70,7 +72,13 @@ function join(sentences: readonly Sentence[]): string {
 
 function toCandidate({ text, words }: Sentence, place: number): Candidate {
   const length = words.some(isHan) ? words.length / 2 : words.length;
-  return { text, words, place, length, favour: (1 + 0.3 / (1 + place)) * (PERSONAL.test(text) ? 0.8 : 1) };
+  return {
+    text,
+    words,
+    place,
+    length,
+    favour: (1 + 0.3 / (1 + place)) * (PERSONAL.test(text) || CAPTION.test(text) ? 0.8 : 1),
+  };
 }
 
 /** How likely a summary is to have each term. Early uses count for more, and remarks and quotations for less. */
