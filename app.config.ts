@@ -93,6 +93,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/with-http-links.ts',
+    './plugins/with-lasting-activity.ts',
     './plugins/with-no-http-cache.ts',
     './plugins/with-no-reporting.ts',
     './plugins/with-no-system-backup.ts',

@@ -11,18 +11,23 @@ const PLAIN_COMMONJS = [
   'lodash',
   'react',
   'react-reconciler',
+  'stopword',
+  'tinyld',
+  'wink-eng-lite-web-model',
+  'wink-nlp',
 ];
 // A project may not set the first three. To load the last, Jest would pass its own packages through Babel.
 const UNUSED_OPTIONS = ['maxWorkers', 'passWithNoTests', 'watchPlugins', 'snapshotResolver'];
 
 module.exports = {
-  testTimeout: 180_000,
+  testTimeout: 300_000,
   maxWorkers: 2,
   projects: presets.map((preset) => {
     const [babelJest, options] = preset.transform[SCRIPTS];
     const babel = [babelJest, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
     return {
       ...Object.fromEntries(Object.entries(preset).filter(([name]) => !UNUSED_OPTIONS.includes(name))),
+      resolver: '<rootDir>/tests/phones/support/resolver.cjs',
       roots: ['<rootDir>/tests/phones'],
       transform: { ...preset.transform, [SCRIPTS]: babel, '\\.mjs$': babel },
       transformIgnorePatterns: [`/node_modules/(${PLAIN_COMMONJS.join('|')})/`],

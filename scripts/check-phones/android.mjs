@@ -70,9 +70,10 @@ export function checkAndroid(linkedFolders) {
     assert.deepEqual(names.sort(), documentedPermissions(/^[A-Z_]+$/));
   });
 
-  check('android: listening can go on under a locked screen', () => {
+  check('android: listening can go on under a locked screen, and after Back', () => {
     const service = entry('service', 'expo.modules.audio.service.AudioControlsService');
     assert.equal(service['android:foregroundServiceType'], 'mediaPlayback');
+    assert.match(readKotlin('MainActivity'), /fun invokeDefaultOnBackPressed[^}]+moveTaskToBack\(true\)/);
   });
 
   check('android: rotation, right-to-left, a dark splash and a themed icon', () => {

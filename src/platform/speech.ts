@@ -1,17 +1,15 @@
+import { reloadAppAsync } from 'expo';
 import { getAvailableVoicesAsync, speak, stop, type Voice as SystemVoice, VoiceQuality } from 'expo-speech';
 import { Platform } from 'react-native';
 import { AppError } from '../core/errors';
 import type { Speech, Voice } from '../core/listening/speech';
 
 const IS_IOS = Platform.OS === 'ios';
+const ANSWER_WITHIN_MS = 10_000;
 
 export const speech: Speech = {
   async voices() {
-    const voices = await getAvailableVoicesAsync().catch((cause: unknown) => {
-      // expo-speech shuts Android's engine down with the activity, and never starts it again.
-      const message = 'The speech engine did not answer. Close Read Later fully, and open it again.';
-      throw new AppError('no-speech-engine', message, { cause });
-    });
+    const voices = await askForVoices();
     if (IS_IOS) return voices.map(fromIos);
     // Android's flag for voices that upload their text is not passed on. Google's engine tells by name.
     return voices.filter(({ identifier }) => !identifier.endsWith('-network')).map(fromAndroid);
@@ -34,6 +32,23 @@ export const speech: Speech = {
 
   silence: () => void stop(),
 };
+
+/** Starts the app again, which is the only way to a new engine. */
+export function restartSpeech(): void {
+  void reloadAppAsync();
+}
+
+/** expo-speech shuts Android's engine down with the activity. It then throws, or never answers. */
+function askForVoices(): Promise<SystemVoice[]> {
+  return new Promise((resolve, reject) => {
+    const fail = (cause?: unknown): void =>
+      reject(new AppError('no-speech-engine', 'The speech engine has stopped.', { cause }));
+    const deadline = setTimeout(fail, ANSWER_WITHIN_MS);
+    void getAvailableVoicesAsync()
+      .then(resolve, fail)
+      .finally(() => clearTimeout(deadline));
+  });
+}
 
 function fromIos({ identifier: id, name, language, quality }: SystemVoice): Voice {
   const isNovelty = /\.(speech\.synthesis|eloquence)\./.test(id);

@@ -49,6 +49,10 @@ export const speech: Speech = {
   },
 };
 
+export function restartSpeech(): void {
+  location.reload();
+}
+
 function localVoices(): SpeechSynthesisVoice[] {
   return speechSynthesis.getVoices().filter(({ localService }) => localService);
 }

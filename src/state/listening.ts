@@ -1,10 +1,11 @@
 import { atom, type createStore, useAtomValue, useStore } from 'jotai';
 import { useMemo } from 'react';
 import type { Library } from '../core/db/library';
+import { hasCode } from '../core/errors';
 import { createPlayer, type Player, type PlayerState } from '../core/listening/player';
 import type { Playback } from '../core/listening/track';
 import type { TextRange } from '../core/search/find-folded';
-import { speech } from '../platform/speech';
+import { restartSpeech, speech } from '../platform/speech';
 import { showToast } from '../ui/toast';
 import { showFailure } from './failure';
 import { useLibrary } from './library';
@@ -69,7 +70,10 @@ function startListening(library: Library, store: Store): Listening {
   const player = createPlayer(library, speech, {
     readSettings,
     onChange: (state) => store.set(stateAtom, state),
-    onError: showFailure,
+    onError(error) {
+      if (!hasCode(error, 'no-speech-engine')) return showFailure(error);
+      showToast(error.message, { label: 'Restart the app', onPress: restartSpeech });
+    },
   });
   const showOnLockScreen = connectLockScreen(library, player);
   store.sub(playbackAtom, () => showOnLockScreen(store.get(playbackAtom), readSettings().appLock));

@@ -3,7 +3,11 @@ import { voiceOf } from '../../../tests/support/speech';
 import { chooseVoice } from './choose-voice';
 
 const choose = (language: string, tags: string[]) =>
-  chooseVoice(tags.map((tag) => voiceOf(tag)), language, {})?.id;
+  chooseVoice(
+    tags.map((tag) => voiceOf(tag)),
+    language,
+    {},
+  )?.id;
 
 test('goes by language and then by region, however they are spelt', () => {
   expect(choose('pt-PT', ['en-US', 'pt-BR', 'pt_PT'])).toBe('pt_PT');

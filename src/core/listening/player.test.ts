@@ -184,11 +184,17 @@ test('takes up a refetched text, and gives a quotation a voice of its language',
 
 test.each([
   [null, '今日は雨が降っています。', 'ja-JP'],
-  ['en-US', 'Der Nachtzug kehrt langsam zurück, weil viele Menschen nicht mehr fliegen wollen. '.repeat(2), 'de-DE'],
+  [
+    'en-US',
+    'Der Nachtzug kehrt langsam zurück, weil viele Menschen nicht mehr fliegen wollen. '.repeat(2),
+    'de-DE',
+  ],
   ['de', 'Hallo.', 'de-DE'],
   ['fi', 'Tänään sataa.', undefined],
 ])('a text declared as %s, "%s", gets the voice %s', async (language, text, voiceId) => {
-  const { library, speech, state, player } = await setUp(['en-GB', 'ja-JP', 'de-DE'].map((tag) => voiceOf(tag)));
+  const { library, speech, state, player } = await setUp(
+    ['en-GB', 'ja-JP', 'de-DE'].map((tag) => voiceOf(tag)),
+  );
   player.listen(await addItem(library, { text, language }));
   await until(() => expect(state.playback?.sentence).not.toBeNull());
   expect(speech.queue[0]?.voice.id).toBe(voiceId);

@@ -47,7 +47,8 @@ describe('sentences', () => {
   });
 
   test('headings, list items and rows stand alone, and a wrapped line does not', () => {
-    const html = '<h2>Care</h2><ul><li>light<li>water</ul><table><tr><th>Herb<th>Sun<tr><td>Basil<td>6 hours</table>';
+    const html =
+      '<h2>Care</h2><ul><li>light<li>water</ul><table><tr><th>Herb<th>Sun<tr><td>Basil<td>6 hours</table>';
     expect(spoken(html)).toEqual(['Care', 'light', 'water', 'Herb, Sun', 'Basil, 6 hours']);
     expect(spoken(textToHtml('It was a\nlong day.\nAnn'))).toEqual(['It was a long day.', 'Ann']);
   });
@@ -67,7 +68,10 @@ describe('what is left out', () => {
     ['<ruby>漢<rp>(</rp><rt>かん</rt><rp>)</rp>字<rt>じ</rt></ruby>を読む。', '漢字を読む。'],
     ['Call <code>close</code> after <code>f(a &amp;&amp; b);</code> ends.', 'Call close after ends.'],
     ['<pre>let a = 1;\nrun(a)</pre><p>* * *</p><p>Tom &amp; Jerry</p>', 'Tom & Jerry'],
-    ['The 2<sup>nd</sup> law<sup><a href="https://example.org/n">1</a></sup> holds.[12]', 'The 2nd law holds.'],
+    [
+      'The 2<sup>nd</sup> law<sup><a href="https://example.org/n">1</a></sup> holds.[12]',
+      'The 2nd law holds.',
+    ],
     ['It holds<a href="https://example.org/n"><sup>1</sup></a> too.', 'It holds too.'],
     ['Let <math><mi>x</mi></math> be <math><msup><mi>y</mi><mn>2</mn></msup></math> here.', 'Let x be here.'],
   ])('%s', (html, words) => expect(spoken(html)).toEqual([words]));
@@ -79,7 +83,18 @@ describe('what is left out', () => {
 
 test('for any article, offsets are the reader’s, no word is lost, and stepping back retraces the way', () => {
   const piece = fc.oneof(
-    fc.constantFrom('<p>', '<li>', '<td>', '<br>', '<em>', '</em>', '&amp;', '&lt;', '&nbsp;', '<p lang="fr">'),
+    fc.constantFrom(
+      '<p>',
+      '<li>',
+      '<td>',
+      '<br>',
+      '<em>',
+      '</em>',
+      '&amp;',
+      '&lt;',
+      '&nbsp;',
+      '<p lang="fr">',
+    ),
     fc.constantFrom(' word', ' Word', '. ', '? ', '。', '語', ' 🌿 ', ' Dr. ', ' long'.repeat(70)),
     fc.constantFrom('<pre>0\n0</pre>', '<ruby>字<rt>0</rt></ruby>', '<code>0+0</code>'),
   );

@@ -17,7 +17,10 @@ export async function installSpeech(page: Page) {
       // As in Chrome, the list arrives only after it has first been asked for.
       getVoices() {
         if (hasLoaded) return voices;
-        setTimeout(() => (hasLoaded = true) && speechSynthesis.dispatchEvent(new Event('voiceschanged')));
+        setTimeout(() => {
+          hasLoaded = true;
+          speechSynthesis.dispatchEvent(new Event('voiceschanged'));
+        });
         return [];
       },
       speak: (utterance) => queue.push(utterance),

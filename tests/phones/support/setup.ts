@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { TurboModuleRegistry } from 'react-native';
 import '@shopify/flash-list/jestSetup';
+import './hermes';
 import './life-cycle';
 import { discardPhone, resetPhone } from './phone';
 
