@@ -3,7 +3,6 @@
 import { type Kysely, sql } from 'kysely';
 import { connect, disconnect } from '../db/connect';
 import { AppError, hasCode } from '../errors';
-import { joinBytes } from '../files/bytes';
 import { fillSink } from '../files/fill-sink';
 import type { FileSink, FileSource } from '../ports';
 import { CIPHER_PAGE_BYTES } from './detect';

@@ -1,7 +1,7 @@
 import { AppError } from '../errors';
 import { tidyLine } from '../names';
 
-export const PASSPHRASE_MIN_LENGTH = 10;
+const PASSPHRASE_MIN_LENGTH = 10;
 
 /** SQLCipher, or SQLite3 Multiple Ciphers alone, would take these for a key and not for a passphrase. */
 const RAW_KEY_START = /^(x'|raw:)/i;
