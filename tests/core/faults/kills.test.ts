@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import * as fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
@@ -8,7 +9,15 @@ import { rehearse } from './rehearse';
 import { watchedDevice } from './watched-device';
 import { WORKLOADS } from './workloads';
 
-const KILLS = { saves: 50, imports: 30, restores: 40, deletions: 40, 'the first launch': 20, migrations: 20 };
+const KILLS = {
+  saves: 40,
+  fetches: 20,
+  imports: 20,
+  restores: 40,
+  deletions: 40,
+  'the first launch': 20,
+  migrations: 20,
+};
 const SEED = Number(process.env.FAULT_SEED ?? 9);
 const VICTIM = '.cache/faults/victim.mjs';
 
@@ -17,7 +26,7 @@ beforeAll(async () => {
   const external = ['better-sqlite3-multiple-ciphers'];
   const banner = { js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);` };
   await build({
-    entryPoints: ['tests/core/faults/victim.ts'],
+    entryPoints: [fileURLToPath(new URL('./victim.ts', import.meta.url))],
     outfile: VICTIM,
     bundle: true,
     platform: 'node',

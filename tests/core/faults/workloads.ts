@@ -1,4 +1,5 @@
 // What the owner does while faults strike. Steps keep no state, so one that was cut short can be run again.
+import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { saveCode } from '../../../src/core/capture/save-code';
 import { saveFiles } from '../../../src/core/capture/save-files';
@@ -6,13 +7,17 @@ import { saveStagedShares } from '../../../src/core/capture/save-shares';
 import { readStagedShares, stageShare } from '../../../src/core/capture/stage-share';
 import { deleteCollection } from '../../../src/core/collections/collections';
 import type { Library } from '../../../src/core/db/library';
+import { AppError } from '../../../src/core/errors';
 import { CHUNK_BYTES } from '../../../src/core/files/file-store';
+import { readPicture } from '../../../src/core/files/pictures';
 import { sweepFiles } from '../../../src/core/files/sweep';
 import { addHighlight } from '../../../src/core/highlights/highlights';
 import { deleteItems, purgeDeletedItems, undeleteItems } from '../../../src/core/items/delete-items';
 import { pasteArticleText } from '../../../src/core/links/link-actions';
 import { saveLink } from '../../../src/core/links/save-link';
+import { tryLink } from '../../../src/core/links/try-link';
 import { addNote } from '../../../src/core/notes/notes';
+import type { Network } from '../../../src/core/ports';
 import { savePosition } from '../../../src/core/reading/save-reading';
 import { indexBatch } from '../../../src/core/search/index-batch';
 import { mergeTag } from '../../../src/core/tags/tags';
@@ -27,11 +32,12 @@ export interface Workload {
   /** What the folder holds beforehand. `filled` is the library of fillLibrary, whose ids start at 1. */
   start: 'nothing' | 'first schema' | 'filled' | 'empty, with a backup';
   steps: ((library: Library, folder: string) => Promise<unknown>)[];
-  /** A step may be left part-way, between two items. Otherwise it happens wholly or not at all. */
-  goesItemByItem?: boolean;
+  /** Where a step may be left part-way. Without this, it happens wholly or not at all. */
+  pauses?: 'between items' | 'while the link says so';
 }
 
 const FILING = { collectionId: 2, tagIds: [1] };
+const LINK = 'https://tides.example/why';
 const NEW_LINK_ID = 12;
 const fileOf = (name: string, sizeBytes: number) => ({ ...exportOf(noise(name, sizeBytes)), name });
 const linksFrom = (first: number) =>
@@ -47,7 +53,7 @@ export const WORKLOADS: Record<string, Workload> = {
   saves: {
     start: 'filled',
     steps: [
-      (library) => saveLink(library, { url: 'https://example.org/tides', origin: 'share', ...FILING }),
+      (library) => saveLink(library, { url: LINK, origin: 'share', ...FILING }),
       (library) => pasteArticleText(library, NEW_LINK_ID, 'The moon pulls the sea. '.repeat(500)),
       (library) => addHighlight(library, NEW_LINK_ID, { start: 4, end: 14, color: 'blue', comment: 'Twice' }),
       (library) => savePosition(library, NEW_LINK_ID, { progress: 0.95, anchor: 900 }),
@@ -60,9 +66,14 @@ export const WORKLOADS: Record<string, Workload> = {
       tidyUp,
     ],
   },
+  fetches: {
+    start: 'filled',
+    pauses: 'while the link says so',
+    steps: [(library) => saveLink(library, { url: LINK, origin: 'share' }), fetchNewLink],
+  },
   imports: {
     start: 'filled',
-    goesItemByItem: true,
+    pauses: 'between items',
     steps: [
       (library) => importInto(library, linksFrom(0)),
       (library) => importInto(library, linksFrom(20)),
@@ -71,7 +82,7 @@ export const WORKLOADS: Record<string, Workload> = {
   },
   restores: {
     start: 'empty, with a backup',
-    goesItemByItem: true,
+    pauses: 'between items',
     steps: [
       (library) => saveLink(library, { url: 'https://garden.example/basil', origin: 'share' }),
       (library, folder) => restoreFile(library, createBackupDevice(folder), join(folder, BACKUP_NAME)),
@@ -93,6 +104,26 @@ export const WORKLOADS: Record<string, Workload> = {
   'the first launch': { start: 'nothing', steps: [] },
   migrations: { start: 'first schema', steps: [] },
 };
+
+/** Over a network that answers from memory. */
+async function fetchNewLink(library: Library) {
+  const page = `<title>Tides</title><article><p>${'The moon pulls the sea, and the sea follows. '.repeat(200)}</p>
+    <img src="/sea.png" width="600" height="400" alt="The sea"><p>So there are two tides a day.</p></article>`;
+  const network: Network = {
+    async get({ url }) {
+      const body = [url === LINK ? Buffer.from(page) : noise(url, 9000)];
+      const header = (name: string) =>
+        name === 'content-type' ? (url === LINK ? 'text/html' : 'image/png') : null;
+      return { status: 200, header, isPrivate: false, read: async () => body.pop() ?? null };
+    },
+    connectivity: async () => ({ online: true, metered: false }),
+    onChange: () => () => {},
+  };
+  const link = { url: LINK, allowPrivate: 0, fetchTries: 0 } as const;
+  const outcome = await tryLink({ library, network, itemId: NEW_LINK_ID }, async (picture) => picture, link);
+  if (outcome !== null) throw new AppError(outcome, 'The item shows this reason.');
+  assert.ok(await readPicture(library, NEW_LINK_ID, new URL('/sea.png', LINK).href));
+}
 
 /** What the app does by itself after each launch. */
 export async function tidyUp(library: Library) {
