@@ -20,6 +20,8 @@ export function checkBundles() {
       const { fileMetadata } = JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8'));
       const bundle = join(output, fileMetadata[platform].bundle);
       if (hasCompiler) assert.equal(readFileSync(bundle).toString('hex', 0, 8), HERMES_MAGIC);
+      const assetTypes = fileMetadata[platform].assets.map(({ ext }) => ext);
+      for (const type of ['ttf', 'model', 'wav']) assert.ok(assetTypes.includes(type), `No .${type} asset`);
 
       const { sources } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
       assert.ok(sources.some((path) => path.endsWith('src/platform/sql.ts')));

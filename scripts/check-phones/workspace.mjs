@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { cpSync, mkdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdirSync, readFileSync, rmSync, symlinkSync, unlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 /** All output goes here, so that the checkout, and any android/ or ios/ in it, stays as it was. */
@@ -17,7 +17,7 @@ export function prebuild() {
   try {
     runScript('expo/bin/cli', ['prebuild', PROJECT, '--no-install']);
   } finally {
-    rmSync(packages);
+    unlinkSync(packages);
   }
 }
 

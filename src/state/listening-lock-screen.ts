@@ -8,22 +8,21 @@ import { showFailure } from './failure';
 /** With the app lock on, `hidesTitle` keeps what is playing from whoever picks the phone up. */
 type Show = (playback: Playback | null, hidesTitle: boolean) => void;
 
-/** Lets the system's media controls drive the player. Call the result whenever playback changes. */
+/** Lets the system's media controls drive the player. Call the result whenever its arguments change. */
 export function connectLockScreen(library: Library, player: Player): Show {
   const showNowPlaying = createSpeechSession((isPlaying) => (isPlaying ? player.resume() : player.pause()));
-  let shown: Playback | null = null;
+  let latest = '';
 
   async function show(playback: Playback | null, hidesTitle: boolean): Promise<void> {
+    const key = playback ? [playback.itemId, playback.isPlaying, hidesTitle].join() : '';
+    if (key === latest) return;
+    latest = key;
     const item = playback && !hidesTitle ? await readItem(library, playback.itemId) : null;
-    if (playback !== shown) return;
+    if (key !== latest) return;
     await showNowPlaying(
       playback && { title: item?.title ?? 'Reading aloud', isPlaying: playback.isPlaying },
     );
   }
 
-  return (playback, hidesTitle) => {
-    if (playback?.itemId === shown?.itemId && playback?.isPlaying === shown?.isPlaying) return;
-    shown = playback;
-    show(playback, hidesTitle).catch(showFailure);
-  };
+  return (playback, hidesTitle) => void show(playback, hidesTitle).catch(showFailure);
 }

@@ -76,7 +76,9 @@ function startListening(library: Library, store: Store): Listening {
     },
   });
   const showOnLockScreen = connectLockScreen(library, player);
-  store.sub(playbackAtom, () => showOnLockScreen(store.get(playbackAtom), readSettings().appLock));
+  for (const source of [playbackAtom, preferencesAtom]) {
+    store.sub(source, () => showOnLockScreen(store.get(playbackAtom), readSettings().appLock));
+  }
   store.sub(settingsKeyAtom, player.retune);
 
   function enqueue(itemId: number, index: number, message: string): void {

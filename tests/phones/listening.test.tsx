@@ -1,16 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readItem } from '../../src/core/items/read-item';
+import { writePreferences } from '../../src/core/preferences/preferences';
 import { createSpeechSession } from '../../src/platform/speech-session';
 import { addItem } from '../support/library';
 import { engine, finishUtterance, reachWord } from './native/ExpoSpeech';
 import { launchApp, quitApp } from './support/app';
-import { audio, lockScreen } from './support/audio-player';
+import { audio, lockScreen, playerFunctions } from './support/audio-player';
 import { isIos } from './support/phone';
 
-jest.mock('expo-audio', () => ({
-  ...jest.requireActual('expo-audio'),
-  ...jest.requireActual('./support/audio-player'),
-}));
+jest.mock('expo-audio', () => ({ __esModule: true, ...jest.requireActual('expo-audio') }));
+Object.assign(jest.requireMock('expo-audio'), playerFunctions);
 
 const TEXT = 'Basil likes sun. Water it daily.';
 
@@ -24,7 +23,7 @@ async function listenTo(language: string) {
   const id = await addItem(library, { title: 'Herbs', text: TEXT, language });
   await fireEvent.press(await screen.findByText('Herbs'));
   await press('Listen');
-  return id;
+  return { library, id };
 }
 
 test('speaks with an on-device voice, pauses at a word, and changes its rate', async () => {
@@ -53,7 +52,7 @@ test('says so when no voice for the language is on the device', async () => {
 });
 
 test('goes on under a locked screen, obeys its buttons, and keeps its place when the app ends', async () => {
-  const id = await listenTo('en');
+  const { id } = await listenTo('en');
   await hears({ text: 'Herbs' });
   await waitFor(() => expect(audio.player?.lockScreen?.title).toBe('Herbs'));
   expect(audio.mode.playsInSilentMode).toBe(true);
@@ -70,6 +69,14 @@ test('goes on under a locked screen, obeys its buttons, and keeps its place when
   await quitApp();
   await waitFor(() => expect([engine.queue, audio.player]).toEqual([[], null]));
   expect((await readItem(await launchApp(), id))?.anchor).toBe(TEXT.indexOf('Water'));
+});
+
+test('the app lock takes the title off the lock screen', async () => {
+  const { library } = await listenTo('en');
+  await waitFor(() => expect(audio.player?.lockScreen?.title).toBe('Herbs'));
+  await writePreferences(library, { appLock: true });
+  await waitFor(() => expect(audio.player?.lockScreen?.title).toBe('Reading aloud'));
+  await hears({ text: 'Herbs' });
 });
 
 test('the session does not take its own quick changes for the owner’s', async () => {

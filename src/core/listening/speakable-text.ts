@@ -1,7 +1,7 @@
 import { decodeXML } from 'entities/decode';
 
 /** Takes the place of each character that is not read aloud, so that offsets stay those of the reader. */
-export const MUTED = '\0';
+const MUTED = '\0';
 
 export interface SpeakableText {
   text: string;

@@ -24,8 +24,10 @@ class Player extends EventEmitter {
   }
 }
 
-export const createAudioPlayer = () => (audio.player = new Player());
-export const setAudioModeAsync = async (mode: AudioMode) => void (audio.mode = mode);
+export const playerFunctions = {
+  createAudioPlayer: () => (audio.player = new Player()),
+  setAudioModeAsync: async (mode: AudioMode) => void (audio.mode = mode),
+};
 
 export function lockScreen() {
   toBackground();
