@@ -26,7 +26,7 @@ export async function chooseTags(
   const taken = new Set([...request.ownerTags, ...request.dismissedTags].map(looseKey));
   const chosen: string[] = [];
   function choose(name: string): void {
-    const key = looseKey(name) || name;
+    const key = looseKey(name);
     if (!taken.has(key)) chosen.push(name);
     taken.add(key);
   }

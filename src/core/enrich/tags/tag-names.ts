@@ -1,3 +1,4 @@
+import { fold } from '../../search/fold';
 import type { Model } from '../model/read-model';
 import { cosine, type Vector } from '../model/vectors';
 import { packTerm, type TermWeights, type WordStatistics } from '../profiles/word-statistics';
@@ -21,14 +22,16 @@ export function studyName(name: string, statistics: WordStatistics, model: Model
   };
 }
 
-/** The same for names that differ only in case, accents, endings, spaces or hyphens: "E-mails" and "email". */
+/**
+ * The same for names that differ only in case, accents, number, spaces or hyphens: "E-mails" and "email".
+ * A stemmer would go too far, and take "universe" for "university".
+ */
 export function looseKey(name: string): string {
-  const joined = readName(name)
-    .map(({ folded }) => folded)
-    .join('');
-  return readName(joined)
-    .map(({ stem }) => stem)
-    .join('');
+  return fold(name)
+    .replace(/[\s._-]/g, '')
+    .replace(/(?<=..[^s])s$/, '')
+    .replace(/(?<=x|ch|sh|ss|o)e$/, '')
+    .replace(/ie$/, 'y');
 }
 
 export function meanTheSame(a: TagName, b: TagName): boolean {

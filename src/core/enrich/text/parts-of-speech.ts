@@ -13,7 +13,8 @@ export async function markPartsOfSpeech(
 ): Promise<void> {
   // In a title, any word may have a capital.
   for (const { text, words } of [{ ...title, text: withoutCapitals(title.text) }, ...sentences]) {
-    const tokens = nlp.readDoc(text).tokens();
+    // The tokenizer takes seconds over a very long run without spaces.
+    const tokens = nlp.readDoc(text.replace(/\S{100,}/g, ' ')).tokens();
     // eslint-disable-next-line @typescript-eslint/unbound-method -- wink-nlp knows its helpers by identity.
     const parts = tokens.out(nlp.its.pos);
     let end = 0;

@@ -1,5 +1,5 @@
 const CLOSERS = `["'”’»)\\]」』]*`;
-const STOP = new RegExp(`[.!?…؟।]+${CLOSERS}(?: »)?(?:\\[\\d+\\])*\\s+|[。！？]+${CLOSERS}`, 'g');
+const STOP = new RegExp(`[.!?…؟।]${CLOSERS}(?: »)?(?:\\[\\d+\\])*\\s+|[。！？]+${CLOSERS}`, 'g');
 const ENDS_WITH_STOP = new RegExp(`[.!?؟।。！？] ?${CLOSERS}(?:\\[\\d+\\])*$`);
 const ABBREVIATION =
   /(?:^|[\s.("“])(?:[A-Za-z]|Mrs?|Ms|Mme|Dr|Prof|Sra?|Jr|St|Mt|Gen|Gov|Sen|Rep|Rev|Lt|Col|Sgt|Capt|Maj|No|Nr|Fig|vs|al|bzw|ca|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)$/;

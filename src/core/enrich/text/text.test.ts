@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { COMETS } from '../../../../tests/support/subjects';
 import { createWordStatistics } from '../profiles/word-statistics';
 import { looseKey } from '../tags/tag-names';
+import { markPartsOfSpeech } from './parts-of-speech';
 import { readText } from './read-text';
 import { splitSentences } from './sentences';
 import { summarise } from './summary';
@@ -15,6 +16,12 @@ test.each([
   [['下雨了。', '「真的吗？」', '是的。'], ''],
 ])('sentences are split as %j', (sentences, between) => {
   expect(splitSentences(sentences.join(between))).toEqual(sentences);
+});
+
+test('a very long run of dots or letters does not hang the reading', async () => {
+  const reading = readText('', `The comet and its ${'a'.repeat(500_000)} tail${'.'.repeat(500_000)}`);
+  await markPartsOfSpeech(reading, async () => {});
+  expect(reading.sentences[0]!.words[1]).toMatchObject({ text: 'comet', part: 'noun' });
 });
 
 test('a text with broken lines, as from a PDF, has the same summary', () => {
@@ -38,8 +45,11 @@ test('names that differ only in spelling are one tag, and others are not', () =>
     ['E-mails', 'email'],
     ['open source', 'Open-Source'],
     ['Cafés', 'cafe'],
+    ['cities', 'city'],
+    ['beaches', 'beach'],
   ]) {
     expect(looseKey(a!)).toBe(looseKey(b!));
   }
-  expect(looseKey('car')).not.toBe(looseKey('care'));
+  const others = ['car', 'care', 'universe', 'university', 'C', 'C++', 'C#'];
+  expect(new Set(others.map(looseKey)).size).toBe(others.length);
 });
