@@ -25,7 +25,7 @@ export function rankKeyPhrases(
   }
   const chosen: Phrase[] = [];
   for (const { phrase } of shortlist.sort((a, b) => b.score - a.score)) {
-    if (!chosen.some((other) => isPartOf(phrase, other) || isPartOf(other, phrase))) chosen.push(phrase);
+    if (addsTo(chosen, phrase)) chosen.push(phrase);
   }
   return chosen.slice(0, PHRASES_MAX).map((phrase) => spell(phrase, reading));
 }
@@ -65,9 +65,19 @@ function shapeOf(
   if (language === 'deu' && !/(?:^| )\p{Lu}\S*$/u.test(text)) return -3;
   const length = words.length > 2 && !isHan(words[0]) ? -0.5 : 0;
   if (language !== 'eng') return words.length > 1 && count === 1 && !isHan(words[0]) ? length - 0.5 : length;
+  // An adjective that is used once, as in "small lamp", describes a thing more often than it names one.
+  if (count === 1 && words[0]?.part === 'adjective') return 1.75 + length;
   // English writes its compounds as several words, so one word is a subject only when the title says so.
   const isInTitle = count > 2 && isWholeAtFirst && place < title.words.length;
   return words.length > 1 || isInTitle ? 2.5 + length : 0;
+}
+
+/** It may share a word with one other phrase, as long as both are names of their own. */
+function addsTo(chosen: readonly Phrase[], phrase: Phrase): boolean {
+  const stems = phrase.words.map(({ form }) => form.stem);
+  const [other, ...more] = chosen.filter(({ words }) => words.some(({ form }) => stems.includes(form.stem)));
+  if (!other) return true;
+  return more.length === 0 && phrase.opens > 0 && !isPartOf(phrase, other) && !isPartOf(other, phrase);
 }
 
 function isPartOf(part: Phrase, whole: Phrase): boolean {

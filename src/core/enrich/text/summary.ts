@@ -21,8 +21,9 @@ const TELLING_WORD_RATE = 33;
 const OTHER_WORD_RATE = 20;
 
 const PERSONAL = /^["“„«']|\b(?:I|[Ww]e|[Yy]ou|my|our)\b/;
-const CAPTION =
-  /\([^)]*\b(?:left|right|cent(?:re|er)|above|below|pictured)\b|\b(?:Photo(?:graph)?|Image|Credit):/;
+/** A list entry or a caption. */
+const ASIDE =
+  /^[-•*]|\([^()]{0,40}\b(?:left|right|cent(?:re|er)|above|below|pictured)\b|\b(?:Photo(?:graph)?|Image|Credit):/;
 const LEANS_ON_THE_LAST = /^(?:He|She|They|That|These|But|And|However|Instead)\b/;
 
 /**
@@ -77,7 +78,7 @@ function toCandidate({ text, words }: Sentence, place: number): Candidate {
     words,
     place,
     length,
-    favour: (1 + 0.3 / (1 + place)) * (PERSONAL.test(text) || CAPTION.test(text) ? 0.8 : 1),
+    favour: (1 + 0.3 / (1 + place)) * (PERSONAL.test(text) || ASIDE.test(text) ? 0.8 : 1),
   };
 }
 
