@@ -46,7 +46,7 @@ export function MediaPlayer({
       playInBackground={isSound}
       preventsDisplaySleepDuringVideoPlayback={!isSound}
       onLoad={({ duration }) => onReady(duration > 0 && Number.isFinite(duration) ? duration : null)}
-      onProgress={({ currentTime }) => onTime(currentTime)}
+      onProgress={({ currentTime }: { currentTime: number }) => onTime(currentTime)}
       onAudioBecomingNoisy={onInterrupted}
       onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || onInterrupted()}
       onEnd={onEnd}

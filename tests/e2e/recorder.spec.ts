@@ -73,6 +73,15 @@ test('leaving the screen or losing the app keeps what was recorded, and Discard 
   await expect(row(page, 'Voice memo')).toHaveCount(2);
 });
 
+test('a memo stops and saves itself at 60 minutes', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/');
+  await startRecording(page);
+  await button(page, 'Pause').waitFor();
+  await page.clock.fastForward('59:57');
+  await expect(row(page, 'Voice memo')).toContainText('1:00:');
+});
+
 test('a refused microphone and a refused camera are explained', async ({ page, context }) => {
   await context.clearPermissions();
   await context.grantPermissions([]);

@@ -18,17 +18,27 @@ test('shares wait together across a reload, and nothing is fetched before Save',
   for (const title of [BASIL.title, 'Water on Sundays']) await expect(row(page, title)).toBeVisible();
 });
 
-test('takes what is pasted or dropped, and saves only what the owner keeps', async ({ page }) => {
+test('takes what is pasted or dropped, and files only what the owner keeps', async ({ page }) => {
   await page.goto('/');
   await handOver(page, 'paste', 'A passing thought');
   await button(page, 'Close').click();
   await handOver(page, 'drop', [HILLS, { ...HILLS, name: 'blurred.png' }]);
   await button(page, 'Leave out blurred.png').click();
   await expect(page.getByRole('listitem')).toHaveText([/hills\.png/]);
+  await row(page, 'Collection').click();
+  await page.getByRole('textbox').fill('Walks');
+  await button(page, 'Create “Walks”').click();
+  await expect(row(page, 'Collection')).toContainText('Walks');
+  await row(page, 'Tags').click();
+  await page.getByRole('textbox').fill('summer');
+  await button(page, 'Done').click();
   await confirmShare(page);
   await openTab(page, 'Library');
-  await expect(row(page, 'hills.png')).toBeVisible();
+  await expect(row(page, 'hills.png')).toContainText('summer');
   await expect(page.getByText(/blurred|passing thought/)).toHaveCount(0);
+  await openTab(page, 'Collections');
+  await row(page, 'Walks').click();
+  await expect(row(page, 'hills.png')).toBeVisible();
 });
 
 test('Paste link starts with the copied address, and refuses what is not one', async ({

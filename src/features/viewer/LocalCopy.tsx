@@ -13,9 +13,15 @@ import { Stage } from './Stage';
 /** A smaller file is ready before a bar could be read. */
 const PROGRESS_FROM_BYTES = 20_000_000;
 
+export interface FileOnShow {
+  item: Item;
+  uri: string;
+  onUnsupported: () => void;
+}
+
 interface Props {
   item: Item;
-  children: (uri: string, onUnsupported: () => void) => ReactNode;
+  children: (file: FileOnShow) => ReactNode;
 }
 
 /** Gives its children the item's file for as long as they are shown, or says why it cannot be shown. */
@@ -44,7 +50,7 @@ export function LocalCopy({ item, children }: Props): ReactNode {
   if (state.problem) return <FileViewer item={item} problem={state.problem} />;
   if (state.uri) {
     const problem = `It is damaged, or in a format that this device cannot ${item.type === 'image' ? 'show' : 'play'}.`;
-    return children(state.uri, () => setState({ problem }));
+    return children({ item, uri: state.uri, onUnsupported: () => setState({ problem }) });
   }
   return (
     <Stage item={item}>

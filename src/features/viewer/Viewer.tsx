@@ -19,7 +19,7 @@ export function Viewer({ item, target }: { item: Item; target: ItemTarget }): Re
   const Shown = item.type === 'image' ? ImageViewer : MediaViewer;
   return (
     <LocalCopy key={item.filePath} item={item}>
-      {(uri, onUnsupported) => <Shown item={item} uri={uri} onUnsupported={onUnsupported} />}
+      {(file) => <Shown {...file} />}
     </LocalCopy>
   );
 }

@@ -1,7 +1,6 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Animated, Image, StyleSheet, View } from 'react-native';
-import type { Item } from '../../../core/db/schema';
 import { formatBytes } from '../../../core/files/bytes';
 import { OWN_GESTURES } from '../../../platform/own-gestures';
 import { useReading } from '../../../state/use-reading';
@@ -9,6 +8,7 @@ import { formatDate } from '../../../ui/format';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { LAYOUT } from '../../../ui/tokens';
+import type { FileOnShow } from '../LocalCopy';
 import { ControlBar, Stage } from '../Stage';
 import { ZoomButtons } from '../ZoomButtons';
 import { useZoom } from './use-zoom';
@@ -16,15 +16,7 @@ import { useZoom } from './use-zoom';
 /** Android decodes for the view's size times this, which keeps a zoomed picture sharp. */
 const DECODED_SCALE = 2;
 
-export function ImageViewer({
-  item,
-  uri,
-  onUnsupported,
-}: {
-  item: Item;
-  uri: string;
-  onUnsupported: () => void;
-}): ReactNode {
+export function ImageViewer({ item, uri, onUnsupported }: FileOnShow): ReactNode {
   const { gestureProps, transform, zoomBy, setPictureSize } = useZoom();
   const [isFullScreen, setFullScreen] = useState(false);
   useReading(item.id);

@@ -1,21 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import type { Item } from '../../../core/db/schema';
 import { MediaPlayer } from '../../../platform/MediaPlayer';
 import { ItemPage } from '../ItemPage';
+import type { FileOnShow } from '../LocalCopy';
 import { Stage } from '../Stage';
 import { PlayerControls } from './PlayerControls';
 import { usePlayback } from './use-playback';
 
-export function MediaViewer({
-  item,
-  uri,
-  onUnsupported,
-}: {
-  item: Item;
-  uri: string;
-  onUnsupported: () => void;
-}): ReactNode {
+export function MediaViewer({ item, uri, onUnsupported }: FileOnShow): ReactNode {
   const [playback, playerProps] = usePlayback(item);
   const [isFullScreen, setFullScreen] = useState(false);
   const isSound = item.type !== 'video';
