@@ -6,7 +6,7 @@ export const RADIUS = 8;
 /** The least size of anything that can be tapped. */
 export const TARGET = 44;
 export const HAIRLINE = StyleSheet.hairlineWidth;
-export const CONTENT_WIDTH = 720;
+const CONTENT_WIDTH = 720;
 export const SERIF = 'Literata_600SemiBold';
 
 function sized(fontSize: number, lineHeight: number, more?: TextStyle): TextStyle {
