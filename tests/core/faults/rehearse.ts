@@ -53,8 +53,9 @@ export async function rehearse({ start, steps, pauses }: Workload) {
     if (!isDone) await steps[doneCount]!(library, folder);
     await library.close();
     await withLibrary(folder, async (relaunched) => {
-      await tidyUp(relaunched);
       expect(await readState(relaunched), fault).toEqual(after);
+      await tidyUp(relaunched);
+      expect((await readState(relaunched)).items, fault).toEqual(after.items);
     });
     await expectSound(folder, fault);
   }

@@ -13,7 +13,7 @@ import { readPicture } from '../../../src/core/files/pictures';
 import { sweepFiles } from '../../../src/core/files/sweep';
 import { addHighlight } from '../../../src/core/highlights/highlights';
 import { deleteItems, purgeDeletedItems, undeleteItems } from '../../../src/core/items/delete-items';
-import { pasteArticleText } from '../../../src/core/links/link-actions';
+import { fetchAgain, pasteArticleText } from '../../../src/core/links/link-actions';
 import { saveLink } from '../../../src/core/links/save-link';
 import { tryLink } from '../../../src/core/links/try-link';
 import { addNote } from '../../../src/core/notes/notes';
@@ -105,7 +105,7 @@ export const WORKLOADS: Record<string, Workload> = {
   migrations: { start: 'first schema', steps: [] },
 };
 
-/** Over a network that answers from memory. */
+/** As after Retry, over a network that answers from memory. */
 async function fetchNewLink(library: Library) {
   const page = `<title>Tides</title><article><p>${'The moon pulls the sea, and the sea follows. '.repeat(200)}</p>
     <img src="/sea.png" width="600" height="400" alt="The sea"><p>So there are two tides a day.</p></article>`;
@@ -119,6 +119,7 @@ async function fetchNewLink(library: Library) {
     connectivity: async () => ({ online: true, metered: false }),
     onChange: () => () => {},
   };
+  await fetchAgain(library, [NEW_LINK_ID]);
   const link = { url: LINK, allowPrivate: 0, fetchTries: 0 } as const;
   const outcome = await tryLink({ library, network, itemId: NEW_LINK_ID }, async (picture) => picture, link);
   if (outcome !== null) throw new AppError(outcome, 'The item shows this reason.');
