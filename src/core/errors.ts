@@ -11,7 +11,7 @@ export class AppError<Code extends string = string> extends Error {
 }
 
 export function hasCode(error: unknown, ...codes: string[]): error is AppError {
-  return error instanceof AppError && codes.includes(error.code);
+  return error instanceof AppError && codes.some((code) => code === error.code);
 }
 
 export function throwIfCancelled(signal: AbortSignal | undefined): void {

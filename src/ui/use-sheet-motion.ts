@@ -24,7 +24,7 @@ export function useSheetMotion(onClose: () => void): SheetMotion {
       Animated.timing(drop, {
         toValue: 0,
         duration: RISE_MS,
-        easing: Easing.out(Easing.cubic),
+        easing: Easing.out(Easing.poly(3)),
         useNativeDriver: HAS_NATIVE_ANIMATION,
       }).start();
     const { panHandlers } = PanResponder.create({
@@ -39,6 +39,6 @@ export function useSheetMotion(onClose: () => void): SheetMotion {
     return { drop, settle, dragProps: panHandlers };
   });
 
-  useEffect(motion.settle, [motion]);
+  useEffect(() => motion.settle(), [motion]);
   return motion;
 }

@@ -13,15 +13,15 @@ interface Vault extends DBSchema {
   inbox: { key: number; value: { description: Sealed; files: Sealed[][] } };
 }
 
-/** Opens the browser edition's only storage outside the databases, for the length of `use`. */
-export async function withVault<T>(use: (vault: IDBPDatabase<Vault>) => Promise<T>): Promise<T> {
+/** Opens the browser edition's only storage outside the databases, for the length of `work`. */
+export async function withVault<T>(work: (vault: IDBPDatabase<Vault>) => Promise<T>): Promise<T> {
   const vault = await openDB<Vault>('vault', 1, {
     upgrade(created) {
       created.createObjectStore('keys');
       created.createObjectStore('inbox', { autoIncrement: true });
     },
   });
-  return use(vault).finally(() => vault.close());
+  return work(vault).finally(() => vault.close());
 }
 
 export async function seal(bytes: BufferSource): Promise<Sealed> {
