@@ -38,7 +38,7 @@ import { TextSheet } from './TextSheet';
 interface Props {
   item: Item;
   onClose: () => void;
-  /** The screen's own entries, which come first. */
+  /** The screen's own entries. */
   extra?: MenuEntries;
 }
 
@@ -87,10 +87,6 @@ export function ItemMenu({ item, onClose, extra = [] }: Props): ReactNode {
     showToast('Fetching the page again');
   };
   const entries: MenuEntries = [
-    ...extra,
-    canListen(item) && { icon: ListStart, label: 'Play next', onPress: () => playNext(itemId) },
-    canListen(item) && hasQueue && { icon: ListEnd, label: 'Play last', onPress: () => addToQueue(itemId) },
-    { icon: Pencil, label: 'Edit title', keepsOpen: true, onPress: () => setStep('title') },
     { icon: Tag, label: 'Tags', keepsOpen: true, onPress: () => setStep('tags') },
     {
       icon: Folder,
@@ -104,6 +100,10 @@ export function ItemMenu({ item, onClose, extra = [] }: Props): ReactNode {
       label: 'Notes',
       onPress: () => navigator.navigate('ItemNotes', { itemId }),
     },
+    { icon: Pencil, label: 'Edit title', keepsOpen: true, onPress: () => setStep('title') },
+    canListen(item) && { icon: ListStart, label: 'Play next', onPress: () => playNext(itemId) },
+    canListen(item) && hasQueue && { icon: ListEnd, label: 'Play last', onPress: () => addToQueue(itemId) },
+    ...extra,
     { icon: Sparkles, label: 'AI suggestions', onPress: () => navigator.navigate('ItemAi', { itemId }) },
     item.filePath !== null && { icon: Share, label: 'Share file', onPress: () => shareFile(item, 'share') },
     item.filePath !== null && {

@@ -12,6 +12,8 @@ export function Paragraphs({ text }: { text: string }): ReactNode {
   const shown = all.slice(0, MAX_PARAGRAPHS);
   const isCut = start !== text || shown.length < all.length;
   return shown.map((line, index) => (
-    <Text key={index}>{isCut && index === shown.length - 1 ? `${line}…` : line}</Text>
+    <Text key={index} style={{ textAlign: 'auto' }}>
+      {isCut && index === shown.length - 1 ? `${line}…` : line}
+    </Text>
   ));
 }

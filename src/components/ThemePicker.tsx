@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { THEME_CHOICES } from '../core/preferences/preferences';
-import { useFontScale } from '../platform/display';
+import { LAYOUT_DIRECTION, useFontScale } from '../platform/display';
 import { usePreferences } from '../state/preferences';
 import { Text } from '../ui/Text';
 import { THEMES } from '../ui/themes';
 import { MARGIN } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
 import { useTheme } from '../ui/use-theme';
+
+const IS_MIRRORED = LAYOUT_DIRECTION === 'rtl';
 
 /** The nine themes and the system's choice, each drawn in its own colours. */
 export function ThemePicker(): ReactNode {
@@ -39,7 +41,10 @@ export function ThemePicker(): ReactNode {
                     key={half}
                     style={[
                       styles.half,
-                      { backgroundColor: colors.background, alignItems: half ? 'flex-start' : 'flex-end' },
+                      {
+                        backgroundColor: colors.background,
+                        alignItems: (half === 0) === IS_MIRRORED ? 'flex-start' : 'flex-end',
+                      },
                     ]}
                   >
                     <Text
@@ -68,7 +73,8 @@ const styles = StyleSheet.create({
   choice: { alignItems: 'center', gap: 2, paddingVertical: 4 },
   ring: { padding: 2, borderRadius: 26, borderWidth: 2, borderColor: 'transparent' },
   sample: {
-    flexDirection: 'row',
+    // It spells "Aa" in either layout.
+    flexDirection: IS_MIRRORED ? 'row-reverse' : 'row',
     width: 44,
     height: 44,
     borderRadius: 22,

@@ -5,6 +5,9 @@ export const LAYOUT_DIRECTION: 'ltr' | 'rtl' = I18nManager.isRTL ? 'rtl' : 'ltr'
 /** For the outermost view. */
 export const ROOT_PROPS: ViewProps = {};
 
+/** Set where a right-to-left layout would otherwise leave English at its left. */
+export const TEXT_ALIGN: 'right' | undefined = undefined;
+
 /** What font sizes are multiplied by in styles. A phone applies the system's text size by itself. */
 export const STYLE_FONT_SCALE: number = 1;
 

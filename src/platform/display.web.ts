@@ -10,6 +10,8 @@ export const LAYOUT_DIRECTION: typeof phone.LAYOUT_DIRECTION = RIGHT_TO_LEFT_LAN
 
 export const ROOT_PROPS = { dir: LAYOUT_DIRECTION } as ViewProps;
 
+export const TEXT_ALIGN: typeof phone.TEXT_ALIGN = LAYOUT_DIRECTION === 'rtl' ? 'right' : undefined;
+
 export const STYLE_FONT_SCALE =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / NORMAL_FONT_PIXELS;
 

@@ -10,6 +10,7 @@ import { clearTemporaryFiles } from '../platform/temporary-file';
 import { stopListening } from '../state/listening';
 import { followPreferences } from '../state/preferences';
 import { createQueryClient } from '../state/query-client';
+import { dismissToasts } from '../ui/toast';
 import { startBackgroundWork } from './background-work';
 
 export const device: Device = { sqlStore, keyStore, clock: systemClock };
@@ -51,6 +52,7 @@ export async function openSession(): Promise<Session> {
 
 /** Wipe. Temporary files go as the next session opens. */
 export async function eraseEverything(): Promise<void> {
+  dismissToasts();
   for (const recording of await findLeftRecordings()) await recording.remove();
   await eraseLibrary(device);
 }

@@ -15,7 +15,7 @@ export interface Action {
   danger?: boolean;
 }
 
-const LEAST_WIDTH = 56;
+const LEAST_WIDTH = 48;
 
 /** A few actions side by side, each an icon over its name. With large text they take more lines. */
 export function ActionBar({
@@ -25,7 +25,7 @@ export function ActionBar({
   actions: readonly Action[];
   disabled?: boolean;
 }): ReactNode {
-  const tile = { backgroundColor: useTheme().colors.surface, flexBasis: LEAST_WIDTH * useFontScale() ** 1.3 };
+  const tile = { backgroundColor: useTheme().colors.surface, flexBasis: LEAST_WIDTH * useFontScale() ** 1.5 };
   return (
     <View style={styles.bar}>
       {actions.map(({ icon, label, onPress, filled, danger }) => (

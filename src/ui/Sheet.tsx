@@ -15,6 +15,7 @@ import { takeFocus } from '../platform/focus';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlays';
 import { Text } from './Text';
+import { liftToasts } from './toast';
 import { HAIRLINE, LAYOUT, MARGIN } from './tokens';
 import { useBackKey } from './use-back-key';
 import { useSheetMotion } from './use-sheet-motion';
@@ -49,6 +50,7 @@ function Panel({ title, onClose, tall, clear, footer, children }: Props): ReactN
   const { drop, dragProps } = useSheetMotion(onClose);
   const dialog = useRef<HostInstance>(null);
   useEffect(() => (dialog.current ? takeFocus(dialog.current) : undefined), []);
+  useEffect(liftToasts, []);
   useBackKey(onClose);
 
   const look = {

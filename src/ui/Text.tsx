@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { STYLE_FONT_SCALE } from '../platform/display';
 import type { Colors } from './themes';
 import { TYPE } from './tokens';
 import { useTheme } from './use-theme';
@@ -7,5 +8,13 @@ import { useTheme } from './use-theme';
 type Props = TextProps & { variant?: keyof typeof TYPE; tone?: keyof Colors };
 
 export function Text({ variant = 'body', tone = 'text', style, ...props }: Props): ReactNode {
-  return <NativeText {...props} style={[TYPE[variant], { color: useTheme().colors[tone] }, style]} />;
+  const type = heldTo(TYPE[variant], props.maxFontSizeMultiplier);
+  return <NativeText {...props} style={[type, { color: useTheme().colors[tone] }, style]} />;
+}
+
+/** Only a phone heeds `maxFontSizeMultiplier` by itself. */
+function heldTo(type: (typeof TYPE)['body'], most?: number | null): TextProps['style'] {
+  if (!most || most >= STYLE_FONT_SCALE) return type;
+  const share = most / STYLE_FONT_SCALE;
+  return [type, { fontSize: type.fontSize * share, lineHeight: type.lineHeight * share }];
 }

@@ -12,11 +12,15 @@ const ABOVE_BARS = 144;
 
 /** Only a toast's action takes a tap: the rest lets it through to the screen. */
 export function Toasts(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { toasts, areLifted } = useToasts();
+  const place = areLifted
+    ? ({ marginTop: top + 8, marginBottom: 'auto' } as const)
+    : { marginBottom: bottom + ABOVE_BARS };
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.ground]}>
-      <View role="status" style={[styles.stack, { marginBottom: bottom + ABOVE_BARS }]}>
-        {useToasts().map((toast) => (
+      <View role="status" style={[styles.stack, place]}>
+        {toasts.map((toast) => (
           <ToastBar key={toast.id} toast={toast} />
         ))}
       </View>

@@ -13,6 +13,7 @@ const MOST_AT_ONCE = 3;
 // A store of its own, so that a toast can be shown from anywhere and outlives the library's store.
 const store = createStore();
 const toastsAtom = atom<Toast[]>([]);
+const liftsAtom = atom(0);
 let lastId = 0;
 
 /** Says something briefly, with at most one action. Pressing the action ends the toast. */
@@ -29,6 +30,16 @@ export function dismissToast(toast: Toast): void {
   store.set(toastsAtom, (toasts) => toasts.filter((other) => other !== toast));
 }
 
-export function useToasts(): Toast[] {
-  return useAtomValue(toastsAtom, { store });
+export function dismissToasts(): void {
+  store.set(toastsAtom, []);
+}
+
+/** Moves toasts to the top of the screen, clear of a sheet, until the returned function is called. */
+export function liftToasts(): () => void {
+  store.set(liftsAtom, (lifts) => lifts + 1);
+  return () => store.set(liftsAtom, (lifts) => lifts - 1);
+}
+
+export function useToasts(): { toasts: Toast[]; areLifted: boolean } {
+  return { toasts: useAtomValue(toastsAtom, { store }), areLifted: useAtomValue(liftsAtom, { store }) > 0 };
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import { STYLE_FONT_SCALE } from '../platform/display';
+import { STYLE_FONT_SCALE, TEXT_ALIGN } from '../platform/display';
 
 export const MARGIN = 20;
 export const RADIUS = 8;
@@ -7,10 +7,19 @@ export const RADIUS = 8;
 export const TARGET = 44;
 export const HAIRLINE = StyleSheet.hairlineWidth;
 const CONTENT_WIDTH = 720;
+/** A window below this height, such as a phone on its side, gets tighter layouts. */
+export const ROOMY_HEIGHT = 560;
 export const SERIF = 'Literata_600SemiBold';
 
-function sized(fontSize: number, lineHeight: number, more?: TextStyle): TextStyle {
-  return { fontSize: fontSize * STYLE_FONT_SCALE, lineHeight: lineHeight * STYLE_FONT_SCALE, ...more };
+type Sized = TextStyle & { fontSize: number; lineHeight: number };
+
+function sized(fontSize: number, lineHeight: number, more?: TextStyle): Sized {
+  return {
+    ...more,
+    textAlign: TEXT_ALIGN,
+    fontSize: fontSize * STYLE_FONT_SCALE,
+    lineHeight: lineHeight * STYLE_FONT_SCALE,
+  };
 }
 
 export const TYPE = StyleSheet.create({

@@ -23,7 +23,7 @@ export interface Snippet {
 
 interface Passage {
   itemId: number;
-  source: 'highlight' | 'note' | 'text' | 'summary' | 'details' | 'address';
+  source: 'highlight' | 'note' | 'text' | 'summary' | 'details' | 'collection' | 'address';
   sourceId: number;
   text: string;
 }
@@ -63,8 +63,10 @@ async function readPassages({ db }: Library, itemIds: readonly number[]): Promis
       UNION ALL SELECT itemId, 'text', 0, substr(text, 1, ${QUICK_LENGTH}) FROM bodies WHERE itemId IN listed
       UNION ALL SELECT id, 'summary', 0, coalesce(summary, excerpt) FROM items
         WHERE id IN listed AND coalesce(summary, excerpt) IS NOT NULL
-      UNION ALL SELECT id, 'details', 0, concat_ws(' · ', author, nullif(fileName, title), nullif(codeValue, title),
-        (SELECT name FROM collections WHERE id = collectionId)) FROM items WHERE id IN listed
+      UNION ALL SELECT id, 'details', 0, concat_ws(' · ', author, nullif(fileName, title), nullif(codeValue, title))
+        FROM items WHERE id IN listed
+      UNION ALL SELECT items.id, 'collection', 0, name FROM items
+        CROSS JOIN collections ON collections.id = collectionId WHERE items.id IN listed
       UNION ALL SELECT id, 'address', 0, url FROM items WHERE id IN listed AND type != 'link' AND url IS NOT NULL)
     SELECT * FROM passages`.execute(db);
   return rows;

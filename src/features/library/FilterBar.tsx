@@ -12,7 +12,7 @@ import { Chip } from '../../ui/Chip';
 import { Hairline } from '../../ui/Hairline';
 import { Menu } from '../../ui/Menu';
 import { Text } from '../../ui/Text';
-import { MARGIN } from '../../ui/tokens';
+import { MARGIN, ROOMY_HEIGHT } from '../../ui/tokens';
 import { filterAtom } from './filter';
 
 const ORIGIN_NAMES: Record<ItemOrigin, string> = {
@@ -23,8 +23,6 @@ const ORIGIN_NAMES: Record<ItemOrigin, string> = {
   import: 'Import',
 };
 const MINUTES = [undefined, 5, 10, 20];
-/** Below this, as on a phone on its side, the rows share one line and leave room for the list. */
-const ROOMY_HEIGHT = 560;
 
 export function FilterBar(): ReactNode {
   const [filter, setFilter] = useAtom(filterAtom);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { formatClock } from '../../ui/format';
 import { Text } from '../../ui/Text';
-import { LAYOUT, MARGIN } from '../../ui/tokens';
+import { LAYOUT, MARGIN, ROOMY_HEIGHT } from '../../ui/tokens';
 import { useTheme } from '../../ui/use-theme';
 
 export const BAR_COUNT = 50;
@@ -23,6 +23,7 @@ interface Props {
 /** The recorder's face: a timer and a waveform over its buttons. */
 export function Deck({ seconds, levels, status, isLive, children }: Props): ReactNode {
   const { colors } = useTheme();
+  const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
   return (
     <>
       <View style={styles.face}>
@@ -35,10 +36,15 @@ export function Deck({ seconds, levels, status, isLive, children }: Props): Reac
             {status}
           </Text>
         </View>
-        <View accessible role="img" aria-label="Waveform" style={styles.wave}>
+        <View
+          accessible
+          role="img"
+          aria-label="Waveform"
+          style={[styles.wave, isShort && { marginVertical: 0 }]}
+        >
           <Svg
             width="100%"
-            height={WAVE_HEIGHT}
+            height={isShort ? WAVE_HEIGHT / 2.5 : WAVE_HEIGHT}
             viewBox={`0 0 ${BAR_COUNT * BAR_STEP} ${WAVE_HEIGHT}`}
             strokeWidth={3.5}
             strokeLinecap="round"

@@ -11,6 +11,8 @@ interface Props {
   onOpen: () => void;
 }
 
+const SOURCE_NAMES: Partial<Record<string, string>> = { highlight: 'Highlight', collection: 'Collection' };
+
 export const ResultItem = memo(function ResultItem({
   row: { item, titleMarks, snippet },
   onOpen,
@@ -18,7 +20,7 @@ export const ResultItem = memo(function ResultItem({
   const { navigate } = useNavigator();
   const { colors } = useTheme();
   const isNoteOnItem = snippet?.source === 'note' && item.type !== 'note';
-  const label = isNoteOnItem ? 'Note' : snippet?.source === 'highlight' ? 'Highlight' : null;
+  const label = isNoteOnItem ? 'Note' : snippet && SOURCE_NAMES[snippet.source];
 
   function openAtMatch(): void {
     onOpen();
