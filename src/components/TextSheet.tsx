@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { Library } from '../core/db/library';
+import { useAskBeforeClosing } from '../platform/use-ask-before-closing';
 import { describeFailure } from '../state/failure';
 import { useLibrary } from '../state/library';
 import { Button } from '../ui/Button';
@@ -38,12 +39,14 @@ export function TextSheet({
     mutationFn: (typed: string) => save(library, typed),
     onSuccess: () => onClose(),
   });
+  const isUnsaved = text !== initial && text.trim() !== '';
+  useAskBeforeClosing(isUnsaved);
   const submit = (): void => (saving.isPending ? undefined : saving.mutate(text));
 
   return (
     <Sheet
       title={title}
-      onClose={() => (text === initial || text.trim() === '' ? onClose() : setAsking(true))}
+      onClose={() => (isUnsaved ? setAsking(true) : onClose())}
       footer={<Button label={saveLabel} busy={saving.isPending} onPress={submit} />}
     >
       <View style={LAYOUT.block}>

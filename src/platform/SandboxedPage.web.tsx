@@ -13,12 +13,10 @@ export function SandboxedPage<ToPage, FromPage>({
 
   const receive = useEffectEvent(({ source, data }: MessageEvent<string>): void => {
     const page = frame.current?.contentWindow;
-    if (!page || source !== page) return;
+    if (!frame.current || !page || source !== page) return;
     if (data !== READY) return onMessage(JSON.parse(data) as FromPage);
-    // So that the space bar and the arrows scroll it, unless the owner is at a bar or in a sheet already.
-    const focused = document.activeElement;
-    if (!frame.current?.parentElement?.contains(focused) && !focused?.closest('[role="dialog"]'))
-      page.focus();
+    // So that the space bar and the arrows scroll it.
+    if (mayTakeFocus(frame.current)) page.focus();
     // A sandboxed page has no origin that could be named.
     onReady({ send: (message) => page.postMessage(JSON.stringify(message), '*') });
   });
@@ -37,5 +35,15 @@ export function SandboxedPage<ToPage, FromPage>({
       srcDoc={html}
       style={{ flex: 1, width: '100%', minHeight: 0, border: 0, backgroundColor }}
     />
+  );
+}
+
+/** Not for a page that works out of sight, nor while the owner is at one of its bars or in a sheet. */
+function mayTakeFocus(frame: HTMLElement): boolean {
+  const focused = document.activeElement;
+  return (
+    !frame.closest('[inert]') &&
+    !frame.parentElement?.contains(focused) &&
+    !focused?.closest('[role="dialog"]')
   );
 }

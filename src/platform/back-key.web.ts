@@ -1,15 +1,28 @@
 import type * as phone from './back-key';
 
 const listeners = new Set<() => void>();
+const press = (): void => [...listeners].at(-1)?.();
 
 // While capturing, since react-native-web's text fields stop their keys from bubbling.
 document.addEventListener(
   'keydown',
   (event) => {
-    if (event.key === 'Escape' && !event.isComposing) [...listeners].at(-1)?.();
+    if (event.key === 'Escape' && !event.isComposing) press();
   },
   { capture: true },
 );
+
+// The browser's Back button closes a sheet too, in the browsers that let a page hold it back.
+if ('navigation' in window) {
+  navigation.addEventListener('navigate', (event) => {
+    const isBack =
+      event.navigationType === 'traverse' && event.destination.index < (navigation.currentEntry?.index ?? 0);
+    if (!isBack || !event.userInitiated || !event.cancelable || !document.querySelector('[role="dialog"]'))
+      return;
+    event.preventDefault();
+    press();
+  });
+}
 
 export const takeBackKey: typeof phone.takeBackKey = (listener) => {
   listeners.add(listener);

@@ -1,15 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Loaded } from '../components/Loaded';
+import type { Item } from '../core/db/schema';
 import { NoteEditor } from '../features/notes/NoteEditor';
 import { Reader } from '../features/reader/Reader';
 import { Viewer } from '../features/viewer/Viewer';
 import { useItem } from '../state/queries';
-import type { ScreenProps } from '../state/routes';
+import type { ItemTarget, ScreenProps } from '../state/routes';
 import { EmptyState } from '../ui/EmptyState';
+import { useHasOverlay } from '../ui/Overlays';
 import { Screen } from '../ui/Screen';
 
-/** Shows an item in the screen for its type, which can change: a link may turn out to be a PDF. */
 export function ItemScreen({ route: { params: target } }: ScreenProps<'Item'>): ReactNode {
   const query = useItem(target.itemId);
   const item = query.data;
@@ -20,14 +21,25 @@ export function ItemScreen({ route: { params: target } }: ScreenProps<'Item'>): 
       </Screen>
     );
   }
-  switch (item.type) {
+  return <OpenItem key={item.id} latest={item} target={target} />;
+}
+
+/** Shows an item in the screen for its type, which can change: a link may turn out to be a PDF. */
+function OpenItem({ latest, target }: { latest: Item; target: ItemTarget }): ReactNode {
+  // A change of screen would take an open sheet along, with what was typed in it.
+  const hasSheet = useHasOverlay();
+  const [type, setType] = useState(latest.type);
+  if (type !== latest.type && !hasSheet) setType(latest.type);
+  const item = type === latest.type ? latest : { ...latest, type };
+
+  switch (type) {
     case 'link':
     case 'article':
     case 'text':
-      return <Reader key={item.id} item={item} target={target} />;
+      return <Reader item={item} target={target} />;
     case 'note':
-      return <NoteEditor key={item.id} itemId={item.id} />;
+      return <NoteEditor itemId={item.id} />;
     default:
-      return <Viewer key={item.id} item={item} target={target} />;
+      return <Viewer item={item} target={target} />;
   }
 }

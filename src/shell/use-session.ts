@@ -17,7 +17,9 @@ export interface Reopen {
 
 export function useSession(): [SessionState, Reopen] {
   const [state, setState] = useState<SessionState>({ kind: 'opening' });
-  const [{ reopen, close }] = useState(() => manageSession(setState));
+  const [{ reopen, close, holdOpen }] = useState(() => manageSession(setState));
+  const isOpen = state.kind === 'open';
+  useEffect(() => (isOpen ? holdOpen() : undefined), [isOpen, holdOpen]);
   useEffect(() => {
     reopen.asItIs();
     return () => void close();
@@ -25,7 +27,15 @@ export function useSession(): [SessionState, Reopen] {
   return [state, reopen];
 }
 
-function manageSession(show: (state: SessionState) => void): { reopen: Reopen; close: () => Promise<void> } {
+interface SessionManager {
+  reopen: Reopen;
+  close: () => Promise<void>;
+  /** Screens save what they hold as they go, so closing waits until the returned function is called. */
+  holdOpen: () => () => void;
+}
+
+function manageSession(show: (state: SessionState) => void): SessionManager {
+  let screensGone = Promise.resolve();
   let session: Session | undefined;
   let lastStep = Promise.resolve();
 
@@ -36,6 +46,7 @@ function manageSession(show: (state: SessionState) => void): { reopen: Reopen; c
         show(shown);
         const closing = session;
         session = undefined;
+        await screensGone;
         await closing?.close();
         await work?.();
       })
@@ -59,6 +70,11 @@ function manageSession(show: (state: SessionState) => void): { reopen: Reopen; c
 
   return {
     close,
+    holdOpen() {
+      let release = (): void => {};
+      screensGone = new Promise((resolve) => (release = resolve));
+      return release;
+    },
     reopen: {
       asItIs: () => open(),
       wiped: () => open(eraseEverything),

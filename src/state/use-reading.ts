@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { type ReadingSession, startReading } from '../core/reading/reading-session';
 import { isInForeground, onForegroundChange } from '../platform/app-state';
+import { useIsInFront } from '../ui/use-in-front';
 import { showFailure } from './failure';
 import { useLibrary } from './library';
 
@@ -14,7 +15,9 @@ export type Reading = Pick<ReadingSession, 'moveTo' | 'stayActive'>;
 export function useReading(itemId: number, isSuspended = false, lastsInBackground = false): Reading {
   const library = useLibrary();
   const inForeground = useSyncExternalStore(onForegroundChange, isInForeground);
-  const isActive = useIsFocused() && (inForeground || lastsInBackground) && !isSuspended;
+  const isFocused = useIsFocused();
+  const isSeen = useIsInFront() && inForeground;
+  const isActive = (lastsInBackground ? isFocused : isSeen) && !isSuspended;
   const session = useRef<ReadingSession>(null);
   const active = useRef<ReadingSession>(null);
 

@@ -1,11 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactNode, use, useCallback, useId, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { outOfReach } from '../platform/focus';
 import { LAYOUT } from './tokens';
+import { useHasWaited } from './use-has-waited';
 
 type Place = (id: string, layer: ReactNode) => void;
 
+const DOUBLE_TAP_MS = 350;
+
 const PlaceContext = createContext<Place>(() => {});
+const HasOverlayContext = createContext(false);
 
 /**
  * Draws each `Overlay` above the app. React Native's Modal would not do: iOS shows only one at a
@@ -24,22 +29,33 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
   return (
     <PlaceContext value={place}>
       <View style={LAYOUT.fill} {...outOfReach(layers.size > 0)}>
-        {children}
+        <HasOverlayContext value={layers.size > 0}>{children}</HasOverlayContext>
       </View>
       {[...layers].map(([id, layer], index) => (
         <View key={id} style={StyleSheet.absoluteFill} {...outOfReach(index < layers.size - 1)}>
           {layer}
+          <DoubleTapGuard />
         </View>
       ))}
     </PlaceContext>
   );
 }
 
-/** Covers the app while it is mounted. Its children see the app's contexts, but not a screen's. */
+/** The second half of a double tap must not press what has only just appeared under the finger. */
+function DoubleTapGuard(): ReactNode {
+  return useHasWaited(DOUBLE_TAP_MS) ? null : <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
+/** Covers the app while its own screen is in front. Its children see the app's contexts, but not a screen's. */
 export function Overlay({ children }: { children: ReactNode }): ReactNode {
   const place = use(PlaceContext);
   const id = useId();
-  useLayoutEffect(() => place(id, children), [place, id, children]);
+  const layer = useIsFocused() ? children : null;
+  useLayoutEffect(() => place(id, layer), [place, id, layer]);
   useLayoutEffect(() => () => place(id, null), [place, id]);
   return null;
+}
+
+export function useHasOverlay(): boolean {
+  return use(HasOverlayContext);
 }

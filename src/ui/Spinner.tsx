@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useHasWaited } from './use-has-waited';
 import { useTheme } from './use-theme';
 
 /** Most waits are over before this, and a spinner would only flash. */
@@ -7,11 +8,7 @@ const DELAY_MS = 300;
 
 export function Spinner(): ReactNode {
   const { colors } = useTheme();
-  const [isLate, setLate] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setLate(true), DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isLate = useHasWaited(DELAY_MS);
   return (
     <View style={styles.place}>
       {isLate && <ActivityIndicator aria-label="Loading" color={colors.accent} />}

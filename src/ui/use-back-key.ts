@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { takeBackKey } from '../platform/back-key';
+import { useIsInFront } from './use-in-front';
 
-/** While `isActive`, Android's back button and the Escape key call `onBack` and nothing else. */
-export function useBackKey(onBack: () => void, isActive = true): void {
+/** While `isWanted` on the screen in front, Android's back button and Escape call `onBack` and nothing else. */
+export function useBackKey(onBack: () => void, isWanted = true): void {
   const goBack = useEffectEvent(onBack);
+  const isActive = useIsInFront() && isWanted;
   useEffect(() => (isActive ? takeBackKey(() => goBack()) : undefined), [isActive]);
 }

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { readPreferences, writePreferences } from '../../src/core/preferences/preferences';
 import { authentication } from './native/ExpoLocalAuthentication';
 import { switcher } from './native/ExpoScreenCapture';
 import { shareIntoApp } from './native/ExpoSharing';
-import { launchApp } from './support/app';
+import { launchApp, untilLoaded } from './support/app';
 import { openPhoneLibrary } from './support/library';
 import { toBackground, toForeground } from './support/life-cycle';
 
@@ -61,6 +62,19 @@ test('nothing shows before the owner unlocks, not even a share’s sheet, which 
   await press('Unlock');
   await answer(true);
   expect(await screen.findByText('Save')).toBeVisible();
+});
+
+test('the back button does not discard a share whose sheet waits under the lock', async () => {
+  shareIntoApp('A private thought');
+  await launchLocked();
+  await answer(false);
+  await screen.findByText('Save', { includeHiddenElements: true });
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  await press('Unlock');
+  await answer(true);
+  await untilLoaded();
+  expect(screen.getByText('Save')).toBeVisible();
 });
 
 test('a passcode screen that covers the app does not make it ask again and again', async () => {

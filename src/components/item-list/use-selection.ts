@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useBackKey } from '../../ui/use-back-key';
 
@@ -13,7 +12,7 @@ export interface Selection {
 export function useSelection(): Selection {
   const [chosen, setChosen] = useState<ReadonlySet<number> | null>(null);
   const end = (): void => setChosen(null);
-  useBackKey(end, useIsFocused() && chosen !== null);
+  useBackKey(end, chosen !== null);
   const toggle = useCallback(({ id }: { id: number }) => {
     setChosen((before) => {
       const after = new Set(before);

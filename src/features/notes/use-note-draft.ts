@@ -3,6 +3,7 @@ import type { Note } from '../../core/db/schema';
 import { type NoteDraft, startNoteDraft } from '../../core/notes/note-draft';
 import { deleteNote } from '../../core/notes/notes';
 import { onForegroundChange } from '../../platform/app-state';
+import { useAskBeforeClosing } from '../../platform/use-ask-before-closing';
 import { describeFailure } from '../../state/failure';
 import { useLibrary } from '../../state/library';
 import { copyOut } from '../../state/send-text';
@@ -41,6 +42,7 @@ export function useNoteDraft({
     }
   });
   useEffect(() => () => void leave(), []);
+  useAskBeforeClosing(failure !== null);
   useEffect(() => onForegroundChange(() => void draft.save()), [draft]);
 
   return {

@@ -1,10 +1,11 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { takeBackKey } from '../../platform/back-key';
 import { outOfReach } from '../../platform/focus';
 import { EmptyState } from '../../ui/EmptyState';
 import { LAYOUT } from '../../ui/tokens';
-import { useBackKey } from '../../ui/use-back-key';
+import { CoveredContext } from '../../ui/use-in-front';
 import { useTheme } from '../../ui/use-theme';
 import { useLock } from './use-lock';
 
@@ -14,7 +15,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <View style={[LAYOUT.fill, isLocked && styles.unseen]} {...outOfReach(isLocked)}>
-        {children}
+        <CoveredContext value={isLocked}>{children}</CoveredContext>
       </View>
       {isLocked && <LockScreen onUnlock={unlock} />}
     </>
@@ -23,7 +24,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
 
 function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const backgroundColor = useTheme().colors.background;
-  useBackKey(() => BackHandler.exitApp());
+  useEffect(() => takeBackKey(() => BackHandler.exitApp()), []);
   // A field under the lock must not be typed in, nor its words be suggested.
   useEffect(() => {
     Keyboard.dismiss();

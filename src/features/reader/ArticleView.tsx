@@ -1,4 +1,4 @@
-import { StackActions, useIsFocused } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useReducer, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -59,7 +59,7 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
   const place = (): Place => lastPlace.current ?? savedPlace(item, body.data?.text ?? '');
   const openSheet = (sheet: OpenSheet | null): void => dispatch({ type: 'sheet', sheet });
 
-  useBackKey(() => page?.send({ type: 'close-picture' }), useIsFocused() && state.isPictureOpen);
+  useBackKey(() => page?.send({ type: 'close-picture' }), state.isPictureOpen);
 
   const unplacedId = highlights.data?.find(
     (one) => one.id === target.highlightId && one.startOffset === null,

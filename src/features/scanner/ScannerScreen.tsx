@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
@@ -12,6 +11,7 @@ import { CodeCamera } from '../../platform/CodeCamera';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { useIsInFront } from '../../ui/use-in-front';
 import { ScanResult } from './ScanResult';
 import { useScanning } from './use-scanning';
 
@@ -19,7 +19,7 @@ const CORNERS =
   'M2 22V10a8 8 0 0 1 8-8h12M78 2h12a8 8 0 0 1 8 8v12M98 78v12a8 8 0 0 1-8 8H78M22 98H10a8 8 0 0 1-8-8V78';
 
 export function ScannerScreen(): ReactNode {
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
   const { scan, takeCode } = useScanning();
   const [access, setAccess] = useState<CameraAccess>();
   const [isTorchOn, setTorchOn] = useState(false);
@@ -71,7 +71,7 @@ export function ScannerScreen(): ReactNode {
   return (
     <Screen title="Scan" scrolls={false} actions={torch} footer={<ScanResult scan={scan} />}>
       <View style={styles.view}>
-        {access && isFocused && (
+        {access && isInFront && (
           <CodeCamera isTorchOn={isTorchOn} onCode={takeCode} onFailure={() => setAccess('no-camera')} />
         )}
         <View aria-hidden style={styles.frame}>

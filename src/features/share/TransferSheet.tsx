@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatBytes } from '../../core/files/bytes';
 import type { Transfer } from '../../state/transfers';
@@ -7,6 +7,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { LAYOUT } from '../../ui/tokens';
+import { useHasWaited } from '../../ui/use-has-waited';
 
 /** A copy that is over before this needs no sheet. */
 const DELAY_MS = 400;
@@ -16,12 +17,7 @@ export function TransferSheet({
 }: {
   transfer: Transfer;
 }): ReactNode {
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setSlow, DELAY_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!isSlow) return null;
+  if (!useHasWaited(DELAY_MS)) return null;
 
   const cancel = (): void => canceller.abort();
   return (

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
@@ -34,7 +33,7 @@ export function FindBar({ page, found: { count, index }, words = [], onClose }: 
     page?.send({ type: 'find', query: { needles: [] } });
     onClose();
   }
-  useBackKey(close, useIsFocused());
+  useBackKey(close);
 
   return (
     <View style={styles.bar}>

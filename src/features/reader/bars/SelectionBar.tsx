@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Headphones from 'lucide-react-native/icons/headphones';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import type { ReactNode } from 'react';
@@ -28,7 +27,7 @@ export function SelectionBar({ itemId, selection, onComment, onDone }: Props): R
   const { listen } = useListening();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  useBackKey(onDone, useIsFocused());
+  useBackKey(onDone);
 
   const highlight = (color: HighlightColor): void =>
     act((library) => addHighlight(library, itemId, { ...selection, color }).then(onDone));
