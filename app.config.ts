@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   web: { bundler: 'metro', output: 'single' },
+  experiments: { reactCompiler: true },
 
   ios: {
     bundleIdentifier: APP_ID,

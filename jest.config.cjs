@@ -24,7 +24,8 @@ module.exports = {
   maxWorkers: 2,
   projects: presets.map((preset) => {
     const [babelJest, options] = preset.transform[SCRIPTS];
-    const babel = [babelJest, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+    const caller = { ...options.caller, supportsReactCompiler: true };
+    const babel = [babelJest, { ...options, caller, plugins: ['@babel/plugin-transform-dynamic-import'] }];
     return {
       ...Object.fromEntries(Object.entries(preset).filter(([name]) => !UNUSED_OPTIONS.includes(name))),
       resolver: '<rootDir>/tests/phones/support/resolver.cjs',

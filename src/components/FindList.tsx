@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { List } from '../ui/List';
 import { Text } from '../ui/Text';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 import { LAYOUT } from '../ui/tokens';
@@ -29,11 +29,10 @@ export function FindList<Found extends { id: number }>({
         ) : null}
       </View>
       {first}
-      <FlashList
+      <List
         data={found}
         keyExtractor={({ id }) => String(id)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => row(item)}
       />
     </>

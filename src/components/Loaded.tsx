@@ -12,15 +12,16 @@ interface Props<Data> {
 
 /** Shows a read's result, or that it is loading, or that it failed. */
 export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
-  if (query.error) {
+  const { data, error } = query;
+  if (error) {
     return (
       <EmptyState
         icon={CircleAlert}
         title="This could not be loaded"
-        detail={describeFailure(query.error)}
+        detail={describeFailure(error)}
         action={{ label: 'Try again', onPress: () => void query.refetch() }}
       />
     );
   }
-  return query.data === undefined ? <Spinner /> : children(query.data);
+  return data === undefined ? <Spinner /> : children(data);
 }

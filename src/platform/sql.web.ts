@@ -5,7 +5,7 @@ import { FILE_SUFFIXES, databaseFolder, onceReleased } from './web/database-file
 import { nullOn } from './web/dom-errors';
 import { openFileSink } from './web/file-sink';
 import { fileSourceOf } from './web/file-source';
-import { startSqlWorker } from './web/sql-client';
+import { takeSqlWorker } from './web/sql-client';
 import type { SqlTable } from './web/sql-protocol';
 
 type MovableFileHandle = FileSystemFileHandle & {
@@ -45,7 +45,7 @@ export const sqlStore: PortableSqlStore = {
 };
 
 async function open(name: string, keying: Keying): Promise<SqlConnection> {
-  const worker = startSqlWorker();
+  const worker = takeSqlWorker();
   try {
     await worker.call({ kind: 'open', name, keying });
   } catch (error) {

@@ -16,6 +16,7 @@ import { ScannerScreen } from '../features/scanner/ScannerScreen';
 import { ShareIntake } from '../features/share/ShareIntake';
 import { FileInspector } from '../features/viewer/FileInspector';
 import { LAYOUT_DIRECTION } from '../platform/display';
+import { STACK_OPTIONS } from '../platform/Stacked';
 import type { Routes } from '../state/routes';
 import { Overlays } from '../ui/Overlays';
 import { useTheme } from '../ui/use-theme';
@@ -64,7 +65,7 @@ export function Navigation({ startsAtImport }: { startsAtImport: boolean }): Rea
       initialState={startsAtImport ? AT_IMPORT : undefined}
     >
       <Overlays>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Item" component={ItemScreen} />
           <Stack.Screen name="Note">{({ route }) => <NoteEditor {...route.params} />}</Stack.Screen>

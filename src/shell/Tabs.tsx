@@ -29,6 +29,7 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SavingHelpScreen } from '../features/share/SavingHelpScreen';
 import { TagScreen } from '../features/tags/TagScreen';
 import { TagsScreen } from '../features/tags/TagsScreen';
+import { STACK_OPTIONS } from '../platform/Stacked';
 import type { Routes, TabName, TabRoutes } from '../state/routes';
 import { type Glyph, Icon } from '../ui/Icon';
 import { useTheme } from '../ui/use-theme';
@@ -88,7 +89,7 @@ function tabBar(props: BottomTabBarProps): ReactNode {
 /** Every tab can open each of these, so that Back always returns to where the owner came from. */
 function TabStack({ name, screen }: TabSpec): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
       <Stack.Screen name={name} component={screen} />
       <Stack.Screen name="Collection" component={CollectionScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />

@@ -8,6 +8,7 @@ import { startEnrichment } from '../features/ai/start-enrichment';
 import { startBackups } from '../features/backup/start-backups';
 import { network } from '../platform/network';
 import { makeThumbnail } from '../platform/thumbnail';
+import { givingWay } from '../state/activity';
 
 /** The first screen's reads go first. */
 const HEAD_START_MS = 300;
@@ -17,11 +18,12 @@ export function startBackgroundWork(library: Library): () => void {
   const stops = [library.clock.after(HEAD_START_MS, start)];
 
   function start(): void {
+    const patient = givingWay(library);
     stops.push(
-      startWorker(library, [], (signal) => purgeDeletedItems(library, signal)),
-      startFetchQueue(library, network, makeThumbnail),
-      startIndexer(library),
-      startSweeper(library),
+      startWorker(library, [], (signal) => purgeDeletedItems(patient, signal)),
+      startFetchQueue(library, network, makeThumbnail, patient),
+      startIndexer(patient),
+      startSweeper(patient),
       startEnrichment(library),
       startBackups(library),
     );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Stacked } from '../platform/Stacked';
 import { CrashGuard } from './CrashGuard';
 
 interface Layout {
@@ -9,8 +10,10 @@ interface Layout {
 /** A navigator's `screenLayout`. */
 export function guardScreen({ navigation, children }: Layout): ReactElement {
   return (
-    <CrashGuard onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
-      {children}
-    </CrashGuard>
+    <Stacked>
+      <CrashGuard onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+        {children}
+      </CrashGuard>
+    </Stacked>
   );
 }

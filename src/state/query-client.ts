@@ -1,4 +1,4 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { notifyManager, type Query, QueryClient } from '@tanstack/react-query';
 import type { Library, Topic } from '../core/db/library';
 
 declare module '@tanstack/react-query' {
@@ -6,6 +6,9 @@ declare module '@tanstack/react-query' {
     queryMeta: { topics: readonly Topic[] };
   }
 }
+
+// By default a result waits for a timer, and so often for a whole frame.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 /** A cache of reads, each of which is made again when a write announces one of its topics. */
 export function createQueryClient(library: Library): QueryClient {

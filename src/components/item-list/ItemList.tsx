@@ -1,11 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ListedItem, ROW_TOPICS } from '../../core/items/item-rows';
 import { type ItemView, readItemWindow, ROWS_A_PAGE } from '../../core/items/list-items';
 import { useNavigator } from '../../state/routes';
 import { useLibraryQuery } from '../../state/use-library-query';
+import { List } from '../../ui/List';
 import { Loaded } from '../Loaded';
 import { ListRow } from './ListRow';
 import type { Selection } from './use-selection';
@@ -49,7 +50,7 @@ export function ItemList({ view, selection: { chosen, toggle }, empty }: Props):
         ids.length === 0 ? (
           empty
         ) : (
-          <FlashList
+          <List
             ref={list}
             data={ids}
             keyExtractor={String}

@@ -9,19 +9,19 @@ export interface ReadingWeek {
   secondsRead: number;
 }
 
-const WEEKS_A_LOOK = 52;
+const WEEKS_AT_FIRST = 16;
 const EVENTS_OF_WEEK = sql`readingEvents WHERE at >= value ->> 0 AND at < value ->> 1`;
 
 /** The number of weeks in a row with some reading, ending with this week or the last. */
 export async function readStreak(library: Library): Promise<number> {
-  let streak = 0;
-  for (let from = 0; ; from += WEEKS_A_LOOK) {
-    const { rows } = await sql<{ key: number; counts: number }>`
-      SELECT key, EXISTS (SELECT 1 FROM ${EVENTS_OF_WEEK}) AS counts
-      FROM ${jsonRows(pastWeeks(library, from, WEEKS_A_LOOK))}`.execute(library.db);
-    for (const { key, counts } of rows) {
-      if (!counts && from + key > 0) return streak;
-      streak += counts;
+  let thisWeek = 1;
+  for (let from = 0, count = WEEKS_AT_FIRST; ; from += count, count *= 4) {
+    const { rows: gaps } = await sql<{ key: number }>`
+      SELECT key FROM ${jsonRows(pastWeeks(library, from, count))}
+      WHERE NOT EXISTS (SELECT 1 FROM ${EVENTS_OF_WEEK}) LIMIT 2`.execute(library.db);
+    for (const { key } of gaps) {
+      if (from + key > 0) return from + key - 1 + thisWeek;
+      thisWeek = 0;
     }
   }
 }

@@ -4,7 +4,6 @@ import type { MakeThumbnail, Network } from '../ports';
 import { readPreferences } from '../preferences/preferences';
 import { type QueuedLink, readNextDueTime, readNextLink, readStillPending } from './pending-links';
 import { createRests } from './rests';
-import { tryLink } from './try-link';
 
 const AT_A_TIME = 3;
 
@@ -18,6 +17,7 @@ export function startFetchQueue(
   library: Library,
   network: Network,
   makeThumbnail: MakeThumbnail,
+  libraryForImports = library,
 ): () => void {
   const { clock } = library;
   const jobs = new Set<Job>();
@@ -78,8 +78,14 @@ export function startFetchQueue(
   async function run(job: Job): Promise<void> {
     const { link, stopper } = job;
     jobs.add(job);
-    const errand = { library, network, itemId: link.id, signal: stopper.signal };
-    rests.follow(link, await tryLink(errand, makeThumbnail, link).catch(() => 'unrecorded' as const));
+    const errand = {
+      library: link.fetchUrgent ? library : libraryForImports,
+      network,
+      itemId: link.id,
+      signal: stopper.signal,
+    };
+    const trying = import('./try-link').then(({ tryLink }) => tryLink(errand, makeThumbnail, link));
+    rests.follow(link, await trying.catch(() => 'unrecorded' as const));
     jobs.delete(job);
     worker.wake();
   }

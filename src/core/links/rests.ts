@@ -1,7 +1,8 @@
 import type { Clock } from '../ports';
 import type { QueuedLink } from './pending-links';
-import { type Outcome, RATE_LIMIT_WAIT_MS } from './try-link';
+import type { Outcome } from './try-link';
 
+export const RATE_LIMIT_WAIT_MS = 60_000;
 /** Imported links ask one host for one page at a time, with this pause between. */
 const HOST_PAUSE_MS = 1000;
 /** After a try that could not ask, or could not record its outcome. */

@@ -8,9 +8,9 @@ import { keepPage } from './keep-page';
 import { keepPictures } from './keep-pictures';
 import { loadLink } from './load-link';
 import type { Errand } from './request';
+import { RATE_LIMIT_WAIT_MS } from './rests';
 
 const RETRY_WAITS_MS = [5_000, 30_000, 120_000];
-export const RATE_LIMIT_WAIT_MS = 60_000;
 
 const WORTH_RETRYING: FetchFailure[] = [
   'timeout',

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Folders from 'lucide-react-native/icons/folders';
 import Highlighter from 'lucide-react-native/icons/highlighter';
@@ -12,6 +11,7 @@ import { useLibraryQuery } from '../../state/use-library-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { Hairline } from '../../ui/Hairline';
 import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { CollectionMenu, NewCollectionSheet } from './CollectionMenu';
@@ -47,10 +47,9 @@ export function CollectionsScreen(): ReactNode {
               <EmptyState icon={Folders} title="No collections yet" action={create} />
             </>
           ) : (
-            <FlashList
+            <List
               data={withoutFolded(tree, folded)}
               keyExtractor={({ id }) => String(id)}
-              maintainVisibleContentPosition={{ disabled: true }}
               ListHeaderComponent={elsewhere}
               renderItem={({ item }) => (
                 <CollectionRow

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { useLibraryQuery } from '../../state/use-library-query';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Hairline } from '../../ui/Hairline';
+import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { LAYOUT, MARGIN } from '../../ui/tokens';
@@ -72,11 +72,10 @@ export function HighlightsScreen(): ReactNode {
           rows.length === 0 ? (
             empty
           ) : (
-            <FlashList
+            <List
               key={colors.join()}
               data={rows}
               keyExtractor={({ uuid }) => uuid}
-              maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={() =>
                 rows.length === view.limit && setView({ colors, limit: view.limit + ROWS_A_PAGE })
               }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactNode, useState } from 'react';
@@ -10,6 +9,7 @@ import { useLibraryQuery } from '../../state/use-library-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatDate } from '../../ui/format';
 import { Hairline } from '../../ui/Hairline';
+import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -39,7 +39,7 @@ export function RequestsScreen(): ReactNode {
               detail="When you save a link, each request for it is listed here."
             />
           ) : (
-            <FlashList
+            <List
               data={requests}
               keyExtractor={({ id }) => String(id)}
               onEndReached={() => setLimit(requests.length + REQUESTS_A_PAGE)}

@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import { memo, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { PAGE_SIZE } from '../../core/search/quick-search';
 import type { ResultWindow, Search } from '../../core/search/result-window';
+import { List } from '../../ui/List';
 import { Section } from '../../ui/Section';
 import { ResultItem } from './ResultItem';
 import { ResultsHeading } from './ResultsHeading';
@@ -35,13 +36,12 @@ export const ResultList = memo(function ResultList({ results, onPage, onChange, 
   const noteOpening = useCallback(() => onOpen(search.text), [onOpen, search.text]);
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={ids}
       keyExtractor={String}
       viewabilityConfig={AT_ONCE}
       onViewableItemsChanged={followPage}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       // In a browser, keyboardDismissMode would also take the focus when new results scroll to the top.
       onScrollBeginDrag={() => Keyboard.dismiss()}

@@ -8,9 +8,17 @@ export interface SqlWorker {
 }
 
 const running = new Set<SqlWorker>();
+/** For the library and its files. They get ready side by side, while the app's own code still loads. */
+const unused = new Set([startSqlWorker(), startSqlWorker()]);
 
 /** Each database has a worker of its own, so that a large file write does not hold up the library. */
-export function startSqlWorker(): SqlWorker {
+export function takeSqlWorker(): SqlWorker {
+  const [worker = startSqlWorker()] = unused;
+  unused.delete(worker);
+  return worker;
+}
+
+function startSqlWorker(): SqlWorker {
   const worker = new Worker(`${location.origin}/sql-worker.js`, { type: 'module' });
   const waiting: { resolve(table?: SqlTable): void; reject(error: Error): void }[] = [];
   let endedBy: Error | undefined;
@@ -18,6 +26,7 @@ export function startSqlWorker(): SqlWorker {
   function end(reason: Error): void {
     endedBy ??= reason;
     running.delete(client);
+    unused.delete(client);
     worker.terminate();
     for (const caller of waiting.splice(0)) caller.reject(reason);
   }

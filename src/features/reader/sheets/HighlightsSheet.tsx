@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import { type ReactNode, useState } from 'react';
 import { HighlightRow } from '../../../components/highlights/HighlightRow';
@@ -6,6 +5,7 @@ import { HighlightSheet } from '../../../components/highlights/HighlightSheet';
 import type { Highlight } from '../../../core/db/schema';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { List } from '../../../ui/List';
 import { Sheet } from '../../../ui/Sheet';
 
 interface Props {
@@ -38,7 +38,7 @@ export function HighlightsSheet({ highlights, onGoTo, onExport, onClose }: Props
       onClose={onClose}
       footer={<Button label="Export as Markdown" onPress={onExport} />}
     >
-      <FlashList
+      <List
         data={highlights}
         keyExtractor={({ uuid }) => uuid}
         renderItem={({ item }) => (
