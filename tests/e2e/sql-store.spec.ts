@@ -58,6 +58,16 @@ test('a full disk is reported as such, and loses nothing', async ({ page, contex
   await expectOneNote(page);
 });
 
+test('a transaction that met a full disk cannot be committed', async ({ page, context, baseURL }) => {
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 3_000_000 });
+  const db = await startLargeWrite(page);
+  await expect(db.execute(INSERT_MEGABYTES, [8])).rejects.toThrow('database or disk is full');
+  await expect(db.execute('COMMIT')).rejects.toThrow('no transaction is active');
+  await db.close();
+  await expectOneNote(page);
+});
+
 test('a new tab takes the library from one that never finishes closing it', async ({ page, context }) => {
   await claim(page);
   const old = await startLargeWrite(page);

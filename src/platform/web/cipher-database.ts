@@ -1,9 +1,10 @@
-import { Factory, SQLITE_NOTADB, SQLITE_ROW } from '@journeyapps/wa-sqlite';
+import { Factory, SQLITE_FULL, SQLITE_NOTADB, SQLITE_ROW } from '@journeyapps/wa-sqlite';
 import createModule from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite.mjs';
 import { AppError } from '../../core/errors';
 import type { SqlValue } from '../../core/ports';
 import type { Keying } from '../sql-keying';
-import { OpfsVfs, type SyncFile } from './opfs-vfs';
+import type { SyncFile } from './buffered-file';
+import { OpfsVfs } from './opfs-vfs';
 import type { SqlTable } from './sql-protocol';
 import { bindValue, readRow, type Wasm, type WasmModule } from './sql-values';
 
@@ -89,6 +90,11 @@ function withStatementCache(wasm: Wasm, db: number): CipherDatabase {
         // Many pragmas do their work when they are prepared.
         reusable = !/^\s*pragma/i.test(sql);
         return { columns: sqlite.column_names(statement), rows, changes: sqlite.changes(db) };
+      } catch (error) {
+        // SQLite may undo only this statement, but the write that failed may have been an earlier one's.
+        if ((error as { code?: number }).code === SQLITE_FULL && !sqlite.get_autocommit(db))
+          await sqlite.exec(db, 'ROLLBACK');
+        throw error;
       } finally {
         await (reusable ? keep(sql, statement) : sqlite.finalize(statement));
       }

@@ -2,20 +2,12 @@ import { FacadeVFS } from '@journeyapps/wa-sqlite/src/FacadeVFS.js';
 import {
   SQLITE_CANTOPEN,
   SQLITE_FULL,
+  SQLITE_IOCAP_POWERSAFE_OVERWRITE,
   SQLITE_IOERR,
   SQLITE_IOERR_SHORT_READ,
   SQLITE_OK,
 } from '@journeyapps/wa-sqlite/src/sqlite-constants.js';
-
-/** The part of FileSystemSyncAccessHandle, which only workers have, that SQLite needs. */
-export interface SyncFile {
-  read(into: Uint8Array, options: { at: number }): number;
-  write(bytes: Uint8Array, options: { at: number }): number;
-  truncate(size: number): void;
-  getSize(): number;
-  flush(): void;
-  close(): void;
-}
+import type { SyncFile } from './buffered-file';
 
 /**
  * SQLite's file system, over files that are already open. wa-sqlite's own AccessHandlePoolVFS can
@@ -55,9 +47,7 @@ export class OpfsVfs extends FacadeVFS {
   }
 
   jWrite(id: number, bytes: Uint8Array, at: number): number {
-    return attempt(this.filesById.get(id), (file) =>
-      file.write(bytes.subarray(), { at }) === bytes.byteLength ? SQLITE_OK : SQLITE_FULL,
-    );
+    return attempt(this.filesById.get(id), (file) => void file.write(bytes.subarray(), { at }));
   }
 
   jTruncate(id: number, size: number): number {
@@ -66,6 +56,11 @@ export class OpfsVfs extends FacadeVFS {
 
   jSync(id: number): number {
     return attempt(this.filesById.get(id), (file) => file.flush());
+  }
+
+  // As in SQLite's own file systems. Without it, a commit is padded after its sync, where a failure goes unseen.
+  jDeviceCharacteristics(): number {
+    return SQLITE_IOCAP_POWERSAFE_OVERWRITE;
   }
 
   jFileSize(id: number, sizeOut: DataView): number {

@@ -1,10 +1,10 @@
 // The worker behind one database. scripts/build-web.mjs bundles it as /sql-worker.js.
 import { AppError } from '../../core/errors';
 import type { Keying } from '../sql-keying';
+import { buffered, type SyncFile } from './buffered-file';
 import { openCipherDatabase, type CipherDatabase } from './cipher-database';
 import { FILE_SUFFIXES, databaseFolder, onceReleased } from './database-files';
 import { holdLock } from './hold-lock';
-import type { SyncFile } from './opfs-vfs';
 import type { SqlAnswer, SqlCall, SqlTable } from './sql-protocol';
 
 type WorkerFileHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<SyncFile> };
@@ -27,6 +27,7 @@ async function perform(call: SqlCall): Promise<SqlTable | undefined> {
       return database.execute(call.sql, call.parameters);
     case 'close':
       await database?.close();
+      for (const file of files.values()) file.flush();
       releaseFiles();
       return;
   }
@@ -40,7 +41,7 @@ async function open(name: string, keying: Keying): Promise<void> {
   const folder = await databaseFolder();
   for (const suffix of FILE_SUFFIXES) {
     const handle = (await folder.getFileHandle(name + suffix, { create: true })) as WorkerFileHandle;
-    files.set(name + suffix, await onceReleased(() => handle.createSyncAccessHandle()));
+    files.set(name + suffix, buffered(await onceReleased(() => handle.createSyncAccessHandle())));
   }
   database = await openCipherDatabase(name, keying, files);
 }
