@@ -1,4 +1,5 @@
 import { throwIfCancelled } from './errors';
+import { nextTurn } from './next-turn';
 
 /** A little under a frame at 60 Hz. */
 const SLICE_MS = 12;
@@ -11,7 +12,7 @@ export function createPacer(signal?: AbortSignal): () => Promise<void> {
   let sliceStart = Date.now();
   return async () => {
     if (Date.now() - sliceStart >= SLICE_MS) {
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      await nextTurn();
       sliceStart = Date.now();
     }
     throwIfCancelled(signal);

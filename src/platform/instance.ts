@@ -1,7 +1,14 @@
+type Close = () => Promise<void>;
+
+let holder: Close | undefined;
+
 /**
  * Makes this instance of the app the library's only user. When another one takes over,
  * `onTakenOver` closes the library; calling this again takes it back.
  */
-export const claimLibrary: (onTakenOver: () => Promise<void>) => Promise<void> = () =>
-  // A phone runs one instance.
-  Promise.resolve();
+export async function claimLibrary(onTakenOver: Close): Promise<void> {
+  // After a change of text size or language, Android mounts the app anew while the last one still closes.
+  const last = holder;
+  holder = onTakenOver;
+  if (last !== onTakenOver) await last?.();
+}

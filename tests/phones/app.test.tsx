@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Library } from '../../src/core/db/library';
+import { keyStore } from '../../src/platform/key-store';
 import { BASIL, serveArticles, TIDES } from '../support/articles';
+import { ANTHOLOGY, serveAnthology } from '../support/long-article';
 import { type Site, startSite } from '../support/site';
 import { setConnection } from './native/ExpoNetwork';
 import { secureStore } from './native/ExpoSecureStore';
@@ -9,7 +12,7 @@ import { shareIntoApp, sharing } from './native/ExpoSharing';
 import { sqlite } from './native/ExpoSQLite';
 import { launchApp, mountApp, quitApp } from './support/app';
 import { toBackground } from './support/life-cycle';
-import { filesIn, folders } from './support/phone';
+import { filesIn, folders, isIos } from './support/phone';
 
 let site: Site;
 beforeEach(async () => serveArticles((site = await startSite())));
@@ -44,6 +47,39 @@ test('a title and link shared while the app is running are saved once', async ()
   await act(() => shareIntoApp(`Worth a read ${site.url(TIDES.path)}`));
   await pressSave();
   await expectItems(library, [{ url: site.url(TIDES.path), origin: 'share', fetchState: 'done' }]);
+});
+
+test('a link is saved in full when the owner goes straight back to the other app', async () => {
+  serveAnthology(site, 60);
+  const library = await launchApp();
+  await act(() => shareIntoApp(site.url(ANTHOLOGY.path)));
+  await pressSave();
+  while (site.requests.length === 0) await sleep(1);
+
+  toBackground();
+  // Android then runs no timer.
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  if (!isIos) timers.mockImplementation();
+  const articles = library.db.selectFrom('items').select('title').where('fetchState', '=', 'done');
+  for (let tries = 0; tries < 600 && !(await articles.executeTakeFirst()); tries++) await sleep(100);
+  timers.mockRestore();
+  expect(await articles.execute()).toEqual([{ title: ANTHOLOGY.title }]);
+});
+
+test('an app that is mounted anew opens the library only once the last one has closed it', async () => {
+  const first = await launchApp();
+  const { close } = first;
+  const steps: string[] = [];
+  first.close = () =>
+    sleep(500)
+      .then(close)
+      .then(() => void steps.push('closed'));
+  const { read } = keyStore;
+  const opening = jest.spyOn(keyStore, 'read').mockImplementation(() => (steps.push('opening'), read()));
+  await cleanup();
+  await launchApp();
+  opening.mockRestore();
+  expect(steps).toEqual(['closed', 'opening']);
 });
 
 test('a share that was not yet saved is offered again after the app was ended', async () => {

@@ -36,5 +36,7 @@ globalThis.setTimeout = new Proxy(setTimeout, {
 });
 afterAll(() => timers.forEach(clearTimeout));
 
+globalThis.requestIdleCallback = (callback) => setImmediate(callback);
+
 beforeEach(resetPhone);
 afterAll(discardPhone);
