@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
 
 export type PlayerHandle = VideoRef;
@@ -49,6 +49,10 @@ export function MediaPlayer({
       onProgress={({ currentTime }: { currentTime: number }) => onTime(currentTime)}
       onAudioBecomingNoisy={onInterrupted}
       onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || onInterrupted()}
+      // iOS sends neither of those two. Android would send this one while it buffers, too.
+      onPlaybackStateChanged={(state) => {
+        if (Platform.OS === 'ios' && !state.isPlaying && !state.isSeeking) onInterrupted();
+      }}
       onEnd={onEnd}
       onError={onFailure}
       style={StyleSheet.absoluteFill}

@@ -53,7 +53,8 @@ export async function startRecorder(maxSeconds: number): Promise<Recorder | null
 
   let file: File;
   try {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    // By default, iOS would let another app's music play on into the memo.
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
     await native.prepareToRecordAsync();
     file = new File(native.uri ?? '');
     native.record({ forDuration: maxSeconds });

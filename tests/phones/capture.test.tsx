@@ -59,7 +59,7 @@ describe('files', () => {
     await fireEvent(player, 'load', { duration: 90 });
     await press('Play');
     await fireEvent(player, 'progress', { currentTime: 45 });
-    await fireEvent(player, 'audioBecomingNoisy');
+    await fireEvent(player, isIos ? 'playbackStateChanged' : 'audioBecomingNoisy', { isPlaying: false });
     expect(player.props.paused).toBe(true);
     await press('Back');
     await expectItems(library, [{ origin: 'manual', progress: 0.5 }]);
