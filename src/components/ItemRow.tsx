@@ -3,8 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListedItem } from '../core/items/item-rows';
 import { fetchAgain } from '../core/links/link-actions';
+import { feelGrip } from '../platform/haptics';
 import { useAction } from '../state/use-action';
 import { useItemActions } from '../state/use-item-actions';
+import type { Action } from '../ui/ActionBar';
 import { Chip } from '../ui/Chip';
 import { Hairline } from '../ui/Hairline';
 import { Icon } from '../ui/Icon';
@@ -21,6 +23,8 @@ interface Props {
   item: ListedItem;
   onPress: (item: ListedItem) => void;
   onLongPress?: (item: ListedItem) => void;
+  /** Offered to a screen reader, which keeps swipes for itself. */
+  actions?: readonly Action[];
   /** Set while items are being selected, which makes the row a checkbox. */
   selected?: boolean;
   /** The title and a passage with a search's matches marked. Each is put inside a Text. */
@@ -34,6 +38,7 @@ export const ItemRow = memo(function ItemRow({
   item,
   onPress,
   onLongPress,
+  actions,
   selected,
   markedTitle,
   snippet,
@@ -41,6 +46,10 @@ export const ItemRow = memo(function ItemRow({
   const { colors } = useTheme();
   const isSelecting = selected !== undefined;
   const facts = factsOf(item);
+  function hold(): void {
+    feelGrip();
+    onLongPress?.(item);
+  }
   return (
     <View style={{ backgroundColor: selected ? colors.surface : colors.background }}>
       <Touch
@@ -48,7 +57,11 @@ export const ItemRow = memo(function ItemRow({
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={selected}
         onPress={() => onPress(item)}
-        onLongPress={onLongPress && (() => onLongPress(item))}
+        onLongPress={onLongPress && hold}
+        accessibilityActions={actions?.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions?.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+        }
         style={styles.row}
       >
         {isSelecting && <Tick checked={selected} />}

@@ -1,8 +1,9 @@
 import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { Provider, useAtomValue } from 'jotai';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLock } from '../features/privacy/AppLock';
 import { LibraryContext } from '../state/library';
@@ -17,10 +18,16 @@ import type { Session } from './session';
 import { Themed } from './Themed';
 import { useSession } from './use-session';
 
+// Or an empty screen in the system's colours would show between the splash and the owner's theme.
+void preventAutoHideAsync();
+
 export function App(): ReactNode {
   const [hasFont, fontError] = useFonts({ [SERIF]: Literata_600SemiBold });
   const [state, reopen] = useSession();
   const isWaiting = state.kind === 'opening' || !(hasFont || fontError);
+  useEffect(() => {
+    if (!isWaiting) hide();
+  }, [isWaiting]);
 
   return (
     <SafeAreaProvider>

@@ -1,8 +1,10 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { ROOT_PROPS } from '../platform/display';
+import { setSystemLook } from '../platform/system-look';
 import { noteActivity } from '../state/activity';
 import type { ThemeName } from '../ui/themes';
 import { LAYOUT } from '../ui/tokens';
@@ -19,9 +21,13 @@ export function Themed({
   const backgroundColor = theme.colors.background;
   // What shows behind the app while it rotates.
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
+  const look = choice === 'system' ? 'auto' : theme.isDark ? 'dark' : 'light';
+  useEffect(() => setSystemLook(look), [look]);
+  const ink = theme.isDark ? 'light' : 'dark';
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <StatusBar style={ink} />
+      <NavigationBar style={ink} />
       <View
         {...ROOT_PROPS}
         onPointerDown={noteActivity}

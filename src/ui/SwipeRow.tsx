@@ -1,6 +1,7 @@
-import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Animated, PanResponder, StyleSheet, View } from 'react-native';
 import { HAS_NATIVE_ANIMATION, LAYOUT_DIRECTION } from '../platform/display';
+import { feelGrip } from '../platform/haptics';
 import type { Action } from './ActionBar';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -24,6 +25,9 @@ export function SwipeRow({ actions, children }: Props): ReactNode {
   const [isFarEnough, setFarEnough] = useState(false);
   const latest = useRef(actions);
   useLayoutEffect(() => void (latest.current = actions));
+  useEffect(() => {
+    if (isFarEnough) feelGrip();
+  }, [isFarEnough]);
 
   const [{ shift, panHandlers }] = useState(() => {
     const shift = new Animated.Value(0);

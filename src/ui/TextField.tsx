@@ -1,5 +1,5 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { type ComponentProps, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Text } from './Text';
 import { RADIUS, TYPE } from './tokens';
 import { useTheme } from './use-theme';
@@ -13,6 +13,10 @@ export type TextFieldProps = ComponentProps<typeof TextInput> & {
 
 export function TextField({ label, hideLabel, error, style, ...props }: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
+  useEffect(() => {
+    // iOS has no live regions.
+    if (error && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   return (
     <View style={styles.field}>
       {!hideLabel && (

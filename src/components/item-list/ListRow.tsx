@@ -21,9 +21,10 @@ export const ListRow = memo(function ListRow(props: ComponentProps<typeof ItemRo
   const end = archived
     ? { icon: ArchiveRestore, label: 'Restore', onPress: () => restore([id]) }
     : { icon: Archive, label: 'Archive', onPress: () => archive([id]) };
+  const isSelecting = props.selected !== undefined;
   return (
-    <SwipeRow actions={props.selected === undefined ? { start, end } : null}>
-      <ItemRow {...props} />
+    <SwipeRow actions={isSelecting ? null : { start, end }}>
+      <ItemRow {...props} actions={isSelecting ? [] : [start, end]} />
     </SwipeRow>
   );
 });

@@ -1,8 +1,8 @@
-import { notificationAsync } from 'expo-haptics';
 import { useCallback, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { saveCode, type ScannedCode } from '../../core/capture/save-code';
 import type { SaveOutcome } from '../../core/links/save-link';
+import { feelSuccess } from '../../platform/haptics';
 import { useAction } from '../../state/use-action';
 
 /** A code that has been out of view for this long is being scanned again on purpose. */
@@ -27,8 +27,7 @@ export function useScanning(): { scan: Scan | undefined; takeCode: (code: Scanne
         const outcome = await saveCode(library, code);
         setScan((shown) => (shown?.outcome.itemId === outcome.itemId ? shown : { ...code, outcome }));
         AccessibilityInfo.announceForAccessibility('Code saved');
-        // Not every device can vibrate.
-        await Promise.allSettled([notificationAsync()]);
+        feelSuccess();
       });
     },
     [act],
