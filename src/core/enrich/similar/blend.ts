@@ -26,8 +26,8 @@ const LEAST_COSINE = 0.25;
 /** Of a good answer. It stands in for the cosine of an item that the model has not read. */
 const USUAL_COSINE = 0.5;
 /** Against the score by words, whose best is 1. */
-const MEANING_WEIGHT = 2.5;
-const LIKENESS_WEIGHT = 1.5;
+const MEANING_WEIGHT = 2;
+const LIKENESS_WEIGHT = 0.75;
 const LEADERS = 4;
 
 /** Exact matches stay first, in their order. What follows them is ranked by words and meaning together. */
