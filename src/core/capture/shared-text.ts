@@ -28,10 +28,9 @@ export function linksIn(shared: string): SharedLink[] {
   });
   const [first] = urls;
   if (!first || rest.length > TITLE_MAX_LENGTH + urls.length * 4) return [];
-  const title = tidyLine(rest).replace(/^[\s:|–—-]+|[\s:|–—(<[>。，-]+$/g, '');
-  const hasWords = /[\p{L}\p{N}]/u.test(title);
-  if (!hasWords) return [...new Set(urls)].map((url) => ({ url, title: null }));
-  return urls.length === 1 && rest.trim().split(/\n+/).length <= 2 ? [{ url: first, title }] : [];
+  if (!/[\p{L}\p{N}]/u.test(rest)) return [...new Set(urls)].map((url) => ({ url, title: null }));
+  if (urls.length > 1 || rest.trim().split(/\n+/).length > 2) return [];
+  return [{ url: first, title: tidyLine(rest).replace(/^[\s:|–—-]+|[\s:|–—(<[>。，-]+$/g, '') }];
 }
 
 /** The web address that is the whole of a text, with or without its "https://". */

@@ -163,6 +163,17 @@ describe('a hostile page', () => {
     },
   );
 
+  const manyAttributes = Array.from({ length: 30_000 }, (_, n) => ` a${n}`).join('');
+  it.each([
+    ['link', `<a href="http://${'e'.repeat(1e6)}">`, '<p>Word</p>'],
+    ['id', `<div id="${'ad-'.repeat(300_000)}"><h2></h2>`, '<p><img src=a.jpg></p>'],
+    ['picture source', `<p>${PROSE[2]}<picture><source${manyAttributes}>`, '<img src=a.jpg>'],
+    ['column of line numbers', `<table><tr><td><pre>${'1 '.repeat(1e6)}</pre><td>`, '<pre>x</pre>'],
+  ])('does not read an endless %s again for each thing after it', async (_, start, thing) => {
+    const { text } = await extractHtml(paragraphs(PROSE) + start + thing.repeat(10_000) + paragraphs(PROSE));
+    expect(text).toContain(PROSE[0]);
+  });
+
   it('lets the screen run while it is read, and can be cancelled', async () => {
     const controller = new AbortController();
     const bytes = new TextEncoder().encode('<p>Word.'.repeat(200_000));

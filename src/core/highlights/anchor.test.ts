@@ -100,3 +100,8 @@ test('places an imported passage, which has no context, on whole words', () => {
   expect(imported('art.Next line')).toEqual({ start: 12, end: 26 });
   expect(imported(' ')).toBeNull();
 });
+
+test('a long passage is found in a text that repeats one letter', () => {
+  const quote = { text: 'a'.repeat(500_000), prefix: '', suffix: '', startOffset: null };
+  expect(createLocator('a'.repeat(1_000_000))(quote)).toEqual({ start: 0, end: 500_000 });
+});

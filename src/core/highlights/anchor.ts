@@ -89,8 +89,10 @@ function locate(bare: BareText, quote: Quote): TextRange | null {
   const nearness = (range: TextRange): number =>
     1 / (2 + Math.abs(bare.toOriginal(range).start - (quote.startOffset ?? 0)));
 
+  // Only a text that repeats one pattern has more, and comparing at each would take quadratic time.
+  const mostPlaces = MAX_CLUE_PLACES + letters.length / passage.length;
   const exact = best(
-    placesOf(letters, passage).map((start) => ({ start, end: start + passage.length })),
+    placesOf(letters, passage, mostPlaces).map((start) => ({ start, end: start + passage.length })),
     (range) => shared(range) + (bare.isWholeWords(range) ? 0.5 : 0) + nearness(range),
   );
   if (exact && shared(exact) >= Math.min(CLUE_LENGTH, prefix.length + suffix.length)) return exact;
@@ -130,7 +132,7 @@ function trigrams(text: string): Set<string> {
   return found;
 }
 
-function placesOf(text: string, part: string, limit = Infinity): number[] {
+function placesOf(text: string, part: string, limit: number): number[] {
   const places: number[] = [];
   for (let at = text.indexOf(part); at >= 0 && places.length < limit; at = text.indexOf(part, at + 1)) {
     places.push(at);

@@ -7,7 +7,7 @@ const LOCAL_NAME = /^[^.]*$|\.(localhost|local|localdomain|internal|lan|home|hom
  * Only literal addresses and local names can be judged without resolving the name.
  */
 export function isPrivateHost(hostname: string): boolean {
-  const host = hostname.toLowerCase().replace(/^\[|\]$|\.+$/g, '');
+  const host = hostname.toLowerCase().replace(/^\[|\]$|(?<!\.)\.+$/g, '');
   return ipaddr.isValid(host) ? isPrivateAddress(ipaddr.process(host)) : LOCAL_NAME.test(host);
 }
 

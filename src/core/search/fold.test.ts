@@ -52,3 +52,7 @@ test('folding with offsets agrees with folding, and leads back to any marker', (
     { seed: 1 },
   );
 });
+
+test('a letter with a million marks does not hang it', () => {
+  expect(fold(`a${'\u0301\u0316'.repeat(500_000)} b`)).toBe('a b');
+});

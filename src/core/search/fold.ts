@@ -20,14 +20,24 @@ const NOT_PLAIN = new RegExp(`[${IGNORED}${Object.keys(PLAIN_FORMS).join('')}]`,
 const NOT_ASCII = /[\u0080-\uffff]/;
 /** These decompose into letters, which would join the word before them. */
 const TRADE_MARKS = /[™℠]/g;
+const BEYOND_LATIN = /[\u0300-\uffff]{31,}/g;
+const MANY_MARKS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
+/** A shorter run is quick to normalise whatever it holds, and testing for marks is slow. */
+const LONG_RUN = 500;
 
 /** Text as search compares it: without case, accents, vowel marks, ligatures or width. */
 export function fold(text: string): string {
   if (!NOT_ASCII.test(text)) return text.toLowerCase();
   return text
     .replace(TRADE_MARKS, ' ')
+    .replace(BEYOND_LATIN, withFewMarks)
     .normalize('NFKD')
     .toLowerCase()
     .replace(NOT_PLAIN, (character) => PLAIN_FORMS[character] ?? '')
     .normalize('NFC');
+}
+
+/** Normalising sorts a letter's marks in quadratic time. Unicode's own limit for streams is thirty. */
+function withFewMarks(run: string): string {
+  return run.length < LONG_RUN ? run : run.replace(MANY_MARKS, '$1');
 }

@@ -9,6 +9,9 @@ import type { Element, Tree } from './tree';
 const MAX_DEPTH = 120;
 /** Past this many, only text is added, which bounds memory. Real pages of 5 MB stay well under it. */
 const MAX_ELEMENTS = 150_000;
+/** An attribute is read again for much that its element holds, so an endless one would cost quadratic time. */
+const MAX_ATTRIBUTE_LENGTH = 4096;
+const MAY_HOLD_PICTURES = /src(?:set)?$/;
 const MAX_JOINED_TEXT = 1000;
 const NEVER_READ = tagSet('style svg select textarea datalist noframes noembed');
 
@@ -70,9 +73,11 @@ function createTreeBuilder({ root, elements, byTag }: Tree): Partial<Handler> {
       current = element;
       depth++;
     },
-    onattribute(name, value) {
-      if (unreadDepth + flattened === 0)
-        current.attributes[name] ??= value.includes('&') ? decodeHTMLAttribute(value) : value;
+    onattribute(name, whole) {
+      if (unreadDepth + flattened > 0) return;
+      const isKept = whole.length <= MAX_ATTRIBUTE_LENGTH || MAY_HOLD_PICTURES.test(name);
+      const value = isKept ? whole : whole.slice(0, MAX_ATTRIBUTE_LENGTH);
+      current.attributes[name] ??= value.includes('&') ? decodeHTMLAttribute(value) : value;
     },
     onclosetag() {
       if (unreadDepth > 0) unreadDepth--;

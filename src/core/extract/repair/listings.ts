@@ -15,7 +15,7 @@ export function repairListing(tree: Tree, pre: Element): void {
   const row = closest(pre, 4, ({ tag }) => tag === 'tr');
   const [numbers, code, third] =
     row?.children.slice(0, 8).filter((node): node is Element => node.tag === 'td') ?? [];
-  if (!numbers || !code || third || pre.index < code.index) return;
+  if (!numbers || !code || third || pre.index < code.index || pre.index > code.index + 20) return;
   const inside = descendants(tree, numbers, 20);
   if (inside.some(({ tag }) => tag === 'pre') && inside.every(holdsOnlyNumbers)) numbers.dropped = true;
 }

@@ -37,6 +37,8 @@ export class ArticleWriter {
   private line: 'none' | 'bare' | 'paragraph' = 'none';
   /** White space that is written only if more follows on the line. */
   private gap = '';
+  /** Spares searching a long gap for its line break again. */
+  private isCodeLineEnded = false;
   private hasLineBreak = false;
   private hasRule = false;
   private isSeparated = true;
@@ -117,7 +119,7 @@ export class ArticleWriter {
     else if (this.hasLineBreak) this.write('<br>\n', '\n');
     else this.write(escapeText(this.gap), this.gap);
     this.gap = '';
-    this.hasLineBreak = false;
+    this.hasLineBreak = this.isCodeLineEnded = false;
     if (!this.isInCode) this.writeInlines();
     this.write(html, text);
     this.isSeparated = false;
@@ -137,7 +139,8 @@ export class ArticleWriter {
   /** Ends the paragraph, or breaks the line where no paragraph may stand. */
   endLine(): void {
     if (this.isInCode) {
-      if (!this.gap.includes('\n')) this.gap += '\n';
+      if (!this.isCodeLineEnded && !this.gap.includes('\n')) this.gap += '\n';
+      this.isCodeLineEnded = true;
     } else if (this.block.holds === 'line') this.hasLineBreak = true;
     else this.closeLine();
   }
@@ -174,6 +177,7 @@ export class ArticleWriter {
     }
     this.line = 'none';
     this.gap = '';
+    this.isCodeLineEnded = false;
   }
 
   private openDefaultParts(): void {

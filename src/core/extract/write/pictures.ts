@@ -14,6 +14,7 @@ const TRACKER =
 const INLINE_PICTURE = /^data:image\/(?:png|jpeg|gif|webp|avif);base64,[a-z\d+/]+={0,2}$/i;
 /** Shorter inline pictures are blurred stand-ins for one that a script would load. */
 const MIN_INLINE_LENGTH = 1500;
+const MAX_PICTURE_ELEMENTS = 50;
 
 /** The address of the picture that suits a phone, or null for a tracking pixel or a placeholder. */
 export function choosePicture(image: Element, base: string | null): string | null {
@@ -48,8 +49,8 @@ export function isTiny({ attributes: { width, height } }: Element): boolean {
 }
 
 /** The alternatives of a `picture`, without those in formats that some phones can't show. */
-function sourcesBeside({ parent }: Element): Element[] {
-  if (parent?.tag !== 'picture') return [];
+function sourcesBeside({ parent, index }: Element): Element[] {
+  if (parent?.tag !== 'picture' || index - parent.index > MAX_PICTURE_ELEMENTS) return [];
   return parent.children
     .slice(0, 12)
     .filter(
