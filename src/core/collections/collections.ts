@@ -77,6 +77,11 @@ export function subtreeOf(id: number): RawBuilder<number> {
   ) SELECT id FROM subtree)`;
 }
 
+/** The same for two collections that may not both exist. */
+export function placeKey(parentId: number | null, name: string): string {
+  return `${parentId}/${name.normalize().toLowerCase()}`;
+}
+
 function nextSortOrder(parentId: number | null): RawBuilder<number> {
   return sql`(SELECT coalesce(max(sortOrder), -1) + 1 FROM collections WHERE parentId IS ${parentId})`;
 }
@@ -100,7 +105,8 @@ async function refuseTakenName(
     .select(['id', 'name'])
     .where(sql<boolean>`parentId IS ${parentId}`)
     .execute();
-  if (siblings.some((sibling) => sibling.id !== id && sibling.name.toLowerCase() === name.toLowerCase())) {
+  const wanted = placeKey(parentId, name);
+  if (siblings.some((sibling) => sibling.id !== id && placeKey(parentId, sibling.name) === wanted)) {
     throw new AppError('invalid-name', `There is already a collection named “${name}” there.`);
   }
 }

@@ -8,6 +8,7 @@ import { readAllItems } from '../../../tools/read-back';
 import { createCollection } from '../collections/collections';
 import type { Library } from '../db/library';
 import { deleteItems } from '../items/delete-items';
+import { readFetchBacklog } from '../links/pending-links';
 import { tidyLine } from '../names';
 import { findOrCreateTag } from '../tags/tags';
 import { exportBookmarks } from './export-bookmarks';
@@ -123,6 +124,25 @@ test.each([
     }),
     { seed: 6, numRuns: 15 },
   );
+});
+
+test('CSV rows without an address come back as items of their type, once', async () => {
+  const [original, copy] = [await testLibrary(), await testLibrary()];
+  const collectionId = await createCollection(original, 'Home');
+  const tagIds = [await findOrCreateTag(original, 'garden')];
+  for (const [n, type] of (['note', 'text', 'code', 'image', 'memo'] as const).entries())
+    await addItem(original, { type, title: `<b> ${type}`, createdAt: 1e12 + n, collectionId, tagIds });
+  const summary = async (library: Library) =>
+    (await readAllItems(library)).map((item) => ({ ...heldByCsv(item), type: item.type }));
+
+  const csv = await exported(original, exportCsv);
+  expect(await importInto(copy, csv)).toMatchObject({ imported: 5, skipped: [] });
+  expect(await summary(copy)).toEqual(await summary(original));
+  expect(await copy.db.selectFrom('notes').select('body').execute()).toEqual([{ body: '<b> note' }]);
+  expect(await copy.db.selectFrom('bodies').select('text').execute()).toEqual([{ text: '<b> text\n' }]);
+  expect(await readFetchBacklog(copy)).toMatchObject({ waiting: 0 });
+  for (const library of [original, copy])
+    expect(await importInto(library, csv)).toMatchObject({ imported: 0, duplicates: 5 });
 });
 
 test('the CSV has the seven columns and a row for each item, and no cell is a formula', async () => {

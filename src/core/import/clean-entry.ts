@@ -1,5 +1,7 @@
 import { COLLECTION_NAME_MAX } from '../collections/collections';
+import { escapeText } from '../extract/write/escape';
 import type { HighlightColor } from '../highlights/highlights';
+import type { ItemType } from '../items/kinds';
 import { hostOf } from '../links/address';
 import { isPrivateHost } from '../links/private-address';
 import { cutTo, tidyLine } from '../names';
@@ -11,9 +13,12 @@ import { withLineFeeds } from './read/lines';
 
 /** An entry as the library will hold it. */
 export interface ImportedLink {
+  /** The same for duplicates. */
   key: string;
-  url: string;
-  host: string;
+  type: ItemType;
+  /** Null, as is the host, unless the type is `link`. */
+  url: string | null;
+  host: string | null;
   /** As far as its address tells. Such a link waits for the owner's permission from the start. */
   isPrivate: boolean;
   /** Null when the export has none beyond the address. */
@@ -48,7 +53,12 @@ const COLORS: [HighlightColor, RegExp][] = [
   ['purple', /purple|indigo/i],
 ];
 
-export function createCleaner(): (entry: Entry, address: URL, key: string) => ImportedLink {
+/** An item without an address is known by these three. */
+export function recordKey(type: ItemType, createdAt: number, title: string): string {
+  return `${type} ${createdAt} ${lineOf(title)}`;
+}
+
+export function createCleaner(): (entry: Entry, address: URL | null, key: string) => ImportedLink {
   const cleanTags = createNameCleaner(TAG_NAME_MAX);
   const cleanFolders = createNameCleaner(COLLECTION_NAME_MAX);
   const isPrivate = remembering(isPrivateHost);
@@ -59,22 +69,24 @@ export function createCleaner(): (entry: Entry, address: URL, key: string) => Im
     refuseTooDeep(folders.length);
     return {
       key,
-      url,
-      host: hostOf(address),
-      isPrivate: isPrivate(address.hostname),
+      type: entry.type ?? 'link',
+      url: address && url,
+      host: address && hostOf(address),
+      isPrivate: address !== null && isPrivate(address.hostname),
       title: title === url ? null : title,
       tags: cleanTags(entry.tags),
       folders,
       createdAt: parseDate(entry.savedAt),
       archived: entry.archived ?? false,
       favorite: entry.favorite ?? false,
-      note: paragraphsOf(entry.note),
+      // Of a note or a shared text, a CSV holds only the title.
+      note: entry.type === 'note' ? title : paragraphsOf(entry.note),
       highlights: entry.highlights?.flatMap(cleanPassage) ?? [],
       excerpt: lineOf(entry.excerpt && cutTo(entry.excerpt, EXCERPT_MAX_LENGTH)),
       author: lineOf(entry.author),
       publishedAt: parseDate(entry.publishedAt),
       progress: Math.min(1, Math.max(0, entry.progress || 0)),
-      saved: entry.saved,
+      saved: entry.type === 'text' ? { html: escapeText(title ?? '') } : entry.saved,
     };
   };
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { placeKey } from '../collections/collections';
 import { jsonRows } from '../db/json-rows';
 import type { Changed, Tx } from '../db/library';
 import type { ImportedLink } from './clean-entry';
@@ -15,12 +16,12 @@ export async function ensureCollections(
     .selectFrom('collections')
     .select(['id', 'parentId', 'name', 'sortOrder'])
     .execute();
-  const ids = new Map(existing.map(({ id, parentId, name }) => [`${parentId}/${name}`, id]));
+  const ids = new Map(existing.map(({ id, parentId, name }) => [placeKey(parentId, name), id]));
   const firstId = await readNextId(tx, 'collections');
   const missing: [parentId: number | null, name: string][] = [];
 
   function childOf(parentId: number | null, name: string): number {
-    const key = `${parentId}/${name}`;
+    const key = placeKey(parentId, name);
     const id = ids.get(key) ?? firstId + missing.length;
     if (!ids.has(key)) {
       ids.set(key, id);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ItemType } from '../items/kinds';
 import type { Zip } from './read/zip';
 
 /** One row, bookmark or record of an export, as it is written there. */
@@ -21,6 +22,8 @@ export interface Entry {
   progress?: number;
   /** The article as the service saved it: its HTML, or the name of its HTML or PDF file in the zip. */
   saved?: { html: string } | { zipPath: string };
+  /** Set for an item that needs no address, which only our own CSV has. */
+  type?: ItemType;
   /** Set when the format itself says that this is not a saved link. */
   skip?: SkipReason;
 }

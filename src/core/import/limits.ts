@@ -17,6 +17,22 @@ export function refuseOversized(what: string, bytes: number, maxBytes: number): 
   );
 }
 
+export function refuseTooMany(entryCount: number): void {
+  if (entryCount <= MAX_ENTRIES) return;
+  throw new AppError(
+    'too-large',
+    `This file has more than ${MAX_ENTRIES.toLocaleString('en')} entries. Export it in parts.`,
+  );
+}
+
+/** Counts a global pattern's matches until they pass `MAX_ENTRIES`, far quicker than entries can be read. */
+export function countEntries(text: string, entryStart: RegExp): number {
+  const pattern = new RegExp(entryStart);
+  let count = 0;
+  while (count <= MAX_ENTRIES && pattern.test(text)) count++;
+  return count;
+}
+
 export function refuseTooDeep(depth: number): void {
   if (depth <= MAX_FOLDER_DEPTH) return;
   throw new AppError('too-deep', `This file’s folders are nested more than ${MAX_FOLDER_DEPTH} deep.`);

@@ -18,7 +18,7 @@ import { readwiseCsv } from './formats/readwise';
 import { readUrlList } from './formats/url-list';
 import { wallabagCsv, wallabagJson } from './formats/wallabag';
 import { MAX_FILE_BYTES, MAX_ZIP_BYTES, refuseOversized } from './limits';
-import { csvEntries } from './read/csv';
+import { csvEntries, refuseTooManyRows } from './read/csv';
 import { decodeText } from './read/decode-text';
 import { findTable } from './read/find-table';
 import { parseJson } from './read/json';
@@ -110,6 +110,7 @@ function readPage(html: string): ExportFile | null {
 function readCsv(text: string): ExportFile | null {
   const table = findTable(text);
   if (!table) return null;
+  refuseTooManyRows([table]);
   const format =
     CSV_FORMATS.find(({ signs }) => signs.every((sign) => table.columns.includes(sign))) ?? genericCsv;
   return { format, entries: csvEntries(format, table) };

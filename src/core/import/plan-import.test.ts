@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { exportOf, sample, zipOf } from '../../../tests/support/importing';
 import { testLibrary } from '../../../tests/support/library';
-import { MAX_FILE_BYTES } from './limits';
+import { MAX_ENTRIES, MAX_FILE_BYTES } from './limits';
 import { planImport } from './plan-import';
 
 const plan = async (content: string | Uint8Array) => planImport(await testLibrary(), exportOf(content));
@@ -98,6 +99,23 @@ describe('text', () => {
   });
 });
 
+test('the lines of a long note, and a spreadsheet’s empty rows, are no entries', async () => {
+  const csv = `url,note\nhttps://example.org/,"${'a\n'.repeat(MAX_ENTRIES)}"${'\n,'.repeat(MAX_ENTRIES)}`;
+  expect(await linksOf(csv)).toHaveLength(1);
+});
+
+test.each([
+  ['date', `url,created\nhttps://example.org/,${' '.repeat(1e6)}x`],
+  ['host', `https://a${'.'.repeat(1e6)}example/`],
+  ['line', `x${'\u2028'.repeat(1e6)}x\nhttps://example.org/`],
+])('a %s of a million characters does not hang the preview', async (_, content) => {
+  expect(await linksOf(content)).toHaveLength(1);
+});
+
+test('reads a zip that was streamed, with 64-bit sizes and a comment', async () => {
+  expect(await linksOf(readFileSync('tests/fixtures/zips/streamed-zip64.zip'))).toHaveLength(2);
+});
+
 test('a column named Link or Address counts when it holds web addresses', async () => {
   expect(await linksOf('Title;Link\nBasil;https://example.org/basil')).toMatchObject([{ title: 'Basil' }]);
   await expect(plan('Name,Address\nAda,1 High Street')).rejects.toMatchObject({ code: 'unknown-format' });
@@ -156,6 +174,32 @@ describe('refuses', () => {
     const source = { ...exportOf(''), sizeBytes: MAX_FILE_BYTES + 1, read };
     await expect(planImport(await testLibrary(), source)).rejects.toMatchObject({ code: 'too-large' });
     expect(lengths).toEqual([4]);
+  });
+
+  const many = (entry: string, share = 1) => entry.repeat(MAX_ENTRIES * share + 1);
+  const halves = (name: string, half: string) =>
+    zipOf({ [name.replace('#', '0')]: half, [name.replace('#', '1')]: half });
+  test.each([
+    ['a list', () => many('http://a.example\n')],
+    ['a CSV', () => `url\n${many('a\n')}`],
+    ['a bookmarks file', () => many('<DT><A HREF=a>')],
+    ['XML', () => `<posts>${many('<post href=a />')}`],
+    ['a JSON list', () => `[${many('{"href":""},')}0]`],
+    ['a JSON tree', () => `{"roots":{"other":{"children":[${many('{"url":""},')}0]}}}`],
+    ['Pocket’s parts', () => halves('part_#.csv', `url\n${many('a\n', 0.5)}`)],
+    ['Omnivore’s parts', () => halves('metadata_#.json', `[${many('{},', 0.5)}0]`)],
+  ])('too many entries in %s before it reads any', async (_, content) => {
+    let readCount = 0;
+    const onProgress = (count: number) => (readCount = count);
+    const planning = planImport(await testLibrary(), exportOf(content()), { onProgress });
+    await expect(planning).rejects.toThrow('more than 250,000 entries');
+    expect(readCount).toBe(0);
+  });
+
+  test.each([40, 40_000])('a zip that gives its file of 25,004 bytes as %i', async (size) => {
+    const zip = Buffer.from(zipOf({ 'part_0.csv': `url\n${'https://example.org/page\n'.repeat(1000)}` }));
+    zip.writeUInt32LE(size, zip.lastIndexOf('PK\x01\x02') + 24);
+    await expect(plan(zip)).rejects.toMatchObject({ code: 'damaged' });
   });
 
   test.each([MAX_FILE_BYTES + 1, 2_100_000_000])('a zip that says it unpacks to %i bytes', async (size) => {

@@ -1,12 +1,12 @@
 import type { Library } from '../db/library';
-import { AppError } from '../errors';
 import { addressKey, parseWebAddress } from '../links/address';
 import { cutTo, tidyLine } from '../names';
 import { createPacer } from '../pace';
 import type { FileSource } from '../ports';
-import { createCleaner, type ImportedLink } from './clean-entry';
+import { createCleaner, type ImportedLink, recordKey } from './clean-entry';
+import { parseDate } from './dates';
 import type { Entry, Format, SkipReason } from './entry';
-import { MAX_ENTRIES } from './limits';
+import { refuseTooMany } from './limits';
 import { openExport } from './open-export';
 import type { Zip } from './read/zip';
 import { withoutSaved } from './without-saved';
@@ -42,7 +42,7 @@ const ENTRIES_A_STEP = 50;
 const LINKS_A_LOOKUP = 2000;
 const QUOTE_MAX_LENGTH = 120;
 /** How exporters write that they have no date. */
-const NO_DATE = /^\s*(?:0|-\d+)?\s*$/;
+const NO_DATE = /^(?:0|-\d+)?$/;
 
 /** Reads an export, and changes nothing. The source may be released afterwards. */
 export async function planImport(
@@ -58,26 +58,21 @@ export async function planImport(
   let count = 0;
 
   for (const [place, entry] of entries) {
-    if (++count > MAX_ENTRIES) {
-      throw new AppError(
-        'too-large',
-        `This file has more than ${MAX_ENTRIES.toLocaleString('en')} entries. Export it in parts.`,
-      );
-    }
+    refuseTooMany(++count);
     if (count % ENTRIES_A_STEP === 0) {
       onProgress?.(count);
       await pace();
     }
     const address = entry.skip ? null : parseWebAddress(entry.url);
-    if (!address) {
+    const key = address ? addressKey(address) : keyWithoutAddress(entry);
+    if (!key) {
       plan.skipped.push(skippedEntry(place, entry));
       continue;
     }
-    const key = addressKey(address);
     if (distinct.has(key)) continue;
     const link = clean(entry, address, key);
     distinct.set(key, link);
-    if (link.createdAt === null && entry.savedAt && !NO_DATE.test(entry.savedAt)) {
+    if (link.createdAt === null && entry.savedAt && !NO_DATE.test(entry.savedAt.trim())) {
       plan.unreadDates.push({ place, text: quote(entry.savedAt) });
     }
   }
@@ -88,6 +83,12 @@ export async function planImport(
     await pace();
   }
   return { ...plan, duplicates: count - plan.links.length - plan.skipped.length };
+}
+
+/** Null where a second import could not tell that the library has the item. */
+function keyWithoutAddress({ type, title, savedAt }: Entry): string | null {
+  const createdAt = parseDate(savedAt);
+  return type && title?.trim() && createdAt !== null ? recordKey(type, createdAt, title) : null;
 }
 
 function skippedEntry(place: string, { url, title = '', skip }: Entry): SkippedEntry {

@@ -7,6 +7,7 @@ import { createCollection } from '../collections/collections';
 import type { Library } from '../db/library';
 import { listHighlights } from '../highlights/highlights';
 import { readBody } from '../items/body';
+import { deleteItems, purgeItems } from '../items/delete-items';
 import { pasteArticleText } from '../links/link-actions';
 import { readFetchBacklog } from '../links/pending-links';
 import { saveLink } from '../links/save-link';
@@ -161,4 +162,20 @@ test('Omnivore’s articles, PDFs, notes and progress come along, and count as n
     highlights: [{ text: 'slow honey', comment: 'Lovely' }],
   });
   expect(await library.db.selectFrom('readingEvents').selectAll().execute()).toEqual([]);
+});
+
+test('a link whose deletion can still be undone is imported, and outlasts that deletion', async () => {
+  const library = await testLibrary();
+  const { itemId } = await saveLink(library, { url: 'https://example.org/a', origin: 'share' });
+  await deleteItems(library, [itemId]);
+  expect(await importInto(library, 'https://example.org/a')).toMatchObject({ imported: 1, duplicates: 0 });
+  await purgeItems(library, [itemId]);
+  expect(await importInto(library, 'https://example.org/a')).toMatchObject({ imported: 0, duplicates: 1 });
+});
+
+test('a folder goes into the collection that has its name in another case', async () => {
+  const library = await testLibrary();
+  const collectionId = await createCollection(library, 'Café');
+  await importInto(library, '\ufeffurl,folder\nhttps://example.org/a,CAFÉ');
+  expect(await itemsOf(library)).toMatchObject([{ collectionId }]);
 });

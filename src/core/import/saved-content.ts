@@ -26,11 +26,11 @@ export async function prepareContents(
   const decoder = new TextDecoder();
   const contents = new Map<ImportedLink, Content>();
 
-  async function prepare(saved: Saved, url: string): Promise<Content> {
+  async function prepare(saved: Saved, url: string | null): Promise<Content> {
     if ('html' in saved) return { article: cleanHtml(saved.html, url) };
     const bytes = files?.get(saved.zipPath) ?? new Uint8Array();
     if (!saved.zipPath.endsWith('.pdf')) return { article: cleanHtml(decoder.decode(bytes), url) };
-    return { pdf: await library.files.put(bytes), fileName: saved.zipPath.replace(/.*\//, '') };
+    return { pdf: await library.files.put(bytes), fileName: saved.zipPath.replace(/^.*\//s, '') };
   }
 
   for (const link of links) {
@@ -70,6 +70,6 @@ export async function writeContents(
         .execute();
     }
   }
-  await sql`UPDATE items SET type = 'article', anchor = value ->> 1
+  await sql`UPDATE items SET type = iif(url IS NULL, items.type, 'article'), anchor = value ->> 1
             FROM ${jsonRows(anchors)} WHERE items.id = value ->> 0`.execute(tx);
 }

@@ -16,7 +16,8 @@ export async function writeLinks(
   now: number,
 ): Promise<number> {
   const firstId = await insertItems(tx, links, await ensureCollections(tx, changed, links, now), now);
-  await sql`INSERT INTO addresses (key, itemId)
+  // A key may still belong to an item that is being deleted.
+  await sql`INSERT OR REPLACE INTO addresses (key, itemId)
             SELECT value, ${firstId} + key FROM ${jsonRows(links.map(({ key }) => key))}`.execute(tx);
   await insertTags(tx, links, firstId, now);
   await insertNotes(tx, links, firstId, now);
@@ -36,7 +37,7 @@ async function insertItems(
     link.createdAt ?? now,
     link.url,
     link.host,
-    link.title ?? link.url,
+    link.title ?? link.url ?? '',
     link.title ? 'import' : 'placeholder',
     collectionIds[index],
     link.archived,
@@ -48,11 +49,13 @@ async function insertItems(
     link.author,
     link.publishedAt,
     link.isPrivate ? 'needs-permission' : null,
+    link.type,
   ]);
   await sql`INSERT INTO items (id, type, origin, fetchState, updatedAt, createdAt, url, host, title, titleSource,
               collectionId, archived, archivedAt, favorite, progress, readAt, excerpt, author, publishedAt,
               failureReason)
-            SELECT ${firstId} + key, 'link', 'import', 'pending', ${now}, value ->> 0, value ->> 1, value ->> 2,
+            SELECT ${firstId} + key, value ->> 14, 'import', iif(value ->> 14 = 'link', 'pending', 'none'),
+              ${now}, value ->> 0, value ->> 1, value ->> 2,
               value ->> 3, value ->> 4, value ->> 5, value ->> 6, iif(value ->> 6, ${now}, NULL), value ->> 7,
               value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 12, value ->> 13
             FROM ${jsonRows(rows)}`.execute(tx);

@@ -9,9 +9,14 @@ import { MediaViewer } from './media/MediaViewer';
 import { PdfViewer } from './pdf/PdfViewer';
 
 export function Viewer({ item, target }: { item: Item; target: ItemTarget }): ReactNode {
-  if (item.type === 'code') return <CodeViewer item={item} />;
+  if (item.codeValue !== null) return <CodeViewer item={item} />;
   if (item.filePath === null)
-    return <FileViewer item={item} problem="This file was left out of the backup that the item came from." />;
+    return (
+      <FileViewer
+        item={item}
+        problem="Its content was not in the backup or spreadsheet that the item came from."
+      />
+    );
   if (item.type === 'file')
     return <FileViewer item={item} problem="Read Later has no viewer for this kind of file." />;
   if (item.type === 'pdf') return <PdfViewer key={item.filePath} item={item} words={target.words ?? []} />;

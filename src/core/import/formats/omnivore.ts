@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { type Entry, type ExportFile, listOf, type Placed, Text, within } from '../entry';
+import { refuseTooMany } from '../limits';
 import { arrayEntries, arrayFormat, readJsonFiles } from '../read/json';
 import { withLineFeeds } from '../read/lines';
 import type { Zip } from '../read/zip';
@@ -34,6 +35,8 @@ export function readOmnivoreZip(zip: Zip): ExportFile | null {
 }
 
 function* joinedEntries(zip: Zip, lists: string[]): Generator<Placed> {
+  const parts = [...readJsonFiles(zip, lists)];
+  refuseTooMany(parts.flatMap(([, json]) => json).length);
   const decoder = new TextDecoder();
   const markdown = zip.read(zip.find(/(?:^|\/)highlights\/[^/]*\.md$/));
   const itemIn = (folder: string): z.ZodType<Entry> =>
@@ -44,7 +47,7 @@ function* joinedEntries(zip: Zip, lists: string[]): Generator<Placed> {
       return { ...item, ...marks, saved: zipPath ? { zipPath } : undefined };
     });
 
-  for (const [path, json] of readJsonFiles(zip, lists)) {
+  for (const [path, json] of parts) {
     yield* within(path, arrayEntries(json, itemIn(path.slice(0, path.lastIndexOf('/') + 1))));
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { type ExportFile, Flag, parseEntry, type Placed, tagList, Text } from '../entry';
+import { countEntries, refuseTooMany } from '../limits';
 import { arrayFormat } from '../read/json';
 import { readMarkup } from '../read/markup';
 
@@ -23,6 +24,7 @@ export function readPinboardXml(xml: string): ExportFile | null {
 }
 
 function* posts(xml: string): Generator<Placed> {
+  refuseTooMany(countEntries(xml, /<post\s/gi));
   for (const token of readMarkup(xml)) {
     if (token.kind !== 'open' || token.name !== 'post') continue;
     yield [`line ${token.line}`, parseEntry(Post, { ...token.attributes, tags: token.attributes.tag })];

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AppError } from '../../errors';
 import { addressKey, parseWebAddress } from '../../links/address';
 import { type Entry, type ExportFile, listOf, type Passage, type Placed, Text, within } from '../entry';
-import { csvEntries } from '../read/csv';
+import { csvEntries, refuseTooManyRows, type Table } from '../read/csv';
 import { decodeText } from '../read/decode-text';
 import { findTable } from '../read/find-table';
 import { arrayEntries, readJsonFiles } from '../read/json';
@@ -24,15 +24,13 @@ export function readPocketZip(zip: Zip): ExportFile | null {
 
 /** Highlights and collections are paged apart from the links, so they are joined by address. */
 function* joinedEntries(zip: Zip, parts: string[]): Generator<Placed> {
+  const tables = readTables(zip, parts);
+  refuseTooManyRows([...tables.values()]);
   const highlights = readHighlights(zip);
   const collected = readCollected(zip);
   const unlisted = new Map(collected);
 
-  for (const [path, bytes] of zip.read(parts)) {
-    const text = decodeText(bytes);
-    if (text.trim() === '') continue;
-    const table = findTable(text);
-    if (!table) throw new AppError('damaged', `${path} in this zip has no “url” column.`);
+  for (const [path, table] of tables) {
     for (const [place, entry] of within(path, csvEntries(pocketCsv, table))) {
       const key = keyOf(entry.url) ?? place;
       const { folders, note, excerpt } = collected.get(key)?.[1] ?? {};
@@ -43,13 +41,26 @@ function* joinedEntries(zip: Zip, parts: string[]): Generator<Placed> {
   for (const [key, [place, entry]] of unlisted) yield [place, { ...entry, highlights: highlights.get(key) }];
 }
 
+function readTables(zip: Zip, parts: string[]): Map<string, Table> {
+  const tables = new Map<string, Table>();
+  for (const [path, bytes] of zip.read(parts)) {
+    const text = decodeText(bytes);
+    if (text.trim() === '') continue;
+    const table = findTable(text);
+    if (!table) throw new AppError('damaged', `${path} in this zip has no “url” column.`);
+    tables.set(path, table);
+  }
+  return tables;
+}
+
 function readHighlights(zip: Zip): Map<string | null, Passage[]> {
   const passages = new Map<string | null, Passage[]>();
   for (const [, json] of readJsonFiles(zip, zip.find(/(?:^|\/)annotations\/[^/]*\.json$/i))) {
     for (const { url, highlights } of Annotations.parse(json)) {
       const key = keyOf(url);
-      const more = highlights.map(({ quote, created_at }) => ({ text: quote, madeAt: created_at }));
-      passages.set(key, [...(passages.get(key) ?? []), ...more]);
+      const ofLink = passages.get(key) ?? [];
+      for (const { quote, created_at } of highlights) ofLink.push({ text: quote, madeAt: created_at });
+      passages.set(key, ofLink);
     }
   }
   return passages;

@@ -1,20 +1,32 @@
 import { z } from 'zod';
 import { BOOKMARKS_TITLE, CSV_COLUMNS, splitNames, unguardFormula } from '../../export/notation';
+import { ITEM_TYPES } from '../../items/kinds';
 import { Flag, isTrue, Text } from '../entry';
 import type { CsvFormat } from '../read/csv';
 import type { PageFormat } from '../read/link-page';
 import { plainBookmark } from './netscape';
 
 const Cell = Text.transform(unguardFormula);
+const TYPES_WITHOUT_ADDRESS = ITEM_TYPES.filter((type) => type !== 'link' && type !== 'article');
 
 export const readLaterCsv: CsvFormat = {
   id: 'generic-csv',
   label: 'Read Later CSV',
   signs: CSV_COLUMNS.map((column) => column.toLowerCase()),
   Row: z
-    .object({ url: Cell, title: Cell, tags: Cell, collection: Cell, createdat: Text, archived: Flag })
+    .object({
+      url: Cell,
+      title: Cell,
+      type: Text,
+      tags: Cell,
+      collection: Cell,
+      createdat: Text,
+      archived: Flag,
+    })
     .transform((row) => ({
       ...row,
+      // A link gets its type from what the fetch finds.
+      type: row.url.trim() ? undefined : TYPES_WITHOUT_ADDRESS.find((type) => type === row.type),
       tags: splitNames(row.tags, ','),
       folders: splitNames(row.collection, '/'),
       savedAt: row.createdat,

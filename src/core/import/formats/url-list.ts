@@ -1,12 +1,14 @@
 import { parseWebAddress } from '../../links/address';
 import type { ExportFile, Placed } from '../entry';
+import { countEntries, refuseTooMany } from '../limits';
 import { filledLines } from '../read/lines';
 
 /** OneTab puts a bar before the title, and a spreadsheet a tab. */
 const BEFORE_TITLE = / \|(?: |$)|\t/;
 
 export function readUrlList(text: string): ExportFile | null {
-  if (!/^[^\S\r\n]*https?:\/\//im.test(text)) return null;
+  if (!/^[^\S\r\n\u2028\u2029]*https?:\/\//im.test(text)) return null;
+  refuseTooMany(countEntries(text, /^[ \t]*[^\s#]/gm));
   for (const [, { url }] of listed(text)) {
     if (parseWebAddress(url))
       return { format: { id: 'url-list', label: 'List of addresses' }, entries: listed(text) };

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { type Entry, type Format, parseEntry, type Placed } from '../entry';
+import { countEntries, MAX_ENTRIES, refuseTooMany } from '../limits';
 import { countLineBreaks } from './lines';
 
 export interface CsvFormat extends Format {
@@ -20,12 +21,25 @@ export interface Table {
 export function* csvEntries({ Row }: CsvFormat, table: Table): Generator<Placed> {
   const { columns } = table;
   for (const { cells, linesAbove } of readRows(table.body, table.delimiter)) {
-    if (cells.every((cell) => cell.trim() === '')) continue;
+    if (isBlank(cells)) continue;
     const row: Record<string, string> = {};
     // Backwards, so that the first of two columns with one name wins.
     for (let index = columns.length - 1; index >= 0; index--) row[columns[index] ?? ''] = cells[index] ?? '';
     yield [`line ${table.firstLine + linesAbove}`, parseEntry(Row, row)];
   }
+}
+
+/** Rows are told apart only when there are too many lines, since a cell may hold several. */
+export function refuseTooManyRows(tables: readonly Table[]): void {
+  if (tables.reduce((sum, { body }) => sum + countEntries(body, /.+/g), 0) <= MAX_ENTRIES) return;
+  let count = 0;
+  for (const { body, delimiter } of tables) {
+    for (const { cells } of readRows(body, delimiter)) if (!isBlank(cells)) refuseTooMany(++count);
+  }
+}
+
+function isBlank(cells: string[]): boolean {
+  return cells.every((cell) => cell.trim() === '');
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { AppError } from '../../errors';
 import { type Entry, type Format, parseEntry, type Placed } from '../entry';
-import { refuseTooDeep } from '../limits';
+import { refuseTooDeep, refuseTooMany } from '../limits';
 import type { Zip } from './zip';
 
 export interface JsonFormat extends Format {
@@ -33,8 +33,10 @@ export function arrayFormat(format: Format, signs: string[], Row: z.ZodType<Entr
 }
 
 export function* arrayEntries(rows: unknown, Row: z.ZodType<Entry>): Generator<Placed> {
+  const list: unknown[] = Array.isArray(rows) ? rows : [rows];
+  refuseTooMany(list.length);
   let count = 0;
-  for (const row of Array.isArray(rows) ? rows : [rows]) yield [`entry ${++count}`, parseEntry(Row, row)];
+  for (const row of list) yield [`entry ${++count}`, parseEntry(Row, row)];
 }
 
 /** A link, or a folder. A separator is a folder without children. */
@@ -42,6 +44,7 @@ export type TreeNode = Entry | { name: string; children: unknown[] };
 
 /** A browser's bookmarks, depth first. */
 export function* treeEntries(root: unknown, Node: z.ZodType<TreeNode>): Generator<Placed> {
+  refuseTooMany(countBookmarks(root));
   const waiting: { node: unknown; folders: string[] }[] = [{ node: root, folders: [] }];
   let count = 0;
   for (let next = waiting.pop(); next; next = waiting.pop()) {
@@ -54,6 +57,18 @@ export function* treeEntries(root: unknown, Node: z.ZodType<TreeNode>): Generato
     refuseTooDeep(folders.length);
     for (const child of [...node.children].reverse()) waiting.push({ node: child, folders });
   }
+}
+
+function countBookmarks(root: unknown): number {
+  let count = 0;
+  const nodes = [root];
+  for (const node of nodes) {
+    if (typeof node !== 'object' || node === null) continue;
+    if ('children' in node && Array.isArray(node.children))
+      for (const child of node.children) nodes.push(child);
+    else if ('url' in node || 'uri' in node) count++;
+  }
+  return count;
 }
 
 export function* readJsonFiles(zip: Zip, paths: string[]): Generator<[path: string, json: unknown]> {

@@ -1,5 +1,5 @@
 import type { Entry, Format, Placed } from '../entry';
-import { refuseTooDeep } from '../limits';
+import { countEntries, refuseTooDeep, refuseTooMany } from '../limits';
 import { type Attributes, readMarkup } from './markup';
 
 export interface Element {
@@ -32,6 +32,7 @@ const STRAY_BRACKET = new RegExp(
 );
 
 export function* pageEntries(format: PageFormat, html: string): Generator<Placed> {
+  refuseTooMany(countEntries(html, /<(?:dt|li)>\s*<a\s+href=/gi));
   for (const link of readLinks(html)) yield [`line ${link.line}`, format.toEntry(link)];
 }
 

@@ -1,70 +1,77 @@
-import { type UnzipFileInfo, type Unzipped, unzipSync } from 'fflate';
+import { Inflate } from 'fflate';
 import { AppError } from '../../errors';
 import { MAX_FILE_BYTES, MAX_UNPACKED_BYTES, refuseOversized } from '../limits';
+import { type PackedFile, readZipDirectory } from './zip-directory';
 
 export interface Zip {
   /** The paths that match, with the numbers in them in numeric order. */
   find(pattern: RegExp): string[];
   /** Unpacked. Undefined when there is no such file. */
   sizeOf(path: string): number | undefined;
-  /** Unpacks these files and no others. Each call goes through the whole directory, so ask for many at once. */
+  /** Unpacks these files and no others. */
   read(paths: readonly string[]): Map<string, Uint8Array>;
 }
 
 /** What a Mac adds when it zips a folder. */
 const HIDDEN = /(?:^|\/)(?:__MACOSX\/|\.[^/])/;
 
+/** Deflate makes at most 17 MB of these. */
+const PACKED_BYTES_A_STEP = 16_384;
+
 export function isZip(start: Uint8Array): boolean {
   return start[0] === 0x50 && start[1] === 0x4b && (start[2] === 3 || start[2] === 5);
 }
 
-/** Checks the sizes that the zip states before anything is unpacked. fflate keeps no more than those. */
+/** Checks the sizes that the zip states before anything is unpacked, and then holds it to them. */
 export function openZip(bytes: Uint8Array): Zip {
-  const sizes = new Map<string, number>();
-  let totalBytes = 0;
-  unzip(bytes, ({ name, originalSize }) => {
-    if (!HIDDEN.test(pathOf(name))) sizes.set(pathOf(name), originalSize);
-    totalBytes += originalSize;
-    return false;
-  });
-  refuseOversized('Unpacked, this zip', totalBytes, MAX_UNPACKED_BYTES);
+  const all = orDamaged(() => readZipDirectory(bytes));
+  refuseOversized('Unpacked, this zip', totalBytesOf(all), MAX_UNPACKED_BYTES);
+  const files = new Map(all.filter(({ path }) => !HIDDEN.test(path)).map((file) => [file.path, file]));
 
   return {
     find: (pattern) =>
-      [...sizes.keys()]
+      [...files.keys()]
         .filter((path) => pattern.test(path))
         .map((path) => ({ path, key: path.replace(/\d+/g, (digits) => digits.padStart(16, '0')) }))
         .sort((a, b) => (a.key < b.key ? -1 : 1))
         .map(({ path }) => path),
-    sizeOf: (path) => sizes.get(path),
+    sizeOf: (path) => files.get(path)?.sizeBytes,
     read(paths) {
-      const files = new Map<string, Uint8Array>(paths.map((path) => [path, new Uint8Array()]));
-      if (files.size === 0) return files;
-      const wantedBytes = [...files.keys()].reduce((sum, path) => sum + (sizes.get(path) ?? 0), 0);
-      refuseOversized('A part of this zip', wantedBytes, MAX_FILE_BYTES);
-      for (const [name, file] of Object.entries(unzip(bytes, ({ name }) => files.has(pathOf(name))))) {
-        files.set(pathOf(name), file);
-      }
-      return files;
+      const wanted = [...new Set(paths)].flatMap((path) => files.get(path) ?? []);
+      refuseOversized('A part of this zip', totalBytesOf(wanted), MAX_FILE_BYTES);
+      return new Map(wanted.map((file) => [file.path, orDamaged(() => unpack(file))]));
     },
   };
 }
 
-/** PowerShell writes backslashes. */
-function pathOf(name: string): string {
-  return name.replaceAll('\\', '/');
+function totalBytesOf(files: readonly PackedFile[]): number {
+  return files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }
 
-function unzip(bytes: Uint8Array, filter: (file: UnzipFileInfo) => boolean): Unzipped {
+function unpack({ method, data, sizeBytes }: PackedFile): Uint8Array {
+  const file = new Uint8Array(sizeBytes);
+  let filled = 0;
+  // `set` throws as soon as there is more than the zip stated.
+  function append(piece: Uint8Array): void {
+    file.set(piece, filled);
+    filled += piece.length;
+  }
+  if (method === 0) append(data);
+  else if (method === 8) {
+    const inflater = new Inflate(append);
+    for (let at = 0; at < data.length; at += PACKED_BYTES_A_STEP) {
+      inflater.push(data.subarray(at, at + PACKED_BYTES_A_STEP), at + PACKED_BYTES_A_STEP >= data.length);
+    }
+  }
+  if (filled < sizeBytes) throw new RangeError('The file is shorter than stated.');
+  return file;
+}
+
+function orDamaged<Result>(read: () => Result): Result {
   try {
-    return unzipSync(bytes, { filter });
+    return read();
   } catch (cause) {
-    throw new AppError(
-      'damaged',
-      'This zip is cut off, damaged or locked with a password. Download it again.',
-      {
-        cause,
-      },
-    );
+    const message = 'This zip is cut off, damaged or locked with a password. Download it again.';
+    throw new AppError('damaged', message, { cause });
   }
 }
