@@ -7,13 +7,13 @@ import { addressOf } from '../core/capture/shared-text';
 import { saveLink } from '../core/links/save-link';
 import { openLink } from '../platform/open-link';
 import { copyOut, shareOut } from '../state/send-text';
-import { useAction } from '../state/use-action';
+import { useSoleAction } from '../state/use-action';
 import { useAnnounceSaved } from '../state/use-saving';
 import { type Action, ActionBar } from '../ui/ActionBar';
 
 /** What can be done with a scanned value. An address is not touched until the owner asks. */
 export function CodeActions({ value }: { value: string }): ReactNode {
-  const act = useAction();
+  const act = useSoleAction();
   const announce = useAnnounceSaved();
   const url = addressOf(value.trim());
   const actions: Action[] = [

@@ -25,6 +25,8 @@ interface Props {
   onClose: () => void;
 }
 
+type Choice = number | null | 'new';
+
 const DEEPEST_INDENT = 6;
 
 export function CollectionPicker({
@@ -37,11 +39,18 @@ export function CollectionPicker({
   const library = useLibrary();
   const tree = useCollectionTree();
   const [typed, setTyped] = useState('');
-  const { mutate: choose, error } = useMutation({
-    mutationFn: async (choice: number | null | 'new') =>
+  const { mutate, reset, error, isPending } = useMutation({
+    mutationFn: async (choice: Choice) =>
       onChoose(choice === 'new' ? await createCollection(library, typed) : choice),
     onSuccess: () => onClose(),
   });
+  const choose = (choice: Choice): void => (isPending ? undefined : mutate(choice));
+
+  function type(text: string): void {
+    setTyped(text);
+    if (error) reset();
+  }
+
   const name = tidyLine(typed);
   const listed = narrowByName(tree.data ?? [], name);
   const isNew = name !== '' && !listed.some((one) => one.name.toLowerCase() === name.toLowerCase());
@@ -55,7 +64,7 @@ export function CollectionPicker({
               label: 'Find or create a collection',
               value: typed,
               error: error && describeFailure(error),
-              onChangeText: setTyped,
+              onChangeText: type,
               onSubmitEditing: () => isNew && choose('new'),
             }}
             first={

@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -8,26 +7,18 @@ import { parseWebAddress } from '../core/links/address';
 import { saveLink } from '../core/links/save-link';
 import { canOpenLink, openLink } from '../platform/open-link';
 import type { Link } from '../reader-page/protocol';
-import { useNavigator } from '../state/routes';
 import { copyOut } from '../state/send-text';
 import { useAction } from '../state/use-action';
+import { useAnnounceSaved } from '../state/use-saving';
 import { Menu } from '../ui/Menu';
-import { showToast } from '../ui/toast';
 
 const SHOWN_LENGTH = 200;
 
 export function LinkMenu({ link: { url, text }, onClose }: { link: Link; onClose: () => void }): ReactNode {
   const act = useAction();
-  const navigator = useNavigator();
-
-  async function save(library: Library): Promise<void> {
-    const { kind, itemId } = await saveLink(library, { url, origin: 'manual' });
-    showToast(kind === 'saved' ? 'Saved for later' : 'Already saved', {
-      label: 'Open',
-      onPress: () => navigator.dispatch(StackActions.push('Item', { itemId })),
-    });
-  }
-
+  const announce = useAnnounceSaved();
+  const save = async (library: Library): Promise<void> =>
+    announce([await saveLink(library, { url, origin: 'manual' })]);
   const detail = url.length > SHOWN_LENGTH ? `${url.slice(0, SHOWN_LENGTH)}…` : url;
   return (
     <Menu

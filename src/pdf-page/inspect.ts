@@ -1,8 +1,7 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { send } from './open-document';
+import { TEXT_MAX_LENGTH } from './protocol';
 
-/** About 700 pages of a book. */
-const TEXT_MAX_LENGTH = 2_000_000;
 const THUMBNAIL_LONG_SIDE_PIXELS = 272;
 
 export async function inspect(pdf: PDFDocumentProxy): Promise<void> {
@@ -12,7 +11,7 @@ export async function inspect(pdf: PDFDocumentProxy): Promise<void> {
     // One damaged page does not keep the others from being found.
     text += await readPage(pdf, number).catch(() => '');
   }
-  send({ type: 'inspected', text: text.trim(), jpegBase64 });
+  send({ type: 'inspected', text: text.slice(0, TEXT_MAX_LENGTH).trim(), jpegBase64 });
 }
 
 async function readPage(pdf: PDFDocumentProxy, number: number): Promise<string> {

@@ -9,7 +9,7 @@ import {
 // The sandbox allows no Worker. Once this is loaded, pdf.js does the worker's job in the page.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { sendToApp } from '../sandbox-page/connect';
-import type { FromPdfPage, Wanted } from './protocol';
+import { ASKED_MAX_BYTES, type FromPdfPage, type Wanted } from './protocol';
 
 const RANGE_BYTES = 256 * 1024;
 
@@ -52,9 +52,20 @@ function ask(wanted: Wanted): Promise<Uint8Array> {
   });
 }
 
+async function askForRange(start: number, end: number): Promise<Uint8Array> {
+  const bytes = new Uint8Array(end - start);
+  for (let offset = start; offset < end; offset += ASKED_MAX_BYTES) {
+    bytes.set(await ask({ offset, length: Math.min(ASKED_MAX_BYTES, end - offset) }), offset - start);
+  }
+  return bytes;
+}
+
 class FileInApp extends PDFDataRangeTransport {
   override requestDataRange(offset: number, end: number): void {
-    void ask({ offset, length: end - offset }).then((bytes) => this.onDataRange(offset, bytes));
+    void askForRange(offset, end).then(
+      (bytes) => this.onDataRange(offset, bytes),
+      () => send({ type: 'damaged' }),
+    );
   }
 }
 

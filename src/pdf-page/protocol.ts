@@ -18,5 +18,11 @@ export type FromPdfPage =
   | { type: 'link'; url: string }
   | { type: 'inspected'; text: string; jpegBase64: string | null };
 
+/** A damaged PDF is read whole, which must not take one message of its size. */
+export const ASKED_MAX_BYTES = 1024 * 1024;
+
+/** About 700 pages of a book. */
+export const TEXT_MAX_LENGTH = 2_000_000;
+
 /** Bytes of the PDF, or one of pdf.js's character maps, fonts and picture decoders. */
 export type Wanted = { offset: number; length: number } | { resource: string };

@@ -7,6 +7,7 @@ import { keyStore } from '../platform/key-store';
 import { findLeftRecordings } from '../platform/recorder';
 import { sqlStore } from '../platform/sql';
 import { clearTemporaryFiles } from '../platform/temporary-file';
+import { beginClosing } from '../state/closing';
 import { stopListening } from '../state/listening';
 import { followPreferences } from '../state/preferences';
 import { createQueryClient } from '../state/query-client';
@@ -41,6 +42,7 @@ export async function openSession(): Promise<Session> {
     store,
     queries,
     async close() {
+      beginClosing(library);
       await stopListening(store);
       stopFollowing();
       stopWork();

@@ -1,12 +1,13 @@
 import { copyOut } from '../core/capture/copy-out';
 import type { Item } from '../core/db/schema';
+import { fillSink } from '../core/files/fill-sink';
 import { createFileSink, type SinkOptions } from '../platform/save-file';
 import { useTransfer } from './transfers';
-import { useAction } from './use-action';
+import { useSoleAction } from './use-action';
 
 /** Hands an item's file, exactly as it came in, to the system's share sheet or Save dialog. */
 export function useShareFile(): (item: Item, destination: SinkOptions['destination']) => void {
-  const act = useAction();
+  const act = useSoleAction();
   const transfer = useTransfer();
   return (item, destination) =>
     act(async (library) => {
@@ -16,14 +17,10 @@ export function useShareFile(): (item: Item, destination: SinkOptions['destinati
         name,
         mimeType: item.mimeType ?? 'application/octet-stream',
       });
-      try {
-        await transfer('Preparing the file', [item], (options) =>
+      await fillSink(sink, () =>
+        transfer('Preparing the file', [item], (options) =>
           copyOut(library, item.filePath ?? '', sink, options),
-        );
-      } catch (error) {
-        await sink.abort();
-        throw error;
-      }
-      await sink.finish();
+        ),
+      );
     });
 }

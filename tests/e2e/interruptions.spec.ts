@@ -113,3 +113,26 @@ test('a note’s last words are saved when another tab takes the library', async
   await context.clock.resume();
   await expect(row(second, 'Order seeds')).toBeVisible();
 });
+
+test('Wipe stops a download that the owner had left running', async ({ page, site }) => {
+  let connections = 0;
+  site.serve('/atlas.pdf', (_, response) => {
+    connections++;
+    response.writeHead(200, { 'content-type': 'application/pdf', 'content-length': 9_000_000 });
+    const trickle = setInterval(() => response.write('%PDF-1.7\n'.repeat(200)), 100);
+    response.on('close', () => {
+      clearInterval(trickle);
+      connections--;
+    });
+  });
+  await saveLink(page, site.url('/atlas.pdf'));
+  await openItem(page, 'atlas.pdf');
+  await row(page, 'Download 9').click();
+  await expect.poll(() => [site.requests.length, connections]).toEqual([2, 1]);
+  await button(page, 'Back').click();
+  await openTab(page, 'Settings');
+  await button(page, 'Wipe library').click();
+  await button(page, 'Wipe everything').click();
+  await expect(page.getByText('Nothing saved yet')).toBeVisible();
+  await expect.poll(() => connections).toBe(0);
+});

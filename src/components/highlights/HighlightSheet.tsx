@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Highlight } from '../../core/db/schema';
 import { changeHighlight, removeHighlight, restoreHighlight } from '../../core/highlights/highlights';
 import { copyOut, shareOut } from '../../state/send-text';
-import { useAction } from '../../state/use-action';
+import { useAction, useSoleAction } from '../../state/use-action';
 import { IconButton } from '../../ui/IconButton';
 import { showToast } from '../../ui/toast';
 import { LAYOUT } from '../../ui/tokens';
@@ -23,10 +23,11 @@ interface Props {
 /** A new colour applies at once, and the comment on Save. */
 export function HighlightSheet({ highlight, onClose, children }: Props): ReactNode {
   const act = useAction();
+  const actOnce = useSoleAction();
   const { id, text, color, comment, startOffset } = highlight;
 
   const remove = (): void =>
-    act(async (library) => {
+    actOnce(async (library) => {
       await removeHighlight(library, id);
       onClose();
       showToast('Highlight removed', {

@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createFileSink, type SinkOptions } from '../../platform/save-file';
 import { useAction } from '../../state/use-action';
+import { useTask } from '../../state/use-task';
 import { Button } from '../../ui/Button';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/Sheet';
+import { TaskProgress } from '../../ui/TaskProgress';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { LAYOUT } from '../../ui/tokens';
@@ -12,42 +13,35 @@ import { LAYOUT } from '../../ui/tokens';
 /** Closing it cancels an export that is under way. */
 export function VaultSheet({ onClose }: { onClose: () => void }): ReactNode {
   const act = useAction();
-  const [percent, setPercent] = useState<number | null>(null);
-  const stopper = useRef<AbortController>(null);
-  useEffect(() => () => stopper.current?.abort(), []);
+  const { progress, run, cancel } = useTask<number>('The export was stopped, and no file was saved.');
 
   const start = (destination: SinkOptions['destination']): void =>
     act(async (library) => {
-      const { signal } = (stopper.current = new AbortController());
-      const onProgress = (share: number): void => setPercent(Math.round(share * 100));
-      onProgress(0);
-      try {
+      let isExported = false;
+      await run(0, async ({ signal, onProgress }) => {
         const { exportVault } = await import('../../core/highlights/export-vault');
         const sink = await createFileSink({
           name: 'Highlights.zip',
           mimeType: 'application/zip',
           destination,
         });
-        if (!(await exportVault(library, sink, { signal, onProgress }))) return;
-        showToast('Highlights exported');
-        onClose();
-      } finally {
-        setPercent(null);
-      }
+        isExported = await exportVault(library, sink, {
+          signal,
+          // Rounded, so that not every item redraws the sheet.
+          onProgress: (share) => onProgress(Math.round(share * 100) / 100),
+        });
+      });
+      if (!isExported) return;
+      showToast('Highlights exported');
+      onClose();
     });
 
-  const footer =
-    percent === null ? (
-      <>
-        <Button label="Save zip" onPress={() => start('save')} />
-        <Button kind="secondary" label="Share zip" onPress={() => start('share')} />
-      </>
-    ) : (
-      <>
-        <ProgressBar label="Exporting" value={percent / 100} />
-        <Button kind="secondary" label="Cancel" onPress={onClose} />
-      </>
-    );
+  const footer = progress === null && (
+    <>
+      <Button label="Save zip" onPress={() => start('save')} />
+      <Button kind="secondary" label="Share zip" onPress={() => start('share')} />
+    </>
+  );
   return (
     <Sheet title="Export all highlights" onClose={onClose} footer={footer}>
       <View style={LAYOUT.block}>
@@ -56,6 +50,7 @@ export function VaultSheet({ onClose }: { onClose: () => void }): ReactNode {
           the same file names. The zip is not encrypted.
         </Text>
       </View>
+      {progress !== null && <TaskProgress label="Exporting" value={progress} onStop={cancel} />}
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import Download from 'lucide-react-native/icons/download';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { RestoreBackup } from '../../components/restore/RestoreBackup';
+import { useKeepRunning } from '../../platform/use-keep-running';
 import { describeFailure } from '../../state/failure';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -68,7 +68,7 @@ interface WorkingProps {
 }
 
 function Working({ share, onCancel, ...words }: WorkingProps): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useKeepRunning();
   return (
     <Screen title="Import">
       <EmptyState {...words}>

@@ -4,6 +4,7 @@ import type { ImportReport } from '../../core/import/run-import';
 import { hasCode, throwIfCancelled } from '../../core/errors';
 import type { FileSource } from '../../core/ports';
 import { pickFiles } from '../../platform/pick-files';
+import { createStopper } from '../../state/closing';
 import { showFailure } from '../../state/failure';
 import { useAction } from '../../state/use-action';
 import { countOf } from '../../ui/format';
@@ -79,7 +80,7 @@ export function useImport(): ImportFlow {
 
   const confirm = (plan: ImportPlan): void =>
     act(async (library) => {
-      const { signal } = (work.importing = new AbortController());
+      const { signal } = (work.importing = createStopper(library));
       const onProgress = (count: number): void =>
         setStage({ name: 'importing', total: plan.links.length, count });
       onProgress(0);
@@ -88,8 +89,9 @@ export function useImport(): ImportFlow {
         const report = await runImport(library, plan, { signal, onProgress });
         if (!work.hasLeft) setStage({ name: 'report', plan, report });
         else if (report.failure) showFailure(report.failure);
-        else showToast(`Imported ${countOf(report.imported, 'link')}`);
+        else if (!signal.aborted) showToast(`Imported ${countOf(report.imported, 'link')}`);
       } catch (error) {
+        if (work.hasLeft) throw error;
         setStage({ name: 'refused', error });
       }
     });

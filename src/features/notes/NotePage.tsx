@@ -12,7 +12,7 @@ import { describeFailure } from '../../state/failure';
 import { useItem } from '../../state/queries';
 import { useNavigator } from '../../state/routes';
 import { copyOut, shareOut } from '../../state/send-text';
-import { useAction } from '../../state/use-action';
+import { useSoleAction } from '../../state/use-action';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -24,7 +24,7 @@ import { type OpenedNote, useNoteDraft } from './use-note-draft';
 
 export function NotePage(opened: OpenedNote): ReactNode {
   const { colors, isDark } = useTheme();
-  const act = useAction();
+  const act = useSoleAction();
   const navigator = useNavigator();
   const draft = useNoteDraft(opened);
   const [menuItemId, setMenuItemId] = useState<number>();

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { deviceLock } from '../../platform/device-lock';
 import { usePreferences } from '../../state/preferences';
 import { useNavigator } from '../../state/routes';
-import { useAction } from '../../state/use-action';
+import { useSoleAction } from '../../state/use-action';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -57,7 +57,7 @@ export function PrivacyScreen(): ReactNode {
 }
 
 function LockSection(): ReactNode {
-  const act = useAction();
+  const act = useSoleAction();
   const [{ appLock }, changePreferences] = usePreferences();
 
   async function turn(on: boolean): Promise<void> {

@@ -7,6 +7,7 @@ import type { Item } from '../../core/db/schema';
 import { formatBytes } from '../../core/files/bytes';
 import { downloadLinkedFile } from '../../core/links/link-actions';
 import { network } from '../../platform/network';
+import { createStopper } from '../../state/closing';
 import { useAction } from '../../state/use-action';
 import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -22,7 +23,7 @@ export function DownloadButton({ item: { id, sizeBytes } }: { item: Item }): Rea
   const [{ [id]: running }, setDownloads] = useAtom(downloadsAtom);
 
   async function download(library: Library): Promise<void> {
-    const stopper = new AbortController();
+    const stopper = createStopper(library);
     let shownBytes = -Infinity;
     function onProgress(doneBytes: number): void {
       if (doneBytes - shownBytes < SHOWN_EVERY_BYTES) return;

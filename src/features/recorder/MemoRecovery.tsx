@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { saveMemo } from '../../core/capture/save-memo';
 import { findLeftRecordings } from '../../platform/recorder';
+import { showFailure } from '../../state/failure';
 import { useNavigator } from '../../state/routes';
 import { useAction } from '../../state/use-action';
 import { showToast } from '../../ui/toast';
@@ -12,8 +13,8 @@ export function MemoRecovery(): ReactNode {
   const recover = useEffectEvent(() =>
     act(async (library) => {
       for (const recording of await findLeftRecordings()) {
-        const itemId = await saveMemo(library, recording);
-        if (itemId === null) continue;
+        const itemId = await saveMemo(library, recording).catch(showFailure);
+        if (!itemId) continue;
         showToast('An interrupted memo was saved', {
           label: 'Open',
           onPress: () => navigator.navigate('Item', { itemId }),

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
@@ -7,6 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { RoundButton } from '../../components/RoundButton';
 import { MEMO_MAX_SECONDS } from '../../core/capture/save-memo';
 import type { Recorder } from '../../platform/recorder';
+import { useKeepRunning } from '../../platform/use-keep-running';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { formatClock } from '../../ui/format';
 import { BAR_COUNT, Deck } from './Deck';
@@ -22,8 +22,7 @@ interface Props {
 }
 
 export function RunningRecorder({ recorder, isSaving, onDiscard }: Props): ReactNode {
-  // A phone that locked itself would pause the recording.
-  useKeepAwake('recorder', { suppressDeactivateWarnings: true });
+  useKeepRunning();
   const [{ isPaused, seconds }, setStatus] = useState({ isPaused: false, seconds: 0 });
   const [levels, setLevels] = useState<number[]>([]);
   const [isAsking, setAsking] = useState(false);

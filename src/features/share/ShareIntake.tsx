@@ -4,6 +4,7 @@ import { readStagedShares, stageShare } from '../../core/capture/stage-share';
 import type { IncomingShare } from '../../core/ports';
 import { takeInterruptedPick } from '../../platform/pick-files';
 import { watchShares } from '../../platform/shares';
+import { isClosing } from '../../state/closing';
 import { showFailure } from '../../state/failure';
 import { useLibrary } from '../../state/library';
 import { transfersAtom, useTransfer } from '../../state/transfers';
@@ -30,6 +31,8 @@ export function ShareIntake(): ReactNode {
           await transfer('Receiving', share.files, (options) => stageShare(library, share, options)),
         );
       } catch (error) {
+        // Whichever tab has the library next takes the share in.
+        if (isClosing(library)) throw error;
         showFailure(error);
         // Words are offered again later. A file is still with its sender, and one that is too large
         // for the device would fail at every start.

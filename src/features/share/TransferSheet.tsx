@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatBytes } from '../../core/files/bytes';
+import { useKeepRunning } from '../../platform/use-keep-running';
 import type { Transfer } from '../../state/transfers';
 import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -13,13 +14,14 @@ import { useHasWaited } from '../../ui/use-has-waited';
 const DELAY_MS = 400;
 
 export function TransferSheet({
-  transfer: { title, doneBytes, totalBytes, canceller },
+  transfer: { title, doneBytes, totalBytes, stopper },
 }: {
   transfer: Transfer;
 }): ReactNode {
+  useKeepRunning();
   if (!useHasWaited(DELAY_MS)) return null;
 
-  const cancel = (): void => canceller.abort();
+  const cancel = (): void => stopper.abort();
   return (
     <Sheet
       title={title}

@@ -8,7 +8,7 @@ import { fillSink } from '../../../core/files/fill-sink';
 import { fileNameFor, highlightsToMarkdown } from '../../../core/highlights/markdown';
 import { createFileSink } from '../../../platform/save-file';
 import { copyOut, shareOut } from '../../../state/send-text';
-import { useAction } from '../../../state/use-action';
+import { useSoleAction } from '../../../state/use-action';
 import { ActionBar } from '../../../ui/ActionBar';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function MarkdownSheet({ item, highlights, onClose }: Props): ReactNode {
-  const act = useAction();
+  const act = useSoleAction();
   const markdown = highlightsToMarkdown(item, highlights);
 
   async function saveFile(): Promise<void> {

@@ -6,6 +6,7 @@ import type { PageHandle } from '../../../platform/sandboxed-page-props';
 import { SandboxedPage } from '../../../platform/SandboxedPage';
 import { useLibrary } from '../../../state/library';
 import { useTheme } from '../../../ui/use-theme';
+import { parsePageMessage } from './page-message';
 
 export type PdfHandle = PageHandle<ToPdfPage>;
 
@@ -38,7 +39,8 @@ export function PdfPage({ filePath, label, onReady, onMessage, onFailure }: Prop
     library.files.sizeOf(filePath).then((sizeBytes) => onReady(handle, sizeBytes), onFailure);
   }
 
-  function receive(message: FromPdfPage): void {
+  function receive(sent: unknown): void {
+    const message = parsePageMessage(sent);
     if (message.type !== 'ask') return onMessage(message);
     const asker = page.current;
     supply(library, filePath, message.wanted).then((base64) => {
@@ -49,7 +51,7 @@ export function PdfPage({ filePath, label, onReady, onMessage, onFailure }: Prop
 
   if (html === undefined) return null;
   return (
-    <SandboxedPage<ToPdfPage, FromPdfPage>
+    <SandboxedPage<ToPdfPage, unknown>
       html={html}
       label={label}
       backgroundColor={colors.surface}
