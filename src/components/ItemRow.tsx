@@ -16,7 +16,7 @@ import { LAYOUT, MARGIN } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
 import { useTheme } from '../ui/use-theme';
 import { factsOf, sourceOf } from './item-words';
-import { TagChip } from './TagChip';
+import { TagChips } from './TagChip';
 import { Thumbnail } from './Thumbnail';
 
 interface Props {
@@ -93,16 +93,7 @@ export const ItemRow = memo(function ItemRow({
               </Text>
             ) : null}
           </View>
-          {item.tags.length > 0 && (
-            <View style={[LAYOUT.wrap, styles.tags]}>
-              {item.tags.slice(0, TAGS_SHOWN).map((tag) => (
-                <TagChip key={tag.id} tag={tag} />
-              ))}
-              {item.tags.length > TAGS_SHOWN && (
-                <Text variant="tiny" tone="muted">{`+${item.tags.length - TAGS_SHOWN}`}</Text>
-              )}
-            </View>
-          )}
+          <TagChips tags={item.tags} most={TAGS_SHOWN} style={styles.tags} />
         </View>
         {item.thumbnailPath ? <Thumbnail path={item.thumbnailPath} /> : null}
       </Touch>
@@ -136,6 +127,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 14, paddingHorizontal: MARGIN, paddingVertical: 14, userSelect: 'none' },
   words: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  tags: { columnGap: 4, rowGap: 4, marginTop: 4 },
+  tags: { marginTop: 4 },
   remedies: { paddingHorizontal: MARGIN, marginTop: -10, paddingBottom: 8, alignSelf: 'flex-start' },
 });

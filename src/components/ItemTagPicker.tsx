@@ -24,7 +24,7 @@ export function ItemTagPicker({
   if (inUse.error) {
     return (
       <Sheet title="Tags" onClose={onClose}>
-        <Loaded query={inUse}>{() => null}</Loaded>
+        <Loaded query={inUse} />
       </Sheet>
     );
   }

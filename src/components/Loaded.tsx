@@ -7,7 +7,8 @@ import { Spinner } from '../ui/Spinner';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
-  children: (data: Data) => ReactNode;
+  /** Left out where only the wait or the failure is to be shown. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Shows a read's result, or that it is loading, or that it failed. */
@@ -23,5 +24,5 @@ export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
       />
     );
   }
-  return data === undefined ? <Spinner /> : children(data);
+  return data === undefined ? <Spinner /> : children?.(data);
 }

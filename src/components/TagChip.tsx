@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ItemTag } from '../core/tags/read-tags';
 import { Text } from '../ui/Text';
 import { swatchOf } from '../ui/themes';
@@ -29,7 +29,27 @@ export function TagChip({ tag, large }: Props): ReactNode {
   );
 }
 
+interface ListProps {
+  tags: readonly Props['tag'][];
+  /** The rest are only counted. */
+  most?: number;
+  style?: ViewStyle;
+}
+
+export function TagChips({ tags, most = Infinity, style }: ListProps): ReactNode {
+  if (tags.length === 0) return null;
+  return (
+    <View style={[styles.chips, style]}>
+      {tags.slice(0, most).map((tag) => (
+        <TagChip key={tag.name} tag={tag} />
+      ))}
+      {tags.length > most && <Text variant="tiny" tone="muted">{`+${tags.length - most}`}</Text>}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   chip: {
     maxWidth: '100%',
     paddingHorizontal: 6,

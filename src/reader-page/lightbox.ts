@@ -1,14 +1,9 @@
 // A picture over the whole view. Pinch, double tap or the wheel zooms it, and dragging moves it.
+import { FITTED, moveZoom, type Point } from '../ui/zoom';
 import { create } from './elements';
 import { send } from './send';
 
-const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 let dialog: HTMLDialogElement | undefined;
 
@@ -33,23 +28,13 @@ export function closePicture(): void {
 
 function makeZoomable(surface: HTMLElement, image: HTMLImageElement): void {
   const fingers = new Map<number, Point>();
-  const view = { x: 0, y: 0, scale: 1 };
+  let zoom = FITTED;
 
-  /** Scales by `factor`, and carries the part of the picture under `from` to `to`. */
   function move(from: Point, to: Point, factor: number): void {
-    const scale = Math.min(MAX_SCALE, Math.max(1, view.scale * factor));
-    const along = (axis: 'x' | 'y', viewSize: number, imageSize: number): number => {
-      const wanted =
-        to[axis] - viewSize / 2 - ((from[axis] - viewSize / 2 - view[axis]) * scale) / view.scale;
-      const limit = Math.max(0, (imageSize * scale - viewSize) / 2);
-      return Math.min(limit, Math.max(-limit, wanted));
-    };
-    Object.assign(view, {
-      x: along('x', innerWidth, image.offsetWidth),
-      y: along('y', innerHeight, image.offsetHeight),
-      scale,
-    });
-    image.style.transform = `translate(${view.x}px, ${view.y}px) scale(${scale})`;
+    const frame = { width: innerWidth, height: innerHeight };
+    const picture = { width: image.offsetWidth, height: image.offsetHeight };
+    zoom = moveZoom(zoom, factor, fromMiddle(from), fromMiddle(to), frame, picture);
+    image.style.transform = `translate(${zoom.x}px, ${zoom.y}px) scale(${zoom.scale})`;
   }
 
   surface.onpointerdown = ({ pointerId, x, y }) => fingers.set(pointerId, { x, y });
@@ -64,14 +49,18 @@ function makeZoomable(surface: HTMLElement, image: HTMLImageElement): void {
     if (other) move(other, other, distance(to, other) / Math.max(1, distance(from, other)));
     else move(from, to, 1);
   };
-  surface.ondblclick = (event) => move(event, event, view.scale > 1 ? 0 : DOUBLE_TAP_SCALE);
+  surface.ondblclick = (event) => move(event, event, zoom.scale > 1 ? 0 : DOUBLE_TAP_SCALE);
   surface.onwheel = (event) => {
     event.preventDefault();
     move(event, event, Math.exp(-event.deltaY / 300));
   };
   surface.onclick = ({ target }) => {
-    if (target === surface && view.scale === 1) closePicture();
+    if (target === surface && zoom.scale === 1) closePicture();
   };
+}
+
+function fromMiddle({ x, y }: Point): Point {
+  return { x: x - innerWidth / 2, y: y - innerHeight / 2 };
 }
 
 function distance(a: Point, b: Point): number {

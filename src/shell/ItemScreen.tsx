@@ -1,5 +1,5 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
+import { DeletedScreen } from '../components/DeletedScreen';
 import { Loaded } from '../components/Loaded';
 import type { Item } from '../core/db/schema';
 import { NoteEditor } from '../features/notes/NoteEditor';
@@ -7,17 +7,17 @@ import { Reader } from '../features/reader/Reader';
 import { Viewer } from '../features/viewer/Viewer';
 import { useItem } from '../state/queries';
 import type { ItemTarget, ScreenProps } from '../state/routes';
-import { EmptyState } from '../ui/EmptyState';
 import { useHasOverlay } from '../ui/Overlays';
 import { Screen } from '../ui/Screen';
 
 export function ItemScreen({ route: { params: target } }: ScreenProps<'Item'>): ReactNode {
   const query = useItem(target.itemId);
   const item = query.data;
+  if (item === null) return <DeletedScreen noun="item" />;
   if (!item) {
     return (
       <Screen>
-        <Loaded query={query}>{() => <EmptyState icon={Trash} title="This item has been deleted" />}</Loaded>
+        <Loaded query={query} />
       </Screen>
     );
   }

@@ -16,6 +16,16 @@ export function formatDate(time: number): string {
   return format(time, 'd MMM yyyy');
 }
 
+/** "7 Jan 2027, 14:05". */
+export function formatMoment(time: number): string {
+  return format(time, 'd MMM yyyy, HH:mm');
+}
+
+/** A speed of playing: "1.5×". */
+export function formatRate(rate: number): string {
+  return `${rate}×`;
+}
+
 /** "4:07", or "1:04:07". */
 export function formatClock(totalSeconds: number): string {
   const seconds = Math.floor(totalSeconds);

@@ -15,7 +15,7 @@ export const BASIL = {
   path: '/basil',
   title: 'Growing Basil Indoors',
   siteName: 'Garden Notes',
-  author: 'Maren Holt',
+  author: 'Gardening desk',
   picture: {
     caption: 'The hills where the seed was gathered.',
     draw: () => drawPicture([214, 232, 196], [24, 84, 58]),
@@ -34,7 +34,7 @@ export const NIGHT_TRAIN = {
   path: '/night-train',
   title: 'The Slow Return of the Night Train',
   siteName: 'The Timetable',
-  author: 'Ivo Brandt',
+  author: 'Features desk',
   picture: {
     caption: 'First light, an hour before the border.',
     draw: () => drawPicture([247, 196, 160], [52, 44, 98]),
@@ -52,7 +52,7 @@ export const TIDES = {
   path: '/tides',
   title: 'Why There Are Two Tides a Day',
   siteName: 'Plain Science',
-  author: 'Noor Haddad',
+  author: 'Editorial desk',
   picture: {
     caption: 'A spring tide running into the estuary.',
     draw: () => drawPicture([190, 224, 240], [14, 66, 112]),

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import type { Playback } from '../../core/listening/track';
 import { usePreferences } from '../../state/preferences';
+import { formatRate } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Stepper } from '../../ui/Stepper';
 import { Queue } from './Queue';
-import { formatRate } from './use-playing';
 import { VoiceSheet } from './VoiceSheet';
 
 interface Props {

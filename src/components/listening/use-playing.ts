@@ -32,7 +32,3 @@ function describeProblem({ problem, voices }: Playback): string | null {
     ? 'This device has no offline voice for this language. Add one in the system’s speech settings.'
     : 'No voice for this language is known to work offline. You can choose one in the player’s options.';
 }
-
-export function formatRate(rate: number): string {
-  return `${rate}×`;
-}

@@ -8,17 +8,13 @@ import { type ReactNode, useState } from 'react';
 import { CollectionPicker } from '../../components/CollectionPicker';
 import { TextSheet } from '../../components/TextSheet';
 import type { CollectionNode } from '../../core/collections/collection-tree';
-import {
-  createCollection,
-  deleteCollection,
-  moveCollection,
-  renameCollection,
-} from '../../core/collections/collections';
+import { deleteCollection, moveCollection, renameCollection } from '../../core/collections/collections';
 import { reorderCollection } from '../../core/collections/reorder-collection';
 import { useLibrary } from '../../state/library';
 import { useAction } from '../../state/use-action';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Menu } from '../../ui/Menu';
+import { NewCollectionSheet } from './NewCollectionSheet';
 
 interface Props {
   collection: CollectionNode;
@@ -99,22 +95,4 @@ export function CollectionMenu({ collection, tree, onClose }: Props): ReactNode 
         />
       );
   }
-}
-
-export function NewCollectionSheet({
-  parent,
-  onClose,
-}: {
-  parent?: CollectionNode;
-  onClose: () => void;
-}): ReactNode {
-  return (
-    <TextSheet
-      title={parent ? `New collection in “${parent.name}”` : 'New collection'}
-      label="Name"
-      saveLabel="Create"
-      save={(library, name) => createCollection(library, name, parent?.id)}
-      onClose={onClose}
-    />
-  );
 }

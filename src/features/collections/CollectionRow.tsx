@@ -15,7 +15,7 @@ import { TARGET } from '../../ui/tokens';
 interface Props {
   collection: CountedCollection;
   isFolded: boolean;
-  onFold: (isFolded: boolean) => void;
+  onFold: () => void;
   onOpen: () => void;
   onEdit: () => void;
 }
@@ -37,7 +37,7 @@ export function CollectionRow({
           mirrored
           size={20}
           label={`${isFolded ? 'Expand' : 'Collapse'} ${name}`}
-          onPress={() => onFold(!isFolded)}
+          onPress={onFold}
         />
       ) : (
         <View style={styles.leaf}>

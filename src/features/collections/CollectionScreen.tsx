@@ -1,11 +1,14 @@
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
+import { DeletedScreen } from '../../components/DeletedScreen';
 import { ShelfScreen } from '../../components/item-list/ShelfScreen';
 import { useCollectionTree } from '../../state/queries';
 import type { ScreenProps } from '../../state/routes';
 
 export function CollectionScreen({ route: { params } }: ScreenProps<'Collection'>): ReactNode {
-  const collection = useCollectionTree().data?.find(({ id }) => id === params.collectionId);
+  const { data: tree, isFetching } = useCollectionTree();
+  const collection = tree?.find(({ id }) => id === params.collectionId);
+  if (tree && !isFetching && !collection) return <DeletedScreen noun="collection" />;
   return (
     <ShelfScreen
       title={collection?.name}

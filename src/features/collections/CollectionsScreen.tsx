@@ -14,8 +14,10 @@ import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { CollectionMenu, NewCollectionSheet } from './CollectionMenu';
+import { toggled } from '../../ui/toggled';
+import { CollectionMenu } from './CollectionMenu';
 import { CollectionRow } from './CollectionRow';
+import { NewCollectionSheet } from './NewCollectionSheet';
 
 export function CollectionsScreen(): ReactNode {
   const { navigate } = useNavigator();
@@ -55,9 +57,7 @@ export function CollectionsScreen(): ReactNode {
                 <CollectionRow
                   collection={item}
                   isFolded={folded.includes(item.id)}
-                  onFold={(isFolded) =>
-                    setFolded(isFolded ? [...folded, item.id] : folded.filter((id) => id !== item.id))
-                  }
+                  onFold={() => setFolded(toggled(folded, item.id))}
                   onOpen={() => navigate('Collection', { collectionId: item.id })}
                   onEdit={() => setSheet(item)}
                 />

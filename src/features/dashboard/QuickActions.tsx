@@ -3,7 +3,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { type ReactNode, useState } from 'react';
-import { PasteLinkSheet } from '../../components/add/PasteLinkSheet';
+import { PasteLinkSheet } from '../../components/PasteLinkSheet';
 import { useNavigator } from '../../state/routes';
 import { ActionBar } from '../../ui/ActionBar';
 

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Figures } from '../../components/Figures';
 import type { Dashboard } from '../../core/dashboard/read-dashboard';
 import type { ReadingWeek } from '../../core/dashboard/weeks';
+import { Figures } from '../../ui/Figures';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { LAYOUT } from '../../ui/tokens';

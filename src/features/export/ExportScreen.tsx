@@ -2,21 +2,19 @@ import { format } from 'date-fns/format';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Table from 'lucide-react-native/icons/table';
-import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { exportBookmarks } from '../../core/export/export-bookmarks';
 import { exportCsv } from '../../core/export/export-csv';
 import { createFileSink } from '../../platform/save-file';
 import { useNavigator } from '../../state/routes';
 import { useAction } from '../../state/use-action';
-import { Button } from '../../ui/Button';
+import { useTask } from '../../state/use-task';
 import { countOf } from '../../ui/format';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { TaskProgress } from '../../ui/TaskProgress';
 import { showToast } from '../../ui/toast';
-import { LAYOUT } from '../../ui/tokens';
 
 const KINDS = [
   {
@@ -46,25 +44,17 @@ const KINDS = [
 export function ExportScreen(): ReactNode {
   const { navigate } = useNavigator();
   const act = useAction();
-  const [running, setRunning] = useState<AbortController | null>(null);
-  const [share, setShare] = useState(0);
-  useEffect(() => () => running?.abort(), [running]);
+  const { progress, run, cancel } = useTask<number>('The export was stopped, and no file was saved.');
 
-  function start({ write, extension, mimeType, noun }: (typeof KINDS)[number]): void {
-    const stopper = new AbortController();
-    setShare(0);
-    setRunning(stopper);
-    act(async (library) => {
-      try {
+  const start = ({ write, extension, mimeType, noun }: (typeof KINDS)[number]): void =>
+    act((library) =>
+      run(0, async (task) => {
         const name = `read-later-${format(library.clock.now(), 'yyyy-MM-dd')}.${extension}`;
         const sink = await createFileSink({ name, mimeType, destination: 'save' });
-        const count = await write(library, sink, { signal: stopper.signal, onProgress: setShare });
+        const count = await write(library, sink, task);
         if (count !== null) showToast(`Exported ${countOf(count, noun)}`);
-      } finally {
-        setRunning(null);
-      }
-    });
-  }
+      }),
+    );
 
   return (
     <Screen title="Export">
@@ -82,15 +72,10 @@ export function ExportScreen(): ReactNode {
         note="These two files are not encrypted, and hold no articles or files."
       >
         {KINDS.map((kind) => (
-          <Row key={kind.extension} {...kind.row} disabled={running !== null} onPress={() => start(kind)} />
+          <Row key={kind.extension} {...kind.row} disabled={progress !== null} onPress={() => start(kind)} />
         ))}
       </Section>
-      {running && (
-        <View style={LAYOUT.block}>
-          <ProgressBar label="Exporting" value={share} />
-          <Button kind="plain" label="Cancel" onPress={() => running.abort()} />
-        </View>
-      )}
+      {progress !== null && <TaskProgress label="Exporting" value={progress} onStop={cancel} />}
     </Screen>
   );
 }

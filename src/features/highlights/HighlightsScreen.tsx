@@ -15,6 +15,7 @@ import { Hairline } from '../../ui/Hairline';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { toggled } from '../../ui/toggled';
 import { LAYOUT, MARGIN } from '../../ui/tokens';
 import { VaultSheet } from './VaultSheet';
 
@@ -36,8 +37,7 @@ export function HighlightsScreen(): ReactNode {
   const edited = query.data?.find(({ id }) => id === editedId);
   const hasAny = colors.length > 0 || Boolean(query.data?.length);
   const showOnly = (chosen: HighlightColor[]): void => setView({ colors: chosen, limit: ROWS_A_PAGE });
-  const toggle = (color: HighlightColor): void =>
-    showOnly(colors.includes(color) ? colors.filter((other) => other !== color) : [...colors, color]);
+  const toggle = (color: HighlightColor): void => showOnly(toggled(colors, color));
 
   const empty = hasAny ? (
     <EmptyState

@@ -12,8 +12,8 @@ import type { ImportedLink } from '../../core/import/clean-entry';
 import type { ImportPlan } from '../../core/import/plan-import';
 import { usePreferences } from '../../state/preferences';
 import { Button } from '../../ui/Button';
+import { Footer } from '../../ui/Footer';
 import { countOf, formatNumber } from '../../ui/format';
-import { Hairline } from '../../ui/Hairline';
 import type { Glyph } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -56,13 +56,10 @@ export function ImportPreview({ fileName, plan, onConfirm, onPick }: Props): Rea
   );
 
   const footer = (
-    <>
-      <Hairline />
-      <View style={LAYOUT.block}>
-        {hasNew && <Button label={`Import ${countOf(links.length, 'link')}`} onPress={onConfirm} />}
-        <Button kind={hasNew ? 'plain' : 'primary'} label="Choose another file" onPress={onPick} />
-      </View>
-    </>
+    <Footer>
+      {hasNew && <Button label={`Import ${countOf(links.length, 'link')}`} onPress={onConfirm} />}
+      <Button kind={hasNew ? 'plain' : 'primary'} label="Choose another file" onPress={onPick} />
+    </Footer>
   );
   return (
     <Screen title="Import" footer={footer}>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { FetchBacklog } from '../../components/FetchBacklog';
 import { hasCode } from '../../core/errors';
 import type { ImportPlan } from '../../core/import/plan-import';
@@ -7,9 +6,8 @@ import type { ImportReport } from '../../core/import/run-import';
 import { describeFailure } from '../../state/failure';
 import { useNavigator } from '../../state/routes';
 import { Button } from '../../ui/Button';
-import { Hairline } from '../../ui/Hairline';
+import { Footer } from '../../ui/Footer';
 import { Screen } from '../../ui/Screen';
-import { LAYOUT } from '../../ui/tokens';
 import { SkippedEntries } from './SkippedEntries';
 import { Tally } from './Tally';
 
@@ -25,13 +23,10 @@ export function ImportResult({ plan, report, onPick }: Props): ReactNode {
   const counts = { Imported: imported, Duplicates: duplicates, Skipped: plan.skipped.length };
 
   const footer = (
-    <>
-      <Hairline />
-      <View style={LAYOUT.block}>
-        <Button label="Open the Library" onPress={() => navigate('LibraryTab')} />
-        <Button kind="plain" label="Choose another file" onPress={onPick} />
-      </View>
-    </>
+    <Footer>
+      <Button label="Open the Library" onPress={() => navigate('LibraryTab')} />
+      <Button kind="plain" label="Choose another file" onPress={onPick} />
+    </Footer>
   );
   return (
     <Screen title="Import" footer={footer}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Figures } from '../../components/Figures';
+import { Figures } from '../../ui/Figures';
 import { Text } from '../../ui/Text';
 import { LAYOUT } from '../../ui/tokens';
 

@@ -12,6 +12,7 @@ import { Chip } from '../../ui/Chip';
 import { Hairline } from '../../ui/Hairline';
 import { Menu } from '../../ui/Menu';
 import { Text } from '../../ui/Text';
+import { toggled } from '../../ui/toggled';
 import { MARGIN, ROOMY_HEIGHT } from '../../ui/tokens';
 import { filterAtom } from './filter';
 
@@ -118,10 +119,6 @@ function Group({ name, children }: { name: string; children: ReactNode }): React
       {children}
     </View>
   );
-}
-
-function toggled<Value>(values: readonly Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
 const styles = StyleSheet.create({

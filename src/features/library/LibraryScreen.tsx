@@ -4,10 +4,10 @@ import FunnelX from 'lucide-react-native/icons/funnel-x';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { AddMenu } from '../../components/add/AddMenu';
 import { ItemListScreen } from '../../components/item-list/ItemListScreen';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
+import { AddMenu } from './AddMenu';
 import { filterAtom, isFiltered } from './filter';
 import { FilterBar } from './FilterBar';
 

@@ -15,7 +15,7 @@ export function NoteEditor(target: Routes['Note']): ReactNode {
   if (query.data) return <NotePage key={JSON.stringify(target)} {...query.data} />;
   return (
     <Screen>
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={query} />
     </Screen>
   );
 }

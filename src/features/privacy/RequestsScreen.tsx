@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,7 @@ import { listRequests, type LoggedRequest, type Purpose } from '../../core/links
 import { useNavigator } from '../../state/routes';
 import { useLibraryQuery } from '../../state/use-library-query';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatDate } from '../../ui/format';
+import { formatMoment } from '../../ui/format';
 import { Hairline } from '../../ui/Hairline';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
@@ -76,9 +75,7 @@ function RequestRow({ request, namesItem }: { request: LoggedRequest; namesItem:
           {url}
         </Text>
         <Text variant="quiet" tone="muted">
-          {[PURPOSES[purpose], describeStatus(status), `${formatDate(at)}, ${format(at, 'HH:mm')}`].join(
-            ' · ',
-          )}
+          {[PURPOSES[purpose], describeStatus(status), formatMoment(at)].join(' · ')}
         </Text>
       </View>
     </>

@@ -105,7 +105,7 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
   if (failed) {
     return (
       <Screen title={item.title}>
-        <Loaded<unknown> query={failed}>{() => null}</Loaded>
+        <Loaded<unknown> query={failed} />
       </Screen>
     );
   }

@@ -3,7 +3,7 @@ import Highlighter from 'lucide-react-native/icons/highlighter';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TagChip } from '../../components/TagChip';
+import { TagChips } from '../../components/TagChip';
 import type { Highlight, Item } from '../../core/db/schema';
 import { useItemTags } from '../../state/queries';
 import { useNavigator } from '../../state/routes';
@@ -35,13 +35,7 @@ export function LinkView({ item, highlights }: { item: Item; highlights: Highlig
         <Text variant="quiet" tone="muted" selectable>
           {item.url}
         </Text>
-        {tags.length > 0 && (
-          <View style={[LAYOUT.wrap, styles.tags]}>
-            {tags.map((tag) => (
-              <TagChip key={tag.id} tag={tag} />
-            ))}
-          </View>
-        )}
+        <TagChips tags={tags} />
         {description ? <Text selectable>{description}</Text> : null}
         <Text variant="quiet" tone="muted">
           Saved {formatDate(item.createdAt)}
@@ -72,4 +66,4 @@ export function LinkView({ item, highlights }: { item: Item; highlights: Highlig
   );
 }
 
-const styles = StyleSheet.create({ head: { gap: 8, paddingBottom: 20 }, tags: { rowGap: 6 } });
+const styles = StyleSheet.create({ head: { gap: 8, paddingBottom: 20 } });

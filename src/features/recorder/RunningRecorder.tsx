@@ -3,12 +3,12 @@ import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
-import { RoundButton } from '../../components/RoundButton';
 import { MEMO_MAX_SECONDS } from '../../core/capture/save-memo';
 import type { Recorder } from '../../platform/recorder';
 import { useKeepRunning } from '../../platform/use-keep-running';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { formatClock } from '../../ui/format';
+import { RoundButton } from '../../ui/RoundButton';
 import { BAR_COUNT, Deck } from './Deck';
 
 const BAR_EVERY_MS = 100;

@@ -70,7 +70,7 @@ export function SearchScreen(): ReactNode {
       {isEmptyQuery(parseQuery((shown.data?.search ?? search).text)) ? (
         <SearchStart onRecall={(text) => change({ text })} onStart={startWith} />
       ) : ranking.error ? (
-        <Loaded query={ranking}>{() => null}</Loaded>
+        <Loaded query={ranking} />
       ) : (
         <Loaded query={shown}>
           {(results) => (

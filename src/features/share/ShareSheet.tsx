@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { FilingFields } from '../../components/FilingFields';
 import { saveStagedShares } from '../../core/capture/save-shares';
 import { discardStagedShares } from '../../core/capture/stage-share';
 import type { StagedShare } from '../../core/db/schema';
@@ -15,6 +14,7 @@ import { countOf, formatNumber } from '../../ui/format';
 import { Hairline } from '../../ui/Hairline';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { FilingFields } from './FilingFields';
 import { SharePreview } from './SharePreview';
 
 /** Few enough that the collection and tags stay in view. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { TYPE_NAMES } from '../../components/item-words';
 import { NoteList } from '../../components/NoteList';
-import { TagChip } from '../../components/TagChip';
+import { TagChips } from '../../components/TagChip';
 import { TYPE_ICONS } from '../../components/type-icons';
 import { nameOfCodeFormat } from '../../core/capture/save-code';
 import type { Item } from '../../core/db/schema';
@@ -40,13 +40,7 @@ export function ItemPage({ item, children }: { item: Item; children: ReactNode }
             {facts.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        {tags.length > 0 && (
-          <View style={[LAYOUT.wrap, styles.tags]}>
-            {tags.map((tag) => (
-              <TagChip key={tag.id} tag={tag} />
-            ))}
-          </View>
-        )}
+        <TagChips tags={tags} />
       </View>
       {children}
       <Section title="Notes">
@@ -55,5 +49,3 @@ export function ItemPage({ item, children }: { item: Item; children: ReactNode }
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ tags: { rowGap: 6 } });

@@ -2,7 +2,6 @@ import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { Player } from '../../../components/listening/Player';
 import type { Item } from '../../../core/db/schema';
 import { useHasScreenReader } from '../../../platform/screen-reader';
 import type { Place } from '../../../reader-page/protocol';
@@ -14,6 +13,7 @@ import type { OpenSheet, ReaderEvent, ReaderState } from '../reader-state';
 import type { Page } from '../use-page';
 import { BottomBar } from './BottomBar';
 import { FindBar } from './FindBar';
+import { Player } from './Player';
 import { SelectionBar } from './SelectionBar';
 import { SlidingBar } from './SlidingBar';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Animated, type GestureResponderEvent, type ViewProps } from 'react-native';
-import { FITTED, moveZoom, type Point, type Size } from './zoom';
+import { FITTED, moveZoom, type Point, type Size } from '../../../ui/zoom';
 
 const DOUBLE_TAP_MS = 300;
 const DOUBLE_TAP_FACTOR = 2.5;

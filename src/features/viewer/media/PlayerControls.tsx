@@ -5,10 +5,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RoundButton } from '../../../components/RoundButton';
 import { Scrubber } from '../../../platform/Scrubber';
-import { formatClock } from '../../../ui/format';
+import { formatClock, formatRate } from '../../../ui/format';
 import { IconButton } from '../../../ui/IconButton';
+import { RoundButton } from '../../../ui/RoundButton';
 import { Text } from '../../../ui/Text';
 import { MARGIN, TARGET } from '../../../ui/tokens';
 import { Touch } from '../../../ui/Touch';
@@ -48,8 +48,10 @@ export function PlayerControls({
         ))}
       </View>
       <View style={styles.line}>
-        <Touch aria-label={`Speed ${rate}×`} onPress={playback.changeRate} style={styles.side}>
-          <Text variant="strong" tone="accent" maxFontSizeMultiplier={1.3}>{`${rate}×`}</Text>
+        <Touch aria-label={`Speed ${formatRate(rate)}`} onPress={playback.changeRate} style={styles.side}>
+          <Text variant="strong" tone="accent" maxFontSizeMultiplier={1.3}>
+            {formatRate(rate)}
+          </Text>
         </Touch>
         <IconButton
           icon={RotateCcw}

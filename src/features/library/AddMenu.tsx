@@ -5,11 +5,11 @@ import Mic from 'lucide-react-native/icons/mic';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { type ReactNode, useState } from 'react';
+import { PasteLinkSheet } from '../../components/PasteLinkSheet';
 import { pickFiles, pickFromGallery } from '../../platform/pick-files';
 import { useNavigator } from '../../state/routes';
 import { useAddFiles } from '../../state/use-saving';
 import { Menu } from '../../ui/Menu';
-import { PasteLinkSheet } from './PasteLinkSheet';
 
 export function AddMenu({ onClose }: { onClose: () => void }): ReactNode {
   const [isPasting, setPasting] = useState(false);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Glyph, Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touch, type TouchProps } from '../ui/Touch';
-import { useTheme } from '../ui/use-theme';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+import { Touch, type TouchProps } from './Touch';
+import { useTheme } from './use-theme';
 
 type Props = TouchProps & {
   label: string;

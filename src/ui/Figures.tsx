@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../ui/format';
-import { Text } from '../ui/Text';
-import { LAYOUT } from '../ui/tokens';
+import { formatNumber } from './format';
+import { Text } from './Text';
+import { LAYOUT } from './tokens';
 
 /** Large numbers side by side, each above its label. */
 export function Figures({ counts }: { counts: Record<string, number> }): ReactNode {

@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { linksIn } from '../../core/capture/shared-text';
-import type { Library } from '../../core/db/library';
-import { saveLink } from '../../core/links/save-link';
-import { readClipboard } from '../../platform/clipboard';
-import { useAnnounceSaved } from '../../state/use-saving';
-import { TextSheet } from '../TextSheet';
+import { linksIn } from '../core/capture/shared-text';
+import type { Library } from '../core/db/library';
+import { saveLink } from '../core/links/save-link';
+import { readClipboard } from '../platform/clipboard';
+import { useAnnounceSaved } from '../state/use-saving';
+import { TextSheet } from './TextSheet';
 
 /** Starts with the links that are on the clipboard. Anything else there is left unseen. */
 export function PasteLinkSheet({ onClose }: { onClose: () => void }): ReactNode {

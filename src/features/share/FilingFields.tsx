@@ -1,14 +1,13 @@
 import Folder from 'lucide-react-native/icons/folder';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Filing } from '../core/items/insert-item';
-import { useCollectionTree, useTags } from '../state/queries';
-import { Row } from '../ui/Row';
-import { LAYOUT } from '../ui/tokens';
-import { CollectionPicker } from './CollectionPicker';
-import { TagChip } from './TagChip';
-import { TagPicker } from './TagPicker';
+import { StyleSheet } from 'react-native';
+import { CollectionPicker } from '../../components/CollectionPicker';
+import { TagChips } from '../../components/TagChip';
+import { TagPicker } from '../../components/TagPicker';
+import type { Filing } from '../../core/items/insert-item';
+import { useCollectionTree, useTags } from '../../state/queries';
+import { Row } from '../../ui/Row';
 
 /** Two rows that choose the collection and the tags of something that is not saved yet. */
 export function FilingFields({
@@ -29,13 +28,7 @@ export function FilingFields({
     onChange({ ...filing, tagIds: isChosen ? [...others, tagId] : others });
   }
 
-  const chips = (
-    <View style={[LAYOUT.wrap, styles.chips]}>
-      {tags.map((tag) => (
-        <TagChip key={tag.id} tag={tag} />
-      ))}
-    </View>
-  );
+  const chips = <TagChips tags={tags} style={styles.chips} />;
   return (
     <>
       <Row
@@ -65,5 +58,5 @@ export function FilingFields({
 }
 
 const styles = StyleSheet.create({
-  chips: { maxWidth: '60%', justifyContent: 'flex-end', columnGap: 4, rowGap: 4 },
+  chips: { maxWidth: '60%', justifyContent: 'flex-end' },
 });
