@@ -1,46 +1,79 @@
-import { expect } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import { expect, type Page, type Request } from '@playwright/test';
 import { BASIL } from '../support/articles';
-import { articleOf, highlightText, pressInBar } from './support/reader-steps';
-import { button, openItem, openTab, row, saveLink } from './support/steps';
+import { ANTHOLOGY } from '../support/long-article';
+import { pressInBar } from './support/reader-steps';
+import { button, openTab, row, saveLink } from './support/steps';
+import { listStorage } from './support/stored-bytes';
 import { test } from './support/test';
+import { takeTour, TOUR_OPTIONS, TOUR_TIMEOUT_MS } from './support/tour/tour';
 
-// Every browser test also fails on any request that the page itself sends to another origin.
-test('going through the app requests nothing but the saved link, and the log says so', async ({
+test.use({ ...TOUR_OPTIONS, serviceWorkers: 'allow' });
+
+/** The links that the tour saves, and their pictures. It also scans, notes and looks at others. */
+const SAVED = [ANTHOLOGY.path, '/plate.png?1', '/locked', BASIL.path, `${BASIL.path}.png`];
+
+const inFront = (page: Page, text: string) =>
+  page.getByText(text).and(page.locator(':not([aria-hidden=true] *)'));
+
+test('using every feature requests nothing but the saved links, and Wipe leaves nothing behind', async ({
   page,
   context,
   site,
+  appServer,
 }) => {
-  const sent: string[] = [];
-  context.on('request', (request) => request.method() !== 'GET' && sent.push(request.postDataJSON().url));
-  const expected = [site.url(BASIL.path), site.url(`${BASIL.path}.png`)];
-  await saveLink(page, site.url(BASIL.path));
-  await openItem(page, BASIL.title);
-  await expect(articleOf(page).getByRole('img', { name: BASIL.picture.caption })).toBeVisible();
-  await highlightText(page, 'green', 'six hours');
-  await pressInBar(page, 'Back');
-  await openTab(page, 'Search');
-  await page.getByRole('searchbox').fill('windowsill');
-  await expect(page.getByText('1 found')).toBeVisible();
-  for (const tab of ['Dashboard', 'Collections', 'Settings'] as const) await openTab(page, tab);
-  for (const name of [
-    'Reader defaults',
-    'On-device AI',
-    'Save from other apps',
-    'Import',
-    'Export',
-    'Backups',
-  ]) {
-    await page.getByRole('button', { name }).first().click();
-    await button(page, 'Back').click();
-  }
+  test.setTimeout(TOUR_TIMEOUT_MS);
+  const isOwnFile = (url: string) =>
+    url.startsWith(`${appServer.origin}/`) && existsSync(url.replace(appServer.origin, 'dist/web'));
+  const requests: Request[] = [];
+  const sockets: string[] = [];
+  context.on('request', (request) => requests.push(request));
+  page.on('websocket', (socket) => sockets.push(socket.url()));
+  const { press, stop } = await takeTour(page, site);
 
-  await row(page, 'Privacy').click();
-  await expect(row(page, 'Request log')).toBeVisible();
-  await expect(page.getByRole('switch', { name: 'App lock' })).toBeHidden();
+  const saved = new Set(SAVED.map(site.url));
+  const logged = await inFront(page, site.url('/')).allTextContents();
+  expect(new Set(logged), 'the request log').toEqual(saved);
+
+  const inspector = await context.newPage();
+  const before = await listStorage(inspector);
+  await press('Back', 'Back', 'Wipe library', 'Wipe everything');
+  await stop('Nothing saved yet');
+  const after = await listStorage(inspector);
+
+  const sent = requests
+    .filter(
+      (request) =>
+        request.method() !== 'GET' || !(isOwnFile(request.url()) || request.url().startsWith('blob:')),
+    )
+    .map((request) => request.postDataJSON()?.url ?? request.url());
+  expect(new Set([...sent, ...sockets]), 'what the app asked for').toEqual(saved);
+  expect(new Set(site.requests.map(({ path }) => site.url(path))), 'what the site saw').toEqual(saved);
+  expect(site.requests.filter(({ headers }) => headers.cookie ?? headers.referer)).toEqual([]);
+
+  const kept = after.filter(([place, content]) => place !== 'cache' || !isOwnFile(content));
+  expect(new Set(kept.map(([place]) => place.replace(/-(wal|journal)$/, '')))).toEqual(
+    new Set(['small', 'file library.db', 'file files.db', 'store vault/keys']),
+  );
+  expect(kept).toContainEqual(['small', '[{},{},"",null]']);
+  // The key and the databases are new ones: the end of no old page, nor of the old key, is in them.
+  const left = kept.flat().join('');
+  const traces = before
+    .filter(([place]) => /^(file|store)/.test(place))
+    .flatMap(([, content]) => content.match(/.{64,4096}/gs) ?? [])
+    .map((piece) => piece.slice(-32))
+    .filter((trace) => new Set(trace).size > 8);
+  expect(traces.length).toBeGreaterThan(100);
+  expect(traces.filter((trace) => left.includes(trace))).toHaveLength(0);
+});
+
+test('an item’s requests are logged, newest first, and deleted with it', async ({ page, site }) => {
+  await saveLink(page, site.url(BASIL.path));
+  await expect(row(page, BASIL.title).locator('img')).toBeAttached();
+  await openTab(page, 'Settings');
+  await button(page, 'Privacy').click();
   await row(page, 'Request log').click();
-  await expect(page.getByText(site.url('/')).filter({ visible: true })).toHaveText([...expected].reverse());
-  expect(sent).toEqual(expected);
-  expect(site.requests.map(({ path }) => site.url(path))).toEqual(expected);
+  await expect(inFront(page, site.url('/'))).toHaveText([`${BASIL.path}.png`, BASIL.path].map(site.url));
 
   await row(page, BASIL.title).click();
   await pressInBar(page, 'More');

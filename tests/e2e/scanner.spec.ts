@@ -1,24 +1,20 @@
 import { rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { BASIL } from '../support/articles';
 import { chooseFromAdd, handOver, HILLS } from './support/capture-steps';
 import { chromiumWithMedia } from './support/chromium';
-import { writeCodeFilm } from './support/code-film';
+import { CAMERA_FILM, writeCodeFilm } from './support/code-film';
 import { button, chip, confirmShare, row } from './support/steps';
 import { test } from './support/test';
 
-// Chromium reads the film each time that the camera starts.
-const FILM = join(tmpdir(), `read-later-camera-${process.pid}.y4m`);
 test.use({
-  launchOptions: chromiumWithMedia({ camera: FILM }),
+  launchOptions: chromiumWithMedia({ camera: CAMERA_FILM }),
   permissions: ['camera', 'clipboard-read', 'clipboard-write'],
 });
-test.afterEach(() => rmSync(FILM, { force: true }));
+test.afterEach(() => rmSync(CAMERA_FILM, { force: true }));
 
 async function scan(page: Page, value: string, format: 'QRCode' | 'EAN13' = 'QRCode'): Promise<void> {
-  await writeCodeFilm(FILM, value, format);
+  await writeCodeFilm(CAMERA_FILM, value, format);
   await page.goto('/');
   await chooseFromAdd(page, 'Scan');
   await expect(page.getByText(`${format === 'QRCode' ? 'QR code' : 'EAN-13'} · Saved`)).toBeVisible();

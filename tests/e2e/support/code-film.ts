@@ -1,5 +1,10 @@
 import { readFileSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
+
+/** Chromium reads it each time that the camera starts. */
+export const CAMERA_FILM = join(tmpdir(), `read-later-camera-${process.pid}.y4m`);
 
 const [WIDTH, HEIGHT] = [640, 480];
 
