@@ -24,6 +24,13 @@ test('a very long run of dots or letters does not hang the reading', async () =>
   expect(reading.sentences[0]!.words[1]).toMatchObject({ text: 'comet', part: 'noun' });
 });
 
+test('parts of speech are still found after more new words than one tagger keeps', async () => {
+  const unknown = Array.from({ length: 31_000 }, (_, at) => `q${at}`).join(' ');
+  const reading = readText('', `${unknown}.\nThe Moon pulls the sea.`);
+  await markPartsOfSpeech(reading, async () => {});
+  expect(reading.sentences[1]!.words.map(({ part }) => part).slice(2)).toEqual(['other', 'other', 'noun']);
+});
+
 test('a text with broken lines, as from a PDF, has the same summary', () => {
   const wrapped = COMETS.text.replace(/(.{50,}?) /g, '$1\r\n');
   expect(summarise(readText('', wrapped))).toBe(summarise(readText('', COMETS.text)));
