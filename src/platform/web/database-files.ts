@@ -11,12 +11,12 @@ export async function databaseFolder(): Promise<FileSystemDirectoryHandle> {
   return root.getDirectoryHandle('databases', { create: true });
 }
 
-/** Repeats `use` until a worker that is going away, after a reload or in another tab, lets go of the file. */
-export async function onceReleased<T>(use: () => Promise<T>): Promise<T> {
+/** Repeats `work` until a worker that is going away, after a reload or in another tab, lets go of the file. */
+export async function onceReleased<T>(work: () => Promise<T>): Promise<T> {
   const deadline = Date.now() + RELEASE_WAIT_MS;
   for (;;) {
     try {
-      return await use();
+      return await work();
     } catch (cause) {
       if (!(cause instanceof DOMException && cause.name === 'NoModificationAllowedError')) throw cause;
       if (Date.now() > deadline) {
