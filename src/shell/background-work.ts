@@ -15,12 +15,13 @@ const HEAD_START_MS = 300;
 
 /** Starts all that the app does by itself while a library is open. Returns its stop. */
 export function startBackgroundWork(library: Library): () => void {
+  const openedAt = library.clock.now();
   const stops = [library.clock.after(HEAD_START_MS, start)];
 
   function start(): void {
     const patient = givingWay(library);
     stops.push(
-      startWorker(library, [], (signal) => purgeDeletedItems(patient, signal)),
+      startWorker(library, [], (signal) => purgeDeletedItems(patient, { deletedBy: openedAt, signal })),
       startFetchQueue(library, network, makeThumbnail, patient),
       startIndexer(patient),
       startSweeper(patient),

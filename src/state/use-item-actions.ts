@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Library } from '../core/db/library';
 import { archiveItems, restoreItems } from '../core/items/change-items';
-import { deleteItems, purgeItems, undeleteItems, UNDO_MS } from '../core/items/delete-items';
+import { deleteWithUndo, UNDO_MS } from '../core/items/delete-items';
 import { countOf } from '../ui/format';
 import { showToast } from '../ui/toast';
 import { useAction } from './use-action';
@@ -26,19 +26,7 @@ export function useItemActions(): Record<'archive' | 'restore' | 'remove', (ids:
     return {
       archive: undoable('Archived', archiveItems, restoreItems),
       restore: undoable('Restored', restoreItems, archiveItems),
-      remove: (ids) =>
-        act(async (library) => {
-          await deleteItems(library, ids);
-          offerUndo('Deleted', ids, () => {
-            cancelPurge();
-            return undeleteItems(library, ids);
-          });
-          // A purge that fails, as when the library has closed meanwhile, is finished by the next launch.
-          const cancelPurge = library.clock.after(
-            UNDO_MS,
-            () => void Promise.allSettled([purgeItems(library, ids)]),
-          );
-        }),
+      remove: (ids) => act(async (library) => offerUndo('Deleted', ids, await deleteWithUndo(library, ids))),
     };
   }, [act]);
 }

@@ -118,3 +118,17 @@ test('a link that fails shows its address and the reason, and can be retried', a
   await button(page, 'Retry').click();
   await expect(row(page, BASIL.title)).toBeVisible();
 });
+
+test('a short link to a saved page says so once it is fetched, and makes no second item', async ({
+  page,
+  site,
+}) => {
+  site.serve('/short', { status: 301, headers: { location: BASIL.path } });
+  await saveLink(page, site.url(BASIL.path));
+  await expect(row(page, BASIL.title)).toBeVisible();
+  await saveLink(page, site.url('/short'));
+  await expect(page.getByText('Already saved')).toBeVisible();
+  await openTab(page, 'Library');
+  await expect(row(page, BASIL.title)).toHaveCount(1);
+  await expect(row(page, site.url('/short'))).toHaveCount(0);
+});

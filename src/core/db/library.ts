@@ -22,6 +22,8 @@ export type Topic =
   | 'reading-events'
   | 'preferences'
   | 'staged-shares'
+  /** A new link turned out to lead to this item's page, and has joined it. */
+  | `duplicate:${number}`
   | 'requests'
   | 'search-index'
   | 'recent-searches'

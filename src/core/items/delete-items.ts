@@ -6,7 +6,25 @@ import { createPacer } from '../pace';
 export const UNDO_MS = 5000;
 const PURGED_A_STEP = 50;
 
-/** Hides items at once. Follow it with `undeleteItems` or, when the Undo has run out, `purgeItems`. */
+interface PurgeOptions {
+  /** An item that was deleted after this time has an Undo of its own, and stays. */
+  deletedBy?: number;
+  signal?: AbortSignal;
+}
+
+/** Hides items at once, and removes them after `UNDO_MS` unless the returned function is called. */
+export async function deleteWithUndo(library: Library, ids: readonly number[]): Promise<() => Promise<void>> {
+  await deleteItems(library, ids);
+  const deletedBy = library.clock.now();
+  // A purge that fails, as when the library has closed meanwhile, is finished by the next launch.
+  const purge = (): void => void Promise.allSettled([purgeItems(library, ids, { deletedBy })]);
+  const cancelPurge = library.clock.after(UNDO_MS, purge);
+  return () => {
+    cancelPurge();
+    return undeleteItems(library, ids);
+  };
+}
+
 export function deleteItems(library: Library, ids: readonly number[]): Promise<void> {
   return markDeleted(library, ids, library.clock.now());
 }
@@ -19,7 +37,7 @@ export function undeleteItems(library: Library, ids: readonly number[]): Promise
 export async function purgeItems(
   library: Library,
   ids: readonly number[],
-  signal?: AbortSignal,
+  { deletedBy = Number.MAX_SAFE_INTEGER, signal }: PurgeOptions = {},
 ): Promise<void> {
   if (ids.length === 0) return;
   const pace = createPacer(signal);
@@ -28,7 +46,7 @@ export async function purgeItems(
       await tx
         .deleteFrom('items')
         .where('id', 'in', anyOf(ids.slice(start, start + PURGED_A_STEP)))
-        .where('deletedAt', 'is not', null)
+        .where('deletedAt', '<=', deletedBy)
         .execute();
       if (start + PURGED_A_STEP >= ids.length) changed('purged', 'requests');
     });
@@ -38,7 +56,7 @@ export async function purgeItems(
 }
 
 /** At launch: finishes the deletions whose Undo ended with the app. */
-export async function purgeDeletedItems(library: Library, signal?: AbortSignal): Promise<void> {
+export async function purgeDeletedItems(library: Library, options?: PurgeOptions): Promise<void> {
   const deleted = await library.db
     .selectFrom('items')
     .select('id')
@@ -47,7 +65,7 @@ export async function purgeDeletedItems(library: Library, signal?: AbortSignal):
   await purgeItems(
     library,
     deleted.map(({ id }) => id),
-    signal,
+    options,
   );
 }
 

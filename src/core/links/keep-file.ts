@@ -7,10 +7,10 @@ import { writeBody } from '../items/body';
 import { changeItems } from '../items/change-items';
 import { bodyOfText } from '../items/plain-text';
 import type { FetchFailure } from './failures';
+import { addFinalAddress } from './final-address';
 import type { LoadedFile } from './load-link';
 import { reasonToKeepSaved } from './refetch';
 import type { Answer } from './request';
-import { addFinalAddress } from './save-link';
 
 /** Stores a link's answer that is not a page. Returns why it was not kept, or null. */
 export async function keepFile(
@@ -21,12 +21,12 @@ export async function keepFile(
   if (bytes?.length === 0) return 'no-text';
   const item = await library.db
     .selectFrom('items')
-    .select(['type', 'wordCount'])
+    .select(['type', 'wordCount', 'filePath', 'sizeBytes'])
     .where('id', '=', itemId)
     .executeTakeFirstOrThrow();
   const type = itemTypeOf(mimeType);
   const body = bytes && type === 'text' ? bodyOfText(decodePage(bytes, answer.header('content-type'))) : null;
-  const reason = reasonToKeepSaved(item, type, body?.wordCount);
+  const reason = reasonToKeepSaved(item, type, body ?? { sizeBytes: bytes?.length });
   if (reason) return reason;
 
   if (body) {
@@ -37,9 +37,9 @@ export async function keepFile(
     });
   } else if (bytes) {
     await attachFile(library, itemId, answer, { ...(await library.files.put(bytes)), mimeType });
-  } else if (item.type === 'link') {
+  } else if (item.filePath === null && item.type !== 'text') {
     const sizeBytes = Number(answer.header('content-length')) || null;
-    await changeItems(library, [itemId], { mimeType, sizeBytes });
+    await changeItems(library, [itemId], { type: 'link', mimeType, sizeBytes });
     return 'file-too-large';
   }
   return null;
@@ -62,6 +62,9 @@ export async function attachFile(
         type: type === 'text' ? 'file' : type,
         filePath: path,
         fileName,
+        // Without these, the new file is inspected.
+        thumbnailPath: null,
+        durationSec: null,
         failureReason: null,
         updatedAt: library.clock.now(),
       })

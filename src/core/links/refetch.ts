@@ -3,20 +3,21 @@ import type { Item } from '../db/schema';
 import type { ItemType } from '../items/kinds';
 import { tokenize } from '../search/tokens';
 
-/** A refetch with less than this share of the saved words is taken for a stub, or for another page. */
-const LEAST_SHARE_OF_WORDS = 0.5;
+/** A refetch with less than this share of the saved words, or bytes, is taken for a stub, or for another page. */
+const LEAST_SHARE = 0.5;
 /** A shorter text may itself be a notice that stood in for the article. */
 const LEAST_WORDS_WORTH_KEEPING = 150;
 
 /** Why what a link leads to now must not replace what the item has, or null when it may. */
 export function reasonToKeepSaved(
-  item: Pick<Item, 'type' | 'wordCount'>,
+  item: Pick<Item, 'type' | 'wordCount' | 'filePath' | 'sizeBytes'>,
   type: ItemType,
-  wordCount = Infinity,
+  { wordCount = Infinity, sizeBytes = Infinity }: { wordCount?: number; sizeBytes?: number },
 ): 'changed' | 'shorter' | null {
   if (item.type === 'link') return null;
-  if (item.type !== type) return 'changed';
-  return wordCount < (item.wordCount ?? 0) * LEAST_SHARE_OF_WORDS ? 'shorter' : null;
+  const isStandIn = item.filePath !== null && sizeBytes < (item.sizeBytes ?? 0) * LEAST_SHARE;
+  if (item.type !== type || isStandIn) return 'changed';
+  return wordCount < (item.wordCount ?? 0) * LEAST_SHARE ? 'shorter' : null;
 }
 
 /** An old address may serve another page by now, and the saved text may be the only copy of the first. */
@@ -26,5 +27,5 @@ export async function reasonToKeepText(tx: Tx, item: Item, text: string): Promis
   const words = new Set(tokenize(text));
   const savedWords = [...new Set(tokenize(saved.text))];
   const sharedCount = savedWords.filter((word) => words.has(word)).length;
-  return sharedCount < savedWords.length * LEAST_SHARE_OF_WORDS ? 'changed' : null;
+  return sharedCount < savedWords.length * LEAST_SHARE ? 'changed' : null;
 }

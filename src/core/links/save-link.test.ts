@@ -1,11 +1,18 @@
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { articlePage, startFetching } from '../../../tests/support/fetching';
+import { describe, expect, test } from 'vitest';
+import { articlePage, PATIENCE, startFetching } from '../../../tests/support/fetching';
+import { importInto } from '../../../tests/support/importing';
 import { testLibrary } from '../../../tests/support/library';
+import { readAllItems } from '../../../tools/read-back';
+import { createCollection } from '../collections/collections';
 import { archiveItems } from '../items/change-items';
 import { deleteItems, purgeItems } from '../items/delete-items';
 import { readItem } from '../items/read-item';
+import { addNote } from '../notes/notes';
+import { writePreferences } from '../preferences/preferences';
+import { findOrCreateTag } from '../tags/tags';
 import { addressKey, parseWebAddress } from './address';
+import { listRequests } from './request-log';
 import { saveLink } from './save-link';
 
 const keyOf = (address: string) => addressKey(parseWebAddress(address)!);
@@ -72,4 +79,54 @@ test.each([
   site.serve(location, articlePage());
   const { id } = await fetch('/s');
   expect((await save(location)) === id).toBe(counts);
+});
+
+describe('a new link that leads to a saved page', () => {
+  async function withShortLinks() {
+    const app = await startFetching();
+    for (const path of ['/s', '/t'])
+      app.site.serve(path, { status: 301, headers: { location: 'http://news.example/story' } });
+    app.site.serve('/story', articlePage());
+    return app;
+  }
+
+  test('joins that item, with its tags, collection and notes', async () => {
+    const { library, network, fetch, save } = await withShortLinks();
+    const { id } = await fetch('/story');
+    const topics: string[] = [];
+    library.subscribe((changed) => topics.push(...changed));
+    network.change({ online: false });
+    const collectionId = await createCollection(library, 'Garden');
+    const tagIds = [await findOrCreateTag(library, 'herbs')];
+    const link = { url: 'http://short.example/s', origin: 'share', collectionId, tagIds } as const;
+    await addNote(library, 'For Sunday', { itemId: (await saveLink(library, link)).itemId });
+    network.change({ online: true });
+
+    await expect.poll(() => topics, PATIENCE).toContain(`duplicate:${id}`);
+    expect(await readAllItems(library)).toMatchObject([
+      { url: 'http://news.example/story', collectionId, tags: ['herbs'], notes: ['For Sunday'] },
+    ]);
+    expect(await listRequests(library, 10)).toHaveLength(3);
+    expect(await save(link.url)).toBe(id);
+  });
+
+  test('stays apart where that may be the page at which a site’s dead links end', async () => {
+    const { fetch } = await withShortLinks();
+    await fetch('/s');
+    expect(await fetch('/t')).toMatchObject({ type: 'article' });
+  });
+
+  test('stays apart when it was imported', async () => {
+    const { fetch, addImported, once } = await withShortLinks();
+    await fetch('/story');
+    await once(await addImported('http://old.example/s'), { type: 'article' });
+  });
+});
+
+test('saving an imported link again fetches it ahead of the others', async () => {
+  const { library, site, fetch } = await startFetching();
+  site.serve('/story', articlePage());
+  await writePreferences(library, { fetchPaused: true });
+  await importInto(library, 'http://news.example/story');
+  expect(await fetch('/story')).toMatchObject({ type: 'article', origin: 'import' });
 });

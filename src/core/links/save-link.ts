@@ -5,8 +5,6 @@ import type { ItemOrigin } from '../items/kinds';
 import { linkTags } from '../tags/item-tags';
 import { addressKey, hostOf, parseWebAddress } from './address';
 
-const SIGN_IN_PAGE = /(?:^|\/)(?:log-?in|sign[-_]?in|auth|oauth2?|sso|accounts|consent|subscribe)(?:[/.]|$)/i;
-
 export interface NewLink extends Filing {
   url: string;
   title?: string | null;
@@ -35,13 +33,14 @@ export async function insertLink(tx: Tx, changed: Changed, link: NewLink, now: n
     .executeTakeFirst();
   if (saved) {
     // What the owner chose for it now still counts, and saving it again takes back a deletion.
-    await tx
-      .updateTable('items')
-      .set({ deletedAt: null, collectionId: link.collectionId ?? saved.collectionId })
-      .where('id', '=', saved.id)
+    const item = tx.updateTable('items').where('id', '=', saved.id);
+    await item.set({ deletedAt: null, collectionId: link.collectionId ?? saved.collectionId }).execute();
+    await item
+      .set({ fetchUrgent: 1, allowPrivate: 1, failureReason: null })
+      .where('fetchState', '=', 'pending')
       .execute();
     await linkTags(tx, [saved.id], link.tagIds ?? []);
-    changed('items', 'tags');
+    changed('items', 'tags', 'highlights', 'notes');
     return { kind: 'duplicate', itemId: saved.id, archived: saved.archived === 1 };
   }
 
@@ -64,14 +63,4 @@ export async function insertLink(tx: Tx, changed: Changed, link: NewLink, now: n
   );
   await tx.insertInto('addresses').values({ key, itemId }).execute();
   return { kind: 'saved', itemId };
-}
-
-/** The address after redirects is a second key, unless it is a page where many links end up. */
-export async function addFinalAddress(tx: Tx, itemId: number, url: URL): Promise<void> {
-  if (url.pathname === '/' || SIGN_IN_PAGE.test(url.hostname + url.pathname)) return;
-  await tx
-    .insertInto('addresses')
-    .values({ key: addressKey(url), itemId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
 }

@@ -6,7 +6,7 @@ import { articlePage, startFetching } from '../../../tests/support/fetching';
 import type { Reply } from '../../../tests/support/site';
 import { readPicture } from '../files/pictures';
 import { readBody } from '../items/body';
-import { retitleItem } from '../items/change-items';
+import { changeItems, retitleItem } from '../items/change-items';
 import { downloadLinkedFile, fetchAgain, pasteArticleText } from './link-actions';
 
 const PNG = drawPicture([200, 220, 240], [20, 60, 40], 120, 80);
@@ -221,11 +221,36 @@ describe('a refetch', () => {
     ['an article with a picture', articlePage(), typed('image/png', PNG)],
     ['a PDF with a page', typed('application/pdf', PDF), articlePage()],
     ['a PDF with a line of text', typed('application/pdf', PDF), typed('text/plain', 'Expired')],
+    [
+      'a picture with a site’s “removed” sign',
+      typed('image/png', PNG),
+      typed('image/png', PNG.subarray(0, 40)),
+    ],
     ['a text with a stub', typed('text/plain', BASIL.paragraphs[0]), typed('text/plain', 'Expired')],
   ])('does not replace %s', async (_, first, second) => {
     const { before, after } = await refetched(first, second);
     const { type, title, filePath, body } = before;
     expect(after).toMatchObject({ type, title, filePath, body, failureReason: expect.any(String) });
+  });
+
+  test('of a file that has changed forgets what was found in the old one', async () => {
+    const { site, fetch, once, library } = await startFetching();
+    site.serve('/paper', typed('application/pdf', PDF));
+    const { id } = await fetch('/paper');
+    await changeItems(library, [id], { thumbnailPath: (await library.files.put(PNG)).path, durationSec: 9 });
+    site.serve('/paper', typed('application/pdf', `${PDF}, revised`));
+    await fetchAgain(library, [id]);
+    expect(await once(id, { fetchState: 'done' })).toMatchObject({ thumbnailPath: null, durationSec: null });
+  });
+
+  test('offers to download a large file that a backup left out', async () => {
+    const { site, addImported, once } = await startFetching();
+    site.serve('/paper', typed('application/pdf', Buffer.alloc(6_000_000)));
+    const id = await addImported('http://news.example/paper', { type: 'pdf' });
+    expect(await once(id, { fetchState: 'done' })).toMatchObject({
+      type: 'link',
+      failureReason: 'file-too-large',
+    });
   });
 
   test('takes new text, and keeps the owner’s title', async () => {

@@ -3,6 +3,7 @@ import type { Item, ItemsTable } from '../db/schema';
 import { hasCode } from '../errors';
 import type { MakeThumbnail } from '../ports';
 import { type FetchFailure, reasonOf } from './failures';
+import { joinDuplicate } from './final-address';
 import { keepFile } from './keep-file';
 import { keepPage } from './keep-page';
 import { keepPictures } from './keep-pictures';
@@ -53,6 +54,8 @@ async function fetchLink(
 ): Promise<FetchFailure | null> {
   const { library, itemId } = errand;
   const loaded = await loadLink(errand, link.url ?? '', link.allowPrivate === 1);
+  const { url } = loaded.kind === 'file' ? loaded.answer : loaded;
+  if (url.href !== link.url && (await joinDuplicate(library, itemId, url))) return null;
   if (loaded.kind === 'file') return keepFile(library, itemId, loaded);
 
   // The text is stored first, so that it can be read while the pictures come.

@@ -11,7 +11,7 @@ export interface ItemTag extends TagLabel {
 
 export interface ListedTag extends TagLabel {
   itemCount: number;
-  /** Its only use is one suggestion that the owner has not kept. */
+  /** A suggestion made it for one item, and the owner has not touched it. */
   isStray: boolean;
 }
 
@@ -19,7 +19,7 @@ export interface ListedTag extends TagLabel {
 export async function readTags(library: Library): Promise<ListedTag[]> {
   const { rows } = await sql<{ tags: string }>`
     SELECT json_group_array(json_array(id, name, color, itemCount,
-      itemCount = 1 AND EXISTS (SELECT 1 FROM itemTags WHERE tagId = id AND source = 'ai'))) AS tags
+      itemCount = 1 AND id IN inventedTags)) AS tags
     FROM (SELECT id, name, color, (SELECT count(*) FROM itemTags WHERE tagId = id) AS itemCount
           FROM tags ORDER BY key LIMIT -1)`.execute(library.db);
   const tags = JSON.parse(rows[0]?.tags ?? '[]') as [number, string, string | null, number, number][];

@@ -58,6 +58,16 @@ test('a tag that was suggested once is stray until the owner keeps it', async ()
   expect(await readTags(library)).toMatchObject([{ isStray: false }]);
 });
 
+test('a tag that the owner made is never stray, though its only use is a suggestion', async () => {
+  const library = await testLibrary();
+  const [tagId, itemId] = [
+    await findOrCreateTag(library, 'mine'),
+    await addItem(library, { aiState: 'running' }),
+  ];
+  await library.db.insertInto('itemTags').values({ itemId, tagId, source: 'ai' }).execute();
+  expect(await readTags(library)).toMatchObject([{ isStray: false }]);
+});
+
 test('pickers find names without their accents, beginnings first', () => {
   const names = ['décor', 'Économie', 'other'].map((name) => ({ name }));
   expect(narrowByName(names, ' ECO')).toEqual([{ name: 'Économie' }, { name: 'décor' }]);

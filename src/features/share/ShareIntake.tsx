@@ -10,6 +10,7 @@ import { useLibrary } from '../../state/library';
 import { transfersAtom, useTransfer } from '../../state/transfers';
 import { useLibraryQuery } from '../../state/use-library-query';
 import { announceUnreadable, useAddFiles } from '../../state/use-saving';
+import { DuplicateNotice } from './DuplicateNotice';
 import { ShareSheet } from './ShareSheet';
 import { TransferSheet } from './TransferSheet';
 
@@ -46,6 +47,7 @@ export function ShareIntake(): ReactNode {
     <>
       {shares.length > 0 && <ShareSheet shares={shares} isHidden={running !== undefined} />}
       {running && <TransferSheet transfer={running} />}
+      <DuplicateNotice />
     </>
   );
 }
