@@ -11,7 +11,6 @@ const PLAIN_COMMONJS = [
   'lodash',
   'react',
   'react-reconciler',
-  'stopword',
   'tinyld',
   'wink-eng-lite-web-model',
   'wink-nlp',
