@@ -1,17 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
-import {
-  Animated,
-  type HostInstance,
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, type HostInstance, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { takeFocus } from '../platform/focus';
+import { useKeyboardLift } from '../platform/keyboard';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlays';
 import { Text } from './Text';
@@ -47,6 +39,7 @@ export function Sheet(props: Props): ReactNode {
 function Panel({ title, onClose, tall, clear, footer, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const keyboardLift = useKeyboardLift();
   const { drop, dragProps } = useSheetMotion(onClose);
   const dialog = useRef<HostInstance>(null);
   useEffect(() => (dialog.current ? takeFocus(dialog.current) : undefined), []);
@@ -61,7 +54,7 @@ function Panel({ title, onClose, tall, clear, footer, children }: Props): ReactN
     transform: [{ translateY: drop }],
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.ground, !clear && styles.dimmed]}>
+    <View style={[styles.ground, !clear && styles.dimmed, { paddingBottom: keyboardLift }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       <Animated.View style={[styles.panel, tall && styles.tall, look]}>
         <View
@@ -89,7 +82,7 @@ function Panel({ title, onClose, tall, clear, footer, children }: Props): ReactN
           {footer ? <View style={LAYOUT.block}>{footer}</View> : null}
         </View>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useEffect } from 'react';
+import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Text } from './Text';
 import { RADIUS, TYPE } from './tokens';
@@ -13,6 +13,7 @@ export type TextFieldProps = ComponentProps<typeof TextInput> & {
 
 export function TextField({ label, hideLabel, error, style, ...props }: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
+  const typed = useTypedText(props);
   useEffect(() => {
     // iOS has no live regions.
     if (error && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(error);
@@ -31,6 +32,7 @@ export function TextField({ label, hideLabel, error, style, ...props }: TextFiel
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoComplete="off"
         {...props}
+        {...typed}
         style={[
           styles.input,
           props.multiline && styles.multiline,
@@ -50,6 +52,24 @@ export function TextField({ label, hideLabel, error, style, ...props }: TextFiel
       ) : null}
     </View>
   );
+}
+
+type Typed = Pick<TextFieldProps, 'value' | 'onChangeText'>;
+
+/**
+ * In a sheet, a new `value` arrives one render after the key press. A phone would meanwhile put the old text
+ * back, which moves the cursor and ends the keyboard's word.
+ */
+function useTypedText({ value, onChangeText }: Typed): Typed {
+  const [{ given, shown }, setText] = useState({ given: value, shown: value });
+  if (value !== given) setText({ given: value, shown: value });
+  return {
+    value: shown,
+    onChangeText(text) {
+      setText({ given, shown: text });
+      onChangeText?.(text);
+    },
+  };
 }
 
 const styles = StyleSheet.create({
