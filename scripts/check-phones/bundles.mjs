@@ -10,14 +10,15 @@ const NOT_FOR_PHONES = /wa-sqlite|react-native-web\/|src\/platform\/web\/|^\/(te
 const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
 
 export function checkBundles() {
+  // One run, in which Metro starts once and the two compilations go side by side.
+  const output = join(WORKSPACE, 'bundles');
+  const flags = ['--platform', 'android', '--platform', 'ios', '--source-maps', '--output-dir', output];
+  runScript('expo/bin/cli', ['export', ...flags, ...(hasCompiler ? [] : ['--no-bytecode'])]);
+  const { fileMetadata } = JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8'));
+
   for (const platform of ['android', 'ios']) {
     const result = hasCompiler ? 'compiles to Hermes bytecode' : 'bundles';
     check(`${platform}: the app ${result}, without browser or test code`, () => {
-      const output = join(WORKSPACE, `bundle-${platform}`);
-      const flags = ['--platform', platform, '--source-maps', '--output-dir', output];
-      runScript('expo/bin/cli', ['export', ...flags, ...(hasCompiler ? [] : ['--no-bytecode'])]);
-
-      const { fileMetadata } = JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8'));
       const bundle = join(output, fileMetadata[platform].bundle);
       if (hasCompiler) assert.equal(readFileSync(bundle).toString('hex', 0, 8), HERMES_MAGIC);
       const assetTypes = fileMetadata[platform].assets.map(({ ext }) => ext);
