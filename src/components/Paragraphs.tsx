@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { cutTo } from '../core/names';
+import { alignByScript } from '../platform/display';
 import { Text } from '../ui/Text';
 
 const MAX_LENGTH = 600;
@@ -12,7 +13,7 @@ export function Paragraphs({ text }: { text: string }): ReactNode {
   const shown = all.slice(0, MAX_PARAGRAPHS);
   const isCut = start !== text || shown.length < all.length;
   return shown.map((line, index) => (
-    <Text key={index} style={{ textAlign: 'auto' }}>
+    <Text key={index} style={alignByScript(line)}>
       {isCut && index === shown.length - 1 ? `${line}…` : line}
     </Text>
   ));

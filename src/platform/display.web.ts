@@ -12,6 +12,8 @@ export const ROOT_PROPS = { dir: LAYOUT_DIRECTION } as ViewProps;
 
 export const TEXT_ALIGN: typeof phone.TEXT_ALIGN = LAYOUT_DIRECTION === 'rtl' ? 'right' : undefined;
 
+export const alignByScript: typeof phone.alignByScript = () => (TEXT_ALIGN ? { textAlign: 'auto' } : null);
+
 export const STYLE_FONT_SCALE =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / NORMAL_FONT_PIXELS;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { STYLE_FONT_SCALE } from '../platform/display';
+import { alignByScript, LAYOUT_DIRECTION, STYLE_FONT_SCALE } from '../platform/display';
 import type { Colors } from './themes';
 import { TYPE } from './tokens';
 import { useTheme } from './use-theme';
@@ -9,7 +9,10 @@ type Props = TextProps & { variant?: keyof typeof TYPE; tone?: keyof Colors };
 
 export function Text({ variant = 'body', tone = 'text', style, ...props }: Props): ReactNode {
   const type = heldTo(TYPE[variant], props.maxFontSizeMultiplier);
-  return <NativeText {...props} style={[type, { color: useTheme().colors[tone] }, style]} />;
+  // In a right-to-left layout, the app's own English stays at the right too.
+  const side =
+    LAYOUT_DIRECTION === 'ltr' && typeof props.children === 'string' && alignByScript(props.children);
+  return <NativeText {...props} style={[type, side, { color: useTheme().colors[tone] }, style]} />;
 }
 
 /** Only a phone heeds `maxFontSizeMultiplier` by itself. */

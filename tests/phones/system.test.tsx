@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Appearance } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Appearance, DeviceEventEmitter, StyleSheet } from 'react-native';
 import { writePreferences } from '../../src/core/preferences/preferences';
 import { keyStore } from '../../src/platform/key-store';
+import { TextField } from '../../src/ui/TextField';
 import { addItem } from '../support/library';
 import { navigationBar } from './native/ExpoNavigationBar';
 import { splash } from './native/ExpoSplashScreen';
@@ -48,4 +49,42 @@ test('a screen reader is offered what a swipe does', async () => {
   expect(row.props.accessibilityActions).toMatchObject([{ label: 'Favourite' }, { label: 'Archive' }]);
   await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'Archive' } });
   await expectItems(library, [{ archived: 1, favorite: 0 }]);
+});
+
+test('a sheet that opens under a keyboard rises above it', async () => {
+  await launchApp();
+  const moveKeyboard = (change: string) =>
+    act(() =>
+      DeviceEventEmitter.emit(`keyboard${isIos ? 'Will' : 'Did'}${change}`, {
+        endCoordinates: { height: 300, screenY: 500 },
+      }),
+    );
+  function paddingsAround(view = screen.getByLabelText('Web address')): unknown[] {
+    return [
+      StyleSheet.flatten(view.props.style)?.paddingBottom,
+      ...(view.parent ? paddingsAround(view.parent) : []),
+    ];
+  }
+  await moveKeyboard('Show');
+  await press('Paste link');
+  await waitFor(() => expect(paddingsAround()).toContain(300));
+  await moveKeyboard('Hide');
+  expect(paddingsAround()).not.toContain(300);
+});
+
+test('right-to-left text starts at the right, though the layout runs the other way', async () => {
+  const library = await launchApp();
+  for (const title of ['“12 בזיליקום basil”', 'Basil, or ريحان']) await addItem(library, { title });
+  expect(await screen.findByText(/בזיליקום/)).toHaveStyle({ textAlign: 'right' });
+  expect(await screen.findByText(/ريحان/)).not.toHaveStyle({ textAlign: 'right' });
+});
+
+test('a field keeps what was typed until its new value arrives, as it does late in a sheet', async () => {
+  const { rerender } = await render(<TextField label="Title" value="Basil" />);
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Basils');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Basils');
+  for (const value of ['Basils', 'Basil']) {
+    await rerender(<TextField label="Title" value={value} />);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(value);
+  }
 });
