@@ -19,7 +19,7 @@ const STAMP = 'dist/.built-from';
 const SOURCES = [
   'index.ts',
   'app.config.ts',
-
+  'metro.config.js',
   'package-lock.json',
   'assets',
   'public',

@@ -3,23 +3,9 @@ import { stat } from 'node:fs/promises';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { extname, join, sep } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import mime from 'mime';
 import { contentSecurityPolicy } from './policy';
 import { refuse } from './refuse';
-
-const TYPES: Record<string, string> = {
-  '.css': 'text/css; charset=utf-8',
-  '.html': 'text/html; charset=utf-8',
-  '.ico': 'image/x-icon',
-  '.js': 'text/javascript; charset=utf-8',
-  '.json': 'application/json',
-  '.png': 'image/png',
-  '.svg': 'image/svg+xml',
-  '.ttf': 'font/ttf',
-  '.txt': 'text/plain; charset=utf-8',
-  '.wasm': 'application/wasm',
-  '.webmanifest': 'application/manifest+json',
-  '.woff2': 'font/woff2',
-};
 
 /** Sends a file of the build. A path without an extension, such as /share, gets the app's page. */
 export async function serveFile(
@@ -32,8 +18,8 @@ export async function serveFile(
   const file = await findFile(root, isPage ? '/index.html' : pathname);
   if (!file) return refuse(response, 404, 'Not found.');
 
-  const extension = extname(file.path);
-  response.setHeader('content-type', TYPES[extension] ?? 'application/octet-stream');
+  const type = mime.getType(file.path) ?? 'application/octet-stream';
+  response.setHeader('content-type', type.startsWith('text/') ? `${type}; charset=utf-8` : type);
   response.setHeader('content-security-policy', await contentSecurityPolicy(root));
   // The page stays out of the browser's cache, since its address may hold a share.
   if (!isPage) {

@@ -1,6 +1,13 @@
 import { throwIfCancelled } from './errors';
 import { nextTurn } from './next-turn';
 
+/** What long work takes, so that the owner can follow it and cancel it. */
+export interface Task<Progress = number> {
+  signal?: AbortSignal;
+  /** The share that is done, from 0 to 1, unless the work names another measure. */
+  onProgress?: (progress: Progress) => void;
+}
+
 /** A little under a frame at 60 Hz. */
 const SLICE_MS = 12;
 

@@ -1,4 +1,4 @@
-import { copyOut } from '../core/capture/copy-out';
+import { copyOut } from '../core/files/copy-out';
 import type { Item } from '../core/db/schema';
 import { fillSink } from '../core/files/fill-sink';
 import { createFileSink, type SinkOptions } from '../platform/save-file';

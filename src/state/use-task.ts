@@ -1,14 +1,10 @@
 import { useEffect, useState } from 'react';
+import type { Task } from '../core/pace';
 import { showToast } from '../ui/toast';
-
-interface Task<Progress> {
-  signal: AbortSignal;
-  onProgress: (progress: Progress) => void;
-}
 
 interface TaskRunner<Progress> {
   /** `first` is the progress until the work reports its own. It does nothing while other work runs. */
-  run: (first: Progress, work: (task: Task<Progress>) => Promise<void>) => Promise<void>;
+  run: (first: Progress, work: (task: Required<Task<Progress>>) => Promise<void>) => Promise<void>;
   /** Resolves once the work has ended, with whether there was any. */
   cancel: () => Promise<boolean>;
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { readAllItems } from '../../tools/read-back';
+import { readAllItems } from '../../tools/node/read-back';
 import { addItem } from '../support/add-item';
 import { BASIL, serveArticles } from '../support/articles';
 import { zipOf } from '../support/importing';

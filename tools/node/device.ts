@@ -18,13 +18,16 @@ export async function withTemporaryLibrary<Result>(
   work: (library: Library) => Promise<Result>,
 ): Promise<Result> {
   const folder = mkdtempSync(join(tmpdir(), 'read-later-'));
-  const library = await openLibrary(createDevice(folder));
-  try {
-    return await work(library);
-  } finally {
-    await library.close();
-    rmSync(folder, { recursive: true });
-  }
+  return withLibrary(createDevice(folder), work).finally(() => rmSync(folder, { recursive: true }));
+}
+
+/** Keeps a device's library open for as long as `work` takes. */
+export async function withLibrary<Result>(
+  device: Device,
+  work: (library: Library) => Promise<Result>,
+): Promise<Result> {
+  const library = await openLibrary(device);
+  return work(library).finally(() => library.close());
 }
 
 function createKeyStore(initial: string | null): KeyStore {

@@ -1,7 +1,7 @@
 import { printLine } from '../json-lines';
 import { withTemporaryLibrary } from '../node/device';
 import { openFileSource } from '../node/file-source';
-import { importAndReadBack } from '../read-back';
+import { importAndReadBack } from '../node/read-back';
 
 export async function run(files: string[]): Promise<void> {
   for (const file of files) {

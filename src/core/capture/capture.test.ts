@@ -12,7 +12,7 @@ import { readBody } from '../items/body';
 import { archiveItems } from '../items/change-items';
 import type { IncomingShare } from '../ports';
 import { findOrCreateTag } from '../tags/tags';
-import { copyOut } from './copy-out';
+import { copyOut } from '../files/copy-out';
 import { saveCode } from './save-code';
 import { saveFiles } from './save-files';
 import { saveStagedShares } from './save-shares';

@@ -42,7 +42,7 @@ export async function readyFile(library: Library, file: TakenFile, origin: ItemO
     createdAt: library.clock.now(),
   };
   if (item.type !== 'text') return { item };
-  const { decodeText } = await import('../import/read/decode-text');
+  const { decodeText } = await import('../files/decode-text');
   const text = file.sizeBytes > TEXT_MAX_BYTES ? '' : decodeText(await library.files.read(file.filePath));
   return text.trim() ? { item, body: bodyOfText(text) } : { item: { ...item, type: 'file' } };
 }

@@ -1,9 +1,10 @@
 import type { Library } from '../db/library';
 import { attribute, escapeText } from '../extract/write/escape';
+import type { Task } from '../pace';
 import type { FileSink } from '../ports';
 import type { ExportedItem, Folder } from './exported-items';
 import { BOOKMARKS_TITLE, joinNames } from './notation';
-import { type ExportOptions, writeExport } from './write-export';
+import { writeExport } from './write-export';
 
 const START = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
 <META HTTP-EQUIV="Content-Type" CONTENT="text/html; charset=UTF-8">
@@ -19,7 +20,7 @@ const START = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
 export function exportBookmarks(
   library: Library,
   sink: FileSink,
-  options: ExportOptions = {},
+  options: Task = {},
 ): Promise<number | null> {
   const open: Folder[] = [];
   const line = (html: string): string => `${'    '.repeat(open.length + 1)}${html}\n`;

@@ -4,7 +4,7 @@ import { parseHTML } from 'linkedom';
 import { expect, test } from 'vitest';
 import { importInto, sample } from '../../../tests/support/importing';
 import { addItem, testLibrary } from '../../../tests/support/library';
-import { readAllItems } from '../../../tools/read-back';
+import { readAllItems } from '../../../tools/node/read-back';
 import { createCollection } from '../collections/collections';
 import type { Library } from '../db/library';
 import { deleteItems } from '../items/delete-items';

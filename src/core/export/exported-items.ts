@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { readCollectionTree } from '../collections/collection-tree';
 import { jsonRows } from '../db/json-rows';
 import type { Library } from '../db/library';
 import type { Collection, Highlight, Item } from '../db/schema';
@@ -48,15 +49,9 @@ export async function readExportedItems(library: Library, only?: 'links'): Promi
 
 /** Each collection's path, depth first. */
 async function readPaths(library: Library): Promise<Map<number | null, Folder[]>> {
-  const { rows } = await sql<Folder & Pick<Collection, 'parentId'>>`
-    WITH RECURSIVE tree AS (
-      SELECT id, name, parentId, sortOrder, 0 AS depth FROM collections WHERE parentId IS NULL
-      UNION ALL
-      SELECT child.id, child.name, child.parentId, child.sortOrder, depth + 1
-      FROM collections child JOIN tree ON child.parentId = tree.id ORDER BY 5 DESC, 4
-    ) SELECT id, name, parentId FROM tree`.execute(library.db);
   const paths = new Map<number | null, Folder[]>();
-  for (const row of rows) paths.set(row.id, [...(paths.get(row.parentId) ?? []), row]);
+  for (const row of await readCollectionTree(library))
+    paths.set(row.id, [...(paths.get(row.parentId) ?? []), row]);
   return paths;
 }
 

@@ -1,14 +1,8 @@
 import type { Library } from '../db/library';
 import { fillSink } from '../files/fill-sink';
-import { createPacer } from '../pace';
+import { createPacer, type Task } from '../pace';
 import type { FileSink } from '../ports';
 import { type ExportedItem, readExportedItems } from './exported-items';
-
-export interface ExportOptions {
-  signal?: AbortSignal;
-  /** From 0 to 1. */
-  onProgress?: (share: number) => void;
-}
 
 interface Layout {
   only?: 'links';
@@ -22,7 +16,7 @@ export async function writeExport(
   library: Library,
   sink: FileSink,
   layout: Layout,
-  { signal, onProgress }: ExportOptions,
+  { signal, onProgress }: Task,
 ): Promise<number | null> {
   const pace = createPacer(signal);
   const encoder = new TextEncoder();

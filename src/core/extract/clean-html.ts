@@ -1,5 +1,4 @@
 import { parseHtml } from './parse/parse-html';
-import { walk } from './parse/tree';
 import { runAtOnce } from './steps';
 import { escapeText, withoutControls } from './write/escape';
 import { type Article, writeArticle } from './write/write-article';
@@ -12,12 +11,4 @@ export function cleanHtml(html: string, baseUrl: string | null): Article {
 /** Plain text as article HTML: a blank line ends a paragraph, and other line breaks are kept. */
 export function textToHtml(text: string): string {
   return cleanHtml(escapeText(withoutControls(text)).replace(/\r\n?|\n/g, '<br>'), null).html;
-}
-
-/** The text nodes of article HTML, which highlights, search and speech count their offsets in. */
-export function htmlToText(html: string): string {
-  let text = '';
-  const { root } = runAtOnce(parseHtml(html));
-  runAtOnce(walk(root, { enter: () => true, leave: () => undefined, text: (node) => (text += node.text) }));
-  return text;
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { PROSE, extractArticle, extractHtml } from '../../../tests/support/extract';
-import { htmlToText } from './clean-html';
+import { cleanHtml } from './clean-html';
 import { joinPages } from './join-pages';
 
 const SITE = 'https://example.org';
@@ -55,7 +55,7 @@ describe('the next page', () => {
     );
     const { html, text } = joinPages([first, second, second]);
     expect(text).toBe(`${PROSE[0]}1\nA note.\n${PROSE[1]}1\nA note.\n`);
-    expect(htmlToText(html)).toBe(text);
+    expect(cleanHtml(html, null).text).toBe(text);
     expect(html.match(/"#?n-[^"]+"/g)).toEqual(['"#n-f"', '"n-f"', '"#n-2-f"', '"n-2-f"']);
   });
 });

@@ -10,15 +10,15 @@ const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
 /**
  * Turns a title, or another app's file name, into one name that every system accepts and that cannot leave
- * its folder. Letters of any script and the extension stay: `safeFileName(`${title}.md`)`.
+ * its folder. Letters of any script and the extension stay, as does a `mark` that goes before the extension.
  */
-export function safeFileName(name: string): string {
+export function safeFileName(name: string, mark = ''): string {
   const plain = name.replace(DIRECTION_CONTROLS, '').replace(FORBIDDEN, ' ').normalize('NFC');
   const whole = trimEnd(plain.replace(/\s+/g, ' '));
   const extension = EXTENSION.exec(whole)?.[0] ?? '';
   const words = whole.slice(0, whole.length - extension.length).replace(/^[. ]+/, '');
   const stem = trimEnd(cutToBytes(WINDOWS_DEVICE.test(words) ? `_${words}` : words));
-  return (stem || 'Untitled') + extension;
+  return (stem || 'Untitled') + mark + extension;
 }
 
 /** Players choose a format by the ending. Given a playlist's, they would request the addresses in the file. */

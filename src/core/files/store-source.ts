@@ -1,12 +1,11 @@
 import type { Library } from '../db/library';
 import { AppError, throwIfCancelled } from '../errors';
+import type { Task } from '../pace';
 import type { FileSource } from '../ports';
 import { CHUNK_BYTES, type StoredFile } from './file-store';
 
-export interface TransferOptions {
-  signal?: AbortSignal;
-  onProgress?: (doneBytes: number) => void;
-}
+/** Its progress is a count of bytes. */
+export type TransferOptions = Task;
 
 /** Copies an outside file into the file store, one chunk at a time. */
 export function storeSource(

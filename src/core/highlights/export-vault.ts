@@ -2,27 +2,23 @@ import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import type { Library } from '../db/library';
 import type { Item } from '../db/schema';
 import { joinBytes } from '../files/bytes';
+import { safeFileName } from '../files/file-name';
 import { fillSink } from '../files/fill-sink';
 import { readItem } from '../items/read-item';
-import { createPacer } from '../pace';
+import { createPacer, type Task } from '../pace';
 import type { FileSink } from '../ports';
 import { listHighlights } from './highlights';
-import { fileNameFor, highlightsToMarkdown } from './markdown';
-
-interface Options {
-  signal?: AbortSignal;
-  onProgress?: (share: number) => void;
-}
+import { highlightsToMarkdown } from './markdown';
 
 /**
  * Writes a zip with a Markdown file for each highlighted item, for Obsidian. A name depends on its item
  * alone, so a later export replaces the same files. False when the owner cancelled the system's dialog.
  */
-export function exportVault(library: Library, sink: FileSink, options: Options = {}): Promise<boolean> {
+export function exportVault(library: Library, sink: FileSink, options: Task = {}): Promise<boolean> {
   return fillSink(sink, () => writeZip(library, sink, options));
 }
 
-async function writeZip(library: Library, sink: FileSink, { signal, onProgress }: Options): Promise<void> {
+async function writeZip(library: Library, sink: FileSink, { signal, onProgress }: Task): Promise<void> {
   const pace = createPacer(signal);
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
@@ -35,7 +31,7 @@ async function writeZip(library: Library, sink: FileSink, { signal, onProgress }
     if (!item) continue;
     const markdown = highlightsToMarkdown(item, await listHighlights(library, itemId));
     // The files are small, and deflating them would take a phone longer than all the rest.
-    const file = new ZipPassThrough(`${fileNameFor(item.title)} (${item.uuid.slice(-8)}).md`);
+    const file = new ZipPassThrough(safeFileName(`${item.title}.md`, ` (${item.uuid.slice(-8)})`));
     zip.add(file);
     file.push(strToU8(`${await frontMatter(library, item)}\n${markdown}`), true);
     await sink.write(joinBytes(chunks.splice(0)));

@@ -1,14 +1,12 @@
 import type { Highlight, Item } from '../db/schema';
 import { parseWebAddress } from '../links/address';
-import { cutTo, tidyLine } from '../names';
+import { tidyLine } from '../names';
 import { COLOR_NAMES } from './highlights';
 
 /** CommonMark's markup, and Obsidian's on top: tags, maths, ==marks==, %%comments%% and ^block ids. */
 const MARKUP = /[\\`*_[\]<>#|~$^]|&(?=#?\w+;)|=(?==)|%(?=%)/g;
 /** What makes a list item or underlines a heading at the start of a line. */
 const LINE_OPENER = /^(\d+(?=[.)](?:\s|$))|(?=[-+=]))/;
-/** Leaves room for an ending within the 255 bytes of a file name, at four bytes a character. */
-const NAME_LENGTH = 58;
 
 type Source = Pick<Item, 'title' | 'url' | 'siteName' | 'host'>;
 
@@ -28,12 +26,6 @@ export function highlightsToMarkdown(
     );
   }
   return `${blocks.filter(Boolean).join('\n\n')}\n`;
-}
-
-/** The title without what file systems or Obsidian's links refuse. */
-export function fileNameFor(title: string): string {
-  const allowed = tidyLine(title.normalize().replace(/[\\/:*?"<>|#^[\]\u202a-\u202e\u2066-\u2069]/g, ' '));
-  return cutTo(allowed.replace(/^[. ]+/, ''), NAME_LENGTH) || 'Untitled';
 }
 
 function describeSource({ url, siteName, host }: Source): string {

@@ -19,7 +19,7 @@ import { readUrlList } from './formats/url-list';
 import { wallabagCsv, wallabagJson } from './formats/wallabag';
 import { MAX_FILE_BYTES, MAX_ZIP_BYTES, refuseOversized } from './limits';
 import { csvEntries, refuseTooManyRows } from './read/csv';
-import { decodeText } from './read/decode-text';
+import { decodeText } from '../files/decode-text';
 import { findTable } from './read/find-table';
 import { parseJson } from './read/json';
 import { pageEntries } from './read/link-page';

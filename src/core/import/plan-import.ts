@@ -1,7 +1,7 @@
 import type { Library } from '../db/library';
 import { addressKey, parseWebAddress } from '../links/address';
 import { cutTo, tidyLine } from '../names';
-import { createPacer } from '../pace';
+import { createPacer, type Task } from '../pace';
 import type { FileSource } from '../ports';
 import { createCleaner, type ImportedLink, recordKey } from './clean-entry';
 import { parseDate } from './dates';
@@ -32,23 +32,17 @@ export interface SkippedEntry extends Quoted {
   reason: SkipReason;
 }
 
-export interface ImportOptions {
-  signal?: AbortSignal;
-  /** The number of entries that are done. */
-  onProgress?: (count: number) => void;
-}
-
 const ENTRIES_A_STEP = 50;
 const LINKS_A_LOOKUP = 2000;
 const QUOTE_MAX_LENGTH = 120;
 /** How exporters write that they have no date. */
 const NO_DATE = /^(?:0|-\d+)?$/;
 
-/** Reads an export, and changes nothing. The source may be released afterwards. */
+/** Reads an export, and changes nothing. The source may then be released. Progress is a count of entries. */
 export async function planImport(
   library: Library,
   source: FileSource,
-  { signal, onProgress }: ImportOptions = {},
+  { signal, onProgress }: Task = {},
 ): Promise<ImportPlan> {
   const pace = createPacer(signal);
   const { format, entries, zip } = await openExport(source, pace);

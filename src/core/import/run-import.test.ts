@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { exportOf, importInto, sample, zipOf } from '../../../tests/support/importing';
 import { testLibrary } from '../../../tests/support/library';
-import { readAllItems } from '../../../tools/read-back';
+import { readAllItems } from '../../../tools/node/read-back';
 import { createCollection } from '../collections/collections';
 import type { Library } from '../db/library';
 import { listHighlights } from '../highlights/highlights';
@@ -12,7 +12,7 @@ import { pasteArticleText } from '../links/link-actions';
 import { readFetchBacklog } from '../links/pending-links';
 import { saveLink } from '../links/save-link';
 import { findOrCreateTag } from '../tags/tags';
-import { declinePrivateAddresses } from './decline-private';
+import { declinePrivateAddresses } from '../links/private-permission';
 import { planImport } from './plan-import';
 import { runImport } from './run-import';
 

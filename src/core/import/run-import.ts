@@ -1,8 +1,8 @@
 import type { Library } from '../db/library';
 import { hasCode } from '../errors';
-import { createPacer } from '../pace';
+import { createPacer, type Task } from '../pace';
 import type { ImportedLink } from './clean-entry';
-import type { ImportOptions, ImportPlan } from './plan-import';
+import type { ImportPlan } from './plan-import';
 import { prepareContents, sizeOfSaved, writeContents } from './saved-content';
 import { withoutSaved } from './without-saved';
 import { writeLinks } from './write-links';
@@ -23,12 +23,12 @@ const SAVED_BYTES_A_BATCH = 1_000_000;
 
 /**
  * Writes a plan's links in batches, each of which is whole or absent. What was written before an
- * interruption stays, and importing the file again adds only the rest.
+ * interruption stays, and importing the file again adds only the rest. Progress is a count of links.
  */
 export async function runImport(
   library: Library,
   plan: ImportPlan,
-  { signal, onProgress }: ImportOptions = {},
+  { signal, onProgress }: Task = {},
 ): Promise<ImportReport> {
   const pace = createPacer(signal);
   const now = library.clock.now();

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { exportOf, sample, SAMPLES } from '../../../tests/support/importing';
 import { testDevice, testLibrary } from '../../../tests/support/library';
-import { importAndReadBack } from '../../../tools/read-back';
+import { importAndReadBack } from '../../../tools/node/read-back';
 import { systemClock } from '../clock';
 import { AppError } from '../errors';
 import { planImport } from './plan-import';

@@ -4,7 +4,7 @@ import { articlePage, PATIENCE, startFetching } from '../../../tests/support/fet
 import type { Handler } from '../../../tests/support/site';
 import { AppError } from '../errors';
 import { deleteItems, purgeItems } from '../items/delete-items';
-import { allowPrivateAddresses } from './link-actions';
+import { allowPrivateAddresses } from './private-permission';
 import { readFetchBacklog } from './pending-links';
 import { listRequests } from './request-log';
 

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { articlePage, PATIENCE, startFetching } from '../../../tests/support/fetching';
 import { importInto } from '../../../tests/support/importing';
 import { testLibrary } from '../../../tests/support/library';
-import { readAllItems } from '../../../tools/read-back';
+import { readAllItems } from '../../../tools/node/read-back';
 import { createCollection } from '../collections/collections';
 import { archiveItems } from '../items/change-items';
 import { deleteItems, purgeItems } from '../items/delete-items';

@@ -7,7 +7,8 @@ import type { Reply } from '../../../tests/support/site';
 import { readPicture } from '../files/pictures';
 import { readBody } from '../items/body';
 import { changeItems, retitleItem } from '../items/change-items';
-import { downloadLinkedFile, fetchAgain, pasteArticleText } from './link-actions';
+import { downloadLinkedFile } from './download-file';
+import { fetchAgain, pasteArticleText } from './link-actions';
 
 const PNG = drawPicture([200, 220, 240], [20, 60, 40], 120, 80);
 const PDF = Buffer.from('%PDF-1.7 a paper');

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Library } from '../../core/db/library';
 import type { Item } from '../../core/db/schema';
 import { formatBytes } from '../../core/files/bytes';
-import { downloadLinkedFile } from '../../core/links/link-actions';
+import { downloadLinkedFile } from '../../core/links/download-file';
 import { network } from '../../platform/network';
 import { createStopper } from '../../state/closing';
 import { useAction } from '../../state/use-action';

@@ -1,4 +1,4 @@
-import { copyOut } from '../../core/capture/copy-out';
+import { copyOut } from '../../core/files/copy-out';
 import type { Library } from '../../core/db/library';
 import type { Item } from '../../core/db/schema';
 import { nameForPlayer } from '../../core/files/file-name';

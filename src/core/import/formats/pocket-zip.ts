@@ -3,7 +3,7 @@ import { AppError } from '../../errors';
 import { addressKey, parseWebAddress } from '../../links/address';
 import { type Entry, type ExportFile, listOf, type Passage, type Placed, Text, within } from '../entry';
 import { csvEntries, refuseTooManyRows, type Table } from '../read/csv';
-import { decodeText } from '../read/decode-text';
+import { decodeText } from '../../files/decode-text';
 import { findTable } from '../read/find-table';
 import { arrayEntries, readJsonFiles } from '../read/json';
 import type { Zip } from '../read/zip';

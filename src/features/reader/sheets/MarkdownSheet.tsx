@@ -4,8 +4,9 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Highlight, Item } from '../../../core/db/schema';
+import { safeFileName } from '../../../core/files/file-name';
 import { fillSink } from '../../../core/files/fill-sink';
-import { fileNameFor, highlightsToMarkdown } from '../../../core/highlights/markdown';
+import { highlightsToMarkdown } from '../../../core/highlights/markdown';
 import { createFileSink } from '../../../platform/save-file';
 import { copyOut, shareOut } from '../../../state/send-text';
 import { useSoleAction } from '../../../state/use-action';
@@ -28,7 +29,7 @@ export function MarkdownSheet({ item, highlights, onClose }: Props): ReactNode {
   const markdown = highlightsToMarkdown(item, highlights);
 
   async function saveFile(): Promise<void> {
-    const name = `${fileNameFor(item.title)}.md`;
+    const name = safeFileName(`${item.title}.md`);
     const sink = await createFileSink({ name, mimeType: 'text/markdown', destination: 'save' });
     if (await fillSink(sink, () => sink.write(new TextEncoder().encode(markdown))))
       showToast('Highlights exported');

@@ -1,8 +1,8 @@
-import type { Library } from '../src/core/db/library';
-import { type ExportedItem, readExportedItems } from '../src/core/export/exported-items';
-import { planImport } from '../src/core/import/plan-import';
-import { runImport } from '../src/core/import/run-import';
-import type { FileSource } from '../src/core/ports';
+import type { Library } from '../../src/core/db/library';
+import { type ExportedItem, readExportedItems } from '../../src/core/export/exported-items';
+import { planImport } from '../../src/core/import/plan-import';
+import { runImport } from '../../src/core/import/run-import';
+import type { FileSource } from '../../src/core/ports';
 
 /** Imports a file as the Import screen does, and describes what the library then holds. */
 export async function importAndReadBack(library: Library, source: FileSource): Promise<object> {

@@ -1,6 +1,6 @@
 import type { Library } from '../db/library';
 import { throwIfCancelled } from '../errors';
-import type { TransferOptions } from '../files/store-source';
+import type { TransferOptions } from './store-source';
 import type { FileSink } from '../ports';
 
 /** Writes a stored file out, one chunk at a time. */
