@@ -25,6 +25,13 @@
       #root {
         display: flex;
       }
+      :has(> [data-list-cell]) {
+        reading-flow: source-order;
+      }
+      /* Inside the control, where no list or bar cuts it off. */
+      :is(button, [role]):not(input):focus-visible {
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

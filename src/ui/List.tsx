@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import { ListCell } from '../platform/ListCell';
 
 /** A browser's default is twice this, a phone's. */
 const DRAW_DISTANCE = 250;
@@ -14,6 +15,7 @@ export function List<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<
       drawDistance={DRAW_DISTANCE}
       overrideProps={AT_ONCE}
       maintainVisibleContentPosition={FROM_THE_TOP}
+      CellRendererComponent={ListCell}
       {...props}
     />
   );
