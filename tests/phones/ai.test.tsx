@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
 import { waitFor } from '@testing-library/react-native';
-import { Asset } from 'expo-asset';
 import { findRelated } from '../../src/core/enrich/similar/related';
 import { readItemRows } from '../../src/core/items/item-rows';
 import { settleSearch } from '../../src/core/search/settle-search';
@@ -9,16 +7,12 @@ import { loadDeviceAi } from '../../src/state/enrichment';
 import { addItem } from '../support/add-item';
 import { hasModel } from '../support/has-model';
 import { BAGUETTES, INSOMNIA, SOURDOUGH } from '../support/subjects';
+import { bundleModel } from './native/ExpoAsset';
 import { launchApp } from './support/app';
-import { fileElsewhere } from './support/phone';
-
-// Metro makes a number of an asset.
-jest.mock('../../public/generated/meaning.model', () => 1);
 
 test('the bundled model loads, and tags, Related and search by meaning work on the phone’s SQLite', async () => {
-  const localUri = fileElsewhere('meaning.model', readFileSync('public/generated/meaning.model'));
+  bundleModel();
   const library = await launchApp();
-  jest.spyOn(Asset, 'fromModule').mockReturnValueOnce({ downloadAsync: async () => ({ localUri }) } as Asset);
   async function save(item: Parameters<typeof addItem>[1]) {
     const id = await addItem(library, item);
     await waitFor(

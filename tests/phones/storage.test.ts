@@ -35,6 +35,17 @@ describe('the SQL store', () => {
     expect((await db.execute('SELECT ? AS text', ['one\0two'])).rows).toEqual([{ text: 'onetwo' }]);
   });
 
+  test('binds a whole number as an integer, as every other platform does', async () => {
+    const db = await sqlStore.open('a.db', 'a'.repeat(64));
+    const { rows } = await db.execute('SELECT ? / ? AS whole, ? / 2 AS real, ? AS large', [
+      7,
+      2,
+      0.5,
+      2 ** 52,
+    ]);
+    expect(rows).toEqual([{ whole: 3, real: 0.25, large: 2 ** 52 }]);
+  });
+
   test('stores no readable byte', async () => {
     await saveOneItem();
     const stored = filesIn(folders.app).map((path) => readFileSync(path, 'latin1'));

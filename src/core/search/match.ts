@@ -32,7 +32,7 @@ export function among(ids: readonly number[]): RawBuilder<unknown> {
   return sql`${between(Math.min(...ids), Math.max(...ids))} AND +rowid IN ${anyOf(ids)}`;
 }
 
-/** iOS binds every number as a real, and FTS5 skips ahead only to an integer. */
+/** FTS5 skips ahead only to an integer. */
 function between(firstId: number, lastId: number): RawBuilder<unknown> {
   return sql`AND rowid BETWEEN CAST(${firstId} AS INTEGER) AND CAST(${lastId} AS INTEGER)`;
 }

@@ -1,4 +1,5 @@
-import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import type { SqlConnection, SqlResult, SqlRow, SqlValue } from '../../core/ports';
 
 const MAX_PREPARED_STATEMENTS = 64;
@@ -56,14 +57,16 @@ async function run(
   sql: string,
   parameters: readonly SqlValue[],
 ): Promise<SqlResult> {
-  const result = await statement.executeAsync<SqlRow>(parameters.map(withoutNul));
+  const result = await statement.executeAsync<SqlRow>(parameters.map(forBinding) as SQLiteBindValue[]);
   const rows = await result.getAllAsync();
   if (rows.length === 0) return { rows, changes: result.changes };
   // The count is taken at the first row, when SQLite still reports that of the statement before.
   return { rows, changes: /\breturning\b/i.test(sql) ? rows.length : 0 };
 }
 
-/** iOS would drop everything after a NUL. */
-function withoutNul(value: SqlValue): SqlValue {
-  return typeof value === 'string' ? value.replaceAll('\0', '') : value;
+/** iOS would drop everything after a NUL, and binds every number as a real. Android takes no bigint. */
+function forBinding(value: SqlValue): SqlValue | bigint {
+  if (typeof value === 'string') return value.replaceAll('\0', '');
+  const isWhole = typeof value === 'number' && Number.isSafeInteger(value);
+  return isWhole && Platform.OS === 'ios' ? BigInt(value) : value;
 }

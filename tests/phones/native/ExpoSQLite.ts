@@ -85,14 +85,16 @@ export default {
   NativeStatement,
 };
 
-/** iOS cuts text at a NUL, and binds every number as a real. */
+/** iOS cuts text at a NUL, and binds every number but a bigint as a real. */
 function bind(value: unknown) {
   if (isIos) return typeof value === 'string' ? value.split('\0')[0] : value;
   return Number.isSafeInteger(value) ? BigInt(value as number) : value;
 }
 
 function read(row: unknown[]) {
-  return [...row].map((value) => (ArrayBuffer.isView(value) ? new Uint8Array(value as Buffer) : value));
+  return [...row].map((value) =>
+    ArrayBuffer.isView(value) ? new Uint8Array(value as Buffer).buffer : value,
+  );
 }
 
 /** Only SQLite's words cross the bridge, without its error code. */

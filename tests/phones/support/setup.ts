@@ -8,6 +8,9 @@ import './hermes';
 import './life-cycle';
 import { discardPhone, resetPhone } from './phone';
 
+// Metro makes a number of an asset. Jest's preset gives 1 for every kind that it knows.
+jest.mock('../../../public/generated/meaning.model', () => 2);
+
 const core = jest.requireMock('expo-modules-core');
 const modules = new Map<string, object>();
 
