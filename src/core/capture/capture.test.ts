@@ -219,3 +219,12 @@ describe('a code', () => {
     expect(await readItems(library)).toMatchObject([{ fetchState: 'none', url: null }]);
   });
 });
+
+test('a shared text can be taken out as it came, with the spacing that the reader drops', async () => {
+  const library = await testLibrary();
+  const text = 'if basil:\n    water()\n\n\n\tdone  ☕';
+  await shareAndSave(library, { text });
+  const item = (await readItems(library))[0]!;
+  expect(item).toMatchObject({ type: 'text', title: 'if basil:', fileName: 'if basil.txt' });
+  expect(Buffer.from(await library.files.read(item.filePath!)).toString()).toBe(text);
+});

@@ -43,7 +43,11 @@ export async function readyFile(library: Library, file: TakenFile, origin: ItemO
   };
   if (item.type !== 'text') return { item };
   const { decodeText } = await import('../files/decode-text');
-  const text = file.sizeBytes > TEXT_MAX_BYTES ? '' : decodeText(await library.files.read(file.filePath));
+  return readyText(item, async () => decodeText(await library.files.read(file.filePath)));
+}
+
+export async function readyText(item: NewItem, read: () => Promise<string>): Promise<ReadyItem> {
+  const text = (item.sizeBytes ?? 0) > TEXT_MAX_BYTES ? '' : await read();
   return text.trim() ? { item, body: bodyOfText(text) } : { item: { ...item, type: 'file' } };
 }
 

@@ -1,9 +1,10 @@
 import type { Library } from '../db/library';
 import type { StagedShare } from '../db/schema';
+import { safeFileName } from '../files/file-name';
 import type { Filing } from '../items/insert-item';
-import { bodyOfText, titleOfText } from '../items/plain-text';
+import { titleOfText } from '../items/plain-text';
 import { insertLink, type NewLink, type SaveOutcome } from '../links/save-link';
-import { insertReadyItem, readyFile, type ReadyItem } from './save-files';
+import { insertReadyItem, readyFile, type ReadyItem, readyText } from './save-files';
 
 /** Turns staged shares into items: all of them, or none. */
 export async function saveStagedShares(
@@ -37,15 +38,21 @@ async function readyShare(library: Library, share: StagedShare): Promise<NewLink
   if (filePath !== null && fileName !== null && mimeType !== null && sizeBytes !== null)
     return readyFile(library, { filePath, fileName, mimeType, sizeBytes }, 'share');
 
+  // The reader drops indentation and runs of spaces, so the text is also kept as it came.
   const text = share.text ?? '';
-  return {
-    item: {
+  const naming = { title: title ?? titleOfText(text), titleSource: title ? 'share' : 'text' } as const;
+  const stored = await library.files.put(new TextEncoder().encode(text));
+  return readyText(
+    {
+      ...naming,
       type: 'text',
       origin: 'share',
       createdAt: library.clock.now(),
-      title: title ?? titleOfText(text),
-      titleSource: title ? 'share' : 'text',
+      filePath: stored.path,
+      fileName: safeFileName(`${naming.title}.txt`),
+      mimeType: 'text/plain',
+      sizeBytes: stored.sizeBytes,
     },
-    body: bodyOfText(text),
-  };
+    () => Promise.resolve(text),
+  );
 }

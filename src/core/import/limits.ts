@@ -6,6 +6,8 @@ export const MAX_ZIP_BYTES = 300_000_000;
 /** A file that is not a zip, and each file that is read from a zip. */
 export const MAX_FILE_BYTES = 100_000_000;
 export const MAX_UNPACKED_BYTES = 2_000_000_000;
+/** Escaped, and with its text, a longer one might not fit in a backup's record. */
+export const MAX_ARTICLE_BYTES = 10_000_000;
 export const MAX_ENTRIES = 250_000;
 const MAX_FOLDER_DEPTH = 100;
 

@@ -13,6 +13,7 @@ import { readFetchBacklog } from '../links/pending-links';
 import { saveLink } from '../links/save-link';
 import { findOrCreateTag } from '../tags/tags';
 import { declinePrivateAddresses } from '../links/private-permission';
+import { MAX_ARTICLE_BYTES } from './limits';
 import { planImport } from './plan-import';
 import { runImport } from './run-import';
 
@@ -178,4 +179,11 @@ test('a folder goes into the collection that has its name in another case', asyn
   const collectionId = await createCollection(library, 'Café');
   await importInto(library, '\ufeffurl,folder\nhttps://example.org/a,CAFÉ');
   expect(await itemsOf(library)).toMatchObject([{ collectionId }]);
+});
+
+test('a saved article that is too long for a backup to hold is left to the fetch', async () => {
+  const library = await testLibrary();
+  const content = 'a'.repeat(MAX_ARTICLE_BYTES + 1);
+  await importInto(library, JSON.stringify([{ url: 'https://example.org/a', is_archived: 0, content }]));
+  expect(await itemsOf(library)).toMatchObject([{ type: 'link', fetchState: 'pending' }]);
 });

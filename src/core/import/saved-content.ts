@@ -6,6 +6,7 @@ import type { Article } from '../extract/write/write-article';
 import type { StoredFile } from '../files/file-store';
 import { writeBody } from '../items/body';
 import type { ImportedLink } from './clean-entry';
+import { MAX_ARTICLE_BYTES } from './limits';
 import type { Zip } from './read/zip';
 
 type Saved = NonNullable<ImportedLink['saved']>;
@@ -15,6 +16,10 @@ export function sizeOfSaved(saved: Saved, zip: Zip | undefined): number {
   return 'html' in saved ? saved.html.length : (zip?.sizeOf(saved.zipPath) ?? 0);
 }
 
+function isPdf(saved: Saved): boolean {
+  return 'zipPath' in saved && saved.zipPath.endsWith('.pdf');
+}
+
 /** The slow work that comes before a transaction: articles are rebuilt from the allow-list, PDFs stored. */
 export async function prepareContents(
   library: Library,
@@ -22,18 +27,21 @@ export async function prepareContents(
   zip: Zip | undefined,
   pace: () => Promise<void>,
 ): Promise<Map<ImportedLink, Content>> {
-  const files = zip?.read(links.flatMap(({ saved }) => (saved && 'zipPath' in saved ? saved.zipPath : [])));
+  const wanted = links.filter(
+    ({ saved }) => saved && (isPdf(saved) || sizeOfSaved(saved, zip) <= MAX_ARTICLE_BYTES),
+  );
+  const files = zip?.read(wanted.flatMap(({ saved }) => (saved && 'zipPath' in saved ? saved.zipPath : [])));
   const decoder = new TextDecoder();
   const contents = new Map<ImportedLink, Content>();
 
   async function prepare(saved: Saved, url: string | null): Promise<Content> {
     if ('html' in saved) return { article: cleanHtml(saved.html, url) };
     const bytes = files?.get(saved.zipPath) ?? new Uint8Array();
-    if (!saved.zipPath.endsWith('.pdf')) return { article: cleanHtml(decoder.decode(bytes), url) };
+    if (!isPdf(saved)) return { article: cleanHtml(decoder.decode(bytes), url) };
     return { pdf: await library.files.put(bytes), fileName: saved.zipPath.replace(/^.*\//s, '') };
   }
 
-  for (const link of links) {
+  for (const link of wanted) {
     if (!link.saved) continue;
     const content = await prepare(link.saved, link.url);
     if ('pdf' in content || content.article.wordCount > 0) contents.set(link, content);

@@ -7,6 +7,8 @@ import { sniffMimeType } from './sniff-mime-type';
 
 const MAX_PAGE_REDIRECTS = 3;
 const MAX_PAGES = 10;
+/** Of all the pages' HTML. A much longer article would not fit in a backup's record. */
+const MAX_JOINED_LENGTH = 10_000_000;
 const PAGE_TYPES = ['text/html', 'application/xhtml+xml', ''];
 const GONE_FOR_GOOD = [
   'not-found',
@@ -77,6 +79,8 @@ async function withFurtherPages(errand: Errand, first: LoadedPage): Promise<Load
       },
     );
     if (loaded?.kind !== 'page') break;
+    if (pages.reduce((sum, { html }) => sum + html.length, loaded.page.html.length) > MAX_JOINED_LENGTH)
+      break;
     pages.push(loaded.page);
     next = loaded.page.nextPageUrl;
   }

@@ -94,6 +94,15 @@ describe('a page', () => {
     for (const { paragraphs } of [BASIL, TIDES]) expect(text).toContain(paragraphs[1]);
   });
 
+  test('gets no further pages once it is too long for a backup to hold', async () => {
+    const { site, fetch, library } = await startFetching();
+    site.serve('/story', articlePage({ head: '<link rel="next" href="/story?page=2">' }));
+    const paragraphs = [...TIDES.paragraphs, `Tides ${'&'.repeat(4_200_000)} moons.`, ...BASIL.paragraphs];
+    site.serve('/story?page=2', articlePage({ paragraphs }));
+    const { html } = (await readBody(library, (await fetch('/story')).id))!;
+    expect(html!.length).toBeLessThan(20_000_000);
+  });
+
   test('on a parked domain gives an imported link neither its title nor its text', async () => {
     const { site, addImported, once } = await startFetching();
     site.serve(
