@@ -4,6 +4,7 @@ import { readTagsInUse } from '../core/tags/read-tags';
 import { useAction } from '../state/use-action';
 import { useLibraryQuery } from '../state/use-library-query';
 import { Sheet } from '../ui/Sheet';
+import { withWaitToast } from '../ui/toast';
 import { Loaded } from './Loaded';
 import { TagPicker } from './TagPicker';
 
@@ -35,7 +36,9 @@ export function ItemTagPicker({
         partly={inUse.data.bySome}
         onChange={(tagId, isChosen) =>
           act((library) =>
-            isChosen ? tagItems(library, itemIds, [tagId]) : untagItems(library, itemIds, tagId),
+            withWaitToast(
+              isChosen ? tagItems(library, itemIds, [tagId]) : untagItems(library, itemIds, tagId),
+            ),
           )
         }
         onClose={onClose}

@@ -32,6 +32,7 @@ export function Themed({
         {...ROOT_PROPS}
         onPointerDown={noteActivity}
         onTouchStart={noteActivity}
+        onTouchMove={noteActivity}
         onKeyDownCapture={noteActivity}
         style={[LAYOUT.fill, { backgroundColor }]}
       >

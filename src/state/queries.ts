@@ -3,7 +3,7 @@ import { type CollectionNode, readCollectionTree } from '../core/collections/col
 import type { Item } from '../core/db/schema';
 import { readItemRows } from '../core/items/item-rows';
 import { readItem } from '../core/items/read-item';
-import { type ItemTag, type ListedTag, readTags } from '../core/tags/read-tags';
+import { type ItemTag, type OfferedTag, readOfferedTags } from '../core/tags/read-tags';
 import { useLibraryQuery } from './use-library-query';
 
 /** Its data is null once the item is deleted. Progress in mid-reading does not reread it. */
@@ -20,8 +20,8 @@ export function useItemTags(itemId: number): UseQueryResult<ItemTag[]> {
   );
 }
 
-export function useTags(): UseQueryResult<ListedTag[]> {
-  return useLibraryQuery(['tags'], readTags, ['tags', 'purged']);
+export function useTags(): UseQueryResult<OfferedTag[]> {
+  return useLibraryQuery(['tags'], readOfferedTags, ['tags', 'purged']);
 }
 
 export function useCollectionTree(): UseQueryResult<CollectionNode[]> {

@@ -8,6 +8,7 @@ export interface Toast {
 }
 
 const SHOWN_MS = 5000;
+const AT_ONCE_MS = 500;
 const MOST_AT_ONCE = 3;
 
 // A store of its own, so that a toast can be shown from anywhere and outlives the library's store.
@@ -19,11 +20,26 @@ let lastId = 0;
 /** Says something briefly, with at most one action. Pressing the action ends the toast. */
 export function showToast(message: string, action?: Toast['action'], shownMs = SHOWN_MS): void {
   const toast = { id: ++lastId, message, action };
+  addToast(toast);
+  setTimeout(() => dismissToast(toast), shownMs);
+}
+
+/** Says that `work` is under way if it is not done at once, as with a change to thousands of items. */
+export function withWaitToast<Result>(work: Promise<Result>): Promise<Result> {
+  const toast = { id: ++lastId, message: 'Working…' };
+  const timer = setTimeout(() => addToast(toast), AT_ONCE_MS);
+  return work.finally(() => {
+    clearTimeout(timer);
+    dismissToast(toast);
+  });
+}
+
+function addToast(toast: Toast): void {
+  const { message } = toast;
   store.set(toastsAtom, (toasts) =>
     [...toasts.filter((other) => other.action ?? other.message !== message), toast].slice(-MOST_AT_ONCE),
   );
   AccessibilityInfo.announceForAccessibility(message);
-  setTimeout(() => dismissToast(toast), shownMs);
 }
 
 export function dismissToast(toast: Toast): void {

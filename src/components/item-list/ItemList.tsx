@@ -4,6 +4,7 @@ import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { type ListedItem, ROW_TOPICS } from '../../core/items/item-rows';
 import { type ItemView, readItemWindow, ROWS_A_PAGE } from '../../core/items/list-items';
+import { noteActivity } from '../../state/activity';
 import { useNavigator } from '../../state/routes';
 import { useLibraryQuery } from '../../state/use-library-query';
 import { List } from '../../ui/List';
@@ -32,6 +33,8 @@ export function ItemList({ view, selection: { chosen, toggle }, empty }: Props):
     setPage(0);
   }, [viewKey]);
   const followPage = useCallback(({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
+    // A fling goes on after the last touch.
+    noteActivity();
     const middle = viewableItems[viewableItems.length >> 1];
     if (middle) setPage(Math.floor((middle.index ?? 0) / ROWS_A_PAGE));
   }, []);

@@ -18,7 +18,7 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { countOf } from '../../ui/format';
 import { Hairline } from '../../ui/Hairline';
 import { Menu } from '../../ui/Menu';
-import { showToast } from '../../ui/toast';
+import { showToast, withWaitToast } from '../../ui/toast';
 import { CollectionPicker } from '../CollectionPicker';
 import { ItemTagPicker } from '../ItemTagPicker';
 
@@ -44,10 +44,10 @@ export function SelectionActions({ chosen, archived, onDone }: Props): ReactNode
     action(ids);
   };
   const mark = (change: typeof setRead, value: boolean): (() => void) =>
-    finishWith(() => act(() => change(library, ids, value)));
+    finishWith(() => act(() => withWaitToast(change(library, ids, value))));
 
   async function move(collectionId: number | null): Promise<void> {
-    await moveItems(library, ids, collectionId);
+    await withWaitToast(moveItems(library, ids, collectionId));
     showToast(`Moved ${items}`);
     onDone();
   }

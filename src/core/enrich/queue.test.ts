@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { enriched, eventually, queueEmptied, startQueue } from '../../../tests/support/ai';
 import { fakeClock } from '../../../tests/support/clock';
 import { addItem, testDevice, testLibrary } from '../../../tests/support/library';
@@ -213,6 +213,19 @@ test('an import waits for idle time, gives way to a touch, and can be skipped', 
   idleMs = 5000;
   await waiting(0);
   expect(await enriched(library, 3)).toMatchObject({ aiState: 'none', summary: null });
+});
+
+test('many saves at once wait for idle time as an import does', async () => {
+  const [clock, model] = [fakeClock(), standIn()];
+  const library = await testLibrary(testDevice({ clock }));
+  for (let count = 0; count < 16; count++) await addItem(library, FILE);
+  const idleMs = vi.fn(() => 1000);
+  startQueue(library, model, idleMs);
+  await eventually(async () => {
+    clock.advance(5000);
+    expect(idleMs.mock.calls.length).toBeGreaterThan(2);
+  });
+  expect(model.requests).toEqual([]);
 });
 
 test('a restored item keeps its state and summary, and is only read again', async () => {

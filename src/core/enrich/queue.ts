@@ -28,14 +28,16 @@ export function startEnrichQueue(library: Library, { loadEnricher, idleMs }: Que
       .execute();
     const [first] = queued;
     if (!first || signal.aborted) return;
-    const waitMs = IDLE_NEEDED_MS[first.urgency] - idleMs();
+    const batch = queued.filter(({ urgency }) => urgency === first.urgency).map(({ itemId }) => itemId);
+    // So many at once are a backlog like an import, wherever they came from.
+    const idleNeededMs = IDLE_NEEDED_MS[batch.length < BATCH_SIZE ? first.urgency : 0];
+    const waitMs = idleNeededMs - idleMs();
     if (waitMs > 0) {
       cancelWait = library.clock.after(waitMs, worker.wake);
       return;
     }
     const { runBatch } = await import('./run-batch');
-    const batch = queued.filter(({ urgency }) => urgency === first.urgency).map(({ itemId }) => itemId);
-    const mayGoOn = (): boolean => idleMs() >= IDLE_NEEDED_MS[first.urgency];
+    const mayGoOn = (): boolean => idleMs() >= idleNeededMs;
     // It announces `enrichment`, which brings on the next batch.
     await runBatch(library, batch, { loadEnricher, mayGoOn, signal });
   });

@@ -107,12 +107,22 @@ export async function createFileStore(db: Kysely<FileTables>): Promise<FileStore
     },
 
     async read(path, offset = 0, length = Infinity) {
-      const end = Math.min(offset + length, await store.sizeOf(path));
+      // Most files are of one chunk, which comes with the size.
+      const first = Math.floor(offset / CHUNK_BYTES);
+      const file = await db
+        .selectFrom('files')
+        .leftJoin('chunks', (join) => join.onRef('fileId', '=', 'id').on('position', '=', first))
+        .select(['sizeBytes', 'bytes'])
+        .where('id', '=', Number(path))
+        .executeTakeFirst();
+      if (file?.sizeBytes == null) throw fileMissing();
+      const end = Math.min(offset + length, file.sizeBytes);
       const pieces: Uint8Array[] = [];
       for (let at = offset; at < end; at += CHUNK_BYTES - (at % CHUNK_BYTES)) {
         const position = Math.floor(at / CHUNK_BYTES);
         const start = position * CHUNK_BYTES;
-        pieces.push((await readChunk(path, position)).subarray(at - start, end - start));
+        const chunk = (position === first && file.bytes) || (await readChunk(path, position));
+        pieces.push(chunk.subarray(at - start, end - start));
       }
       return joinBytes(pieces);
     },

@@ -4,7 +4,7 @@ import type { Library } from '../db/library';
 import { createPacer } from '../pace';
 
 export const UNDO_MS = 5000;
-const PURGED_A_STEP = 50;
+const PURGED_A_STEP = 20;
 
 interface PurgeOptions {
   /** An item that was deleted after this time has an Undo of its own, and stays. */
@@ -13,11 +13,15 @@ interface PurgeOptions {
 }
 
 /** Hides items at once, and removes them after `UNDO_MS` unless the returned function is called. */
-export async function deleteWithUndo(library: Library, ids: readonly number[]): Promise<() => Promise<void>> {
+export async function deleteWithUndo(
+  library: Library,
+  ids: readonly number[],
+  libraryForPurge = library,
+): Promise<() => Promise<void>> {
   await deleteItems(library, ids);
   const deletedBy = library.clock.now();
   // A purge that fails, as when the library has closed meanwhile, is finished by the next launch.
-  const purge = (): void => void Promise.allSettled([purgeItems(library, ids, { deletedBy })]);
+  const purge = (): void => void Promise.allSettled([purgeItems(libraryForPurge, ids, { deletedBy })]);
   const cancelPurge = library.clock.after(UNDO_MS, purge);
   return () => {
     cancelPurge();

@@ -107,11 +107,11 @@ test('knows whether there is an item of a type, as types change and items go', a
 
 test('a window holds the rows around its page only, also when the list has shrunk below it', async () => {
   const library = await testLibrary();
-  for (let count = 0; count < 6 * ROWS_A_PAGE; count++) await addItem(library, { createdAt: count });
+  for (let count = 0; count < 8 * ROWS_A_PAGE; count++) await addItem(library, { createdAt: count });
   const rowsOf = async (page: number) =>
     Object.keys((await readItemWindow(library, { order: 'oldest' }, page)).rows).map(Number);
   const ids = await listItemIds(library, { order: 'oldest' });
 
-  expect(await rowsOf(3)).toEqual(ids.slice(2 * ROWS_A_PAGE, 5 * ROWS_A_PAGE));
+  expect(await rowsOf(3)).toEqual(ids.slice(ROWS_A_PAGE, 6 * ROWS_A_PAGE));
   expect(await rowsOf(40)).toEqual(ids.slice(3 * ROWS_A_PAGE));
 });

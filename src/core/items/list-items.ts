@@ -43,8 +43,9 @@ export interface ItemWindow {
 
 export async function readItemWindow(library: Library, view: ItemView, page: number): Promise<ItemWindow> {
   const ids = await listItemIds(library, view, (page + PAGES_OF_IDS_AHEAD) * ROWS_A_PAGE);
-  const end = Math.min(ids.length, (page + 2) * ROWS_A_PAGE);
-  const rows = await readItemRows(library, ids.slice(Math.max(0, end - 3 * ROWS_A_PAGE), end));
+  // Once the list moves, it needs more of a lead.
+  const end = Math.min(ids.length, (page === 0 ? 2 : page + 3) * ROWS_A_PAGE);
+  const rows = await readItemRows(library, ids.slice(Math.max(0, end - 5 * ROWS_A_PAGE), end));
   return { ids, rows: Object.fromEntries(rows.map((row) => [row.id, row])) };
 }
 

@@ -31,10 +31,17 @@ export function startReading(
   let event: { id: number; seconds: number } | undefined;
   let cancelSave: (() => void) | undefined;
   let cancelTick: (() => void) | undefined;
-  let writes = markOpened(library, itemId).catch(onError);
+  let isOpened = false;
+  let writes = Promise.resolve();
 
   function write(work: () => Promise<void>): void {
     writes = writes.then(work).catch(onError);
+  }
+
+  /** Not at the start, where its commit would hold up the reading of the item itself. */
+  function noteOpening(): void {
+    if (!isOpened) write(() => markOpened(library, itemId));
+    isOpened = true;
   }
 
   function save(isLeaving: boolean): void {
@@ -76,6 +83,7 @@ export function startReading(
   }
 
   function stayActive(): void {
+    noteOpening();
     countTime();
     activeUntil = clock.now() + IDLE_AFTER_MS;
     if (!cancelTick) tick();
@@ -90,6 +98,7 @@ export function startReading(
       cancelSave ??= clock.after(SAVE_EVERY_MS, () => save(false));
     },
     pause() {
+      noteOpening();
       save(true);
       record();
       activeUntil = 0;

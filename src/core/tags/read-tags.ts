@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { anyOf } from '../db/json-rows';
 import type { Library } from '../db/library';
 import type { Tag } from '../db/schema';
@@ -11,25 +11,33 @@ export interface ItemTag extends TagLabel {
 
 export interface ListedTag extends TagLabel {
   itemCount: number;
+}
+
+export interface OfferedTag extends TagLabel {
   /** A suggestion made it for one item, and the owner has not touched it. */
   isStray: boolean;
 }
 
+const ITEM_COUNT = sql`(SELECT count(*) FROM itemTags WHERE tagId = id)`;
+
 /** All tags, by name. */
-export async function readTags(library: Library): Promise<ListedTag[]> {
+export function readTags(library: Library): Promise<ListedTag[]> {
+  return readAll(library, sql`'itemCount', ${ITEM_COUNT}`);
+}
+
+/** The same for a picker, which is spared counting the items of each. */
+export function readOfferedTags(library: Library): Promise<OfferedTag[]> {
+  return readAll(
+    library,
+    sql`'isStray', json(iif(id IN inventedTags AND ${ITEM_COUNT} = 1, 'true', 'false'))`,
+  );
+}
+
+async function readAll<Row>({ db }: Library, field: RawBuilder<unknown>): Promise<Row[]> {
   const { rows } = await sql<{ tags: string }>`
-    SELECT json_group_array(json_array(id, name, color, itemCount,
-      itemCount = 1 AND id IN inventedTags)) AS tags
-    FROM (SELECT id, name, color, (SELECT count(*) FROM itemTags WHERE tagId = id) AS itemCount
-          FROM tags ORDER BY key LIMIT -1)`.execute(library.db);
-  const tags = JSON.parse(rows[0]?.tags ?? '[]') as [number, string, string | null, number, number][];
-  return tags.map((tag) => ({
-    id: tag[0],
-    name: tag[1],
-    color: tag[2],
-    itemCount: tag[3],
-    isStray: tag[4] === 1,
-  }));
+    SELECT json_group_array(json_object('id', id, 'name', name, 'color', color, ${field})) AS tags
+    FROM (SELECT id, name, color FROM tags ORDER BY key LIMIT -1)`.execute(db);
+  return JSON.parse(rows[0]?.tags ?? '[]') as Row[];
 }
 
 /** The tags that all of these items have, and those that only some of them have. */

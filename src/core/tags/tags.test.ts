@@ -4,7 +4,7 @@ import { deleteItems, purgeItems } from '../items/delete-items';
 import { readItemRows } from '../items/item-rows';
 import { narrowByName } from '../names';
 import { tagItems, untagItems } from './item-tags';
-import { readTags, readTagsInUse } from './read-tags';
+import { readOfferedTags, readTags, readTagsInUse } from './read-tags';
 import { colorTag, createTag, deleteTag, findOrCreateTag, mergeTag, renameTag } from './tags';
 
 test.each([
@@ -53,9 +53,9 @@ test('a tag that was suggested once is stray until the owner keeps it', async ()
   const library = await testLibrary();
   const [tagId, itemId] = [await findOrCreateTag(library, 'guess'), await addItem(library)];
   await library.db.insertInto('itemTags').values({ itemId, tagId, source: 'ai' }).execute();
-  expect(await readTags(library)).toMatchObject([{ isStray: true }]);
+  expect(await readOfferedTags(library)).toMatchObject([{ isStray: true }]);
   await tagItems(library, [itemId], [tagId]);
-  expect(await readTags(library)).toMatchObject([{ isStray: false }]);
+  expect(await readOfferedTags(library)).toMatchObject([{ isStray: false }]);
 });
 
 test('a tag that the owner made is never stray, though its only use is a suggestion', async () => {
@@ -65,7 +65,7 @@ test('a tag that the owner made is never stray, though its only use is a suggest
     await addItem(library, { aiState: 'running' }),
   ];
   await library.db.insertInto('itemTags').values({ itemId, tagId, source: 'ai' }).execute();
-  expect(await readTags(library)).toMatchObject([{ isStray: false }]);
+  expect(await readOfferedTags(library)).toMatchObject([{ isStray: false }]);
 });
 
 test('pickers find names without their accents, beginnings first', () => {

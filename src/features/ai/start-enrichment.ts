@@ -1,10 +1,10 @@
 import type { Library } from '../../core/db/library';
 import { startEnrichQueue } from '../../core/enrich/queue';
-import { idleMs } from '../../state/activity';
+import { givingWay, idleMs } from '../../state/activity';
 import { loadDeviceAi } from '../../state/enrichment';
 
 export function startEnrichment(library: Library): () => void {
-  return startEnrichQueue(library, {
+  return startEnrichQueue(givingWay(library), {
     idleMs,
     loadEnricher: async () => (await loadDeviceAi(library)).enricher,
   });

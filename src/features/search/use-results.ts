@@ -1,4 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { SEARCHED_TOPICS } from '../../core/search/indexer';
 import { readResultWindow, type ResultWindow, type Search } from '../../core/search/result-window';
@@ -23,7 +24,7 @@ export function useResults(
   const blend = useMeaningBlend();
   const [byWords, setByWords] = useState<{ search: Search; results: SearchResults }>();
   const ranking = useLibraryQuery(
-    ['search-ranking', search],
+    ['search', 'ranking', search],
     (library, { signal }) =>
       settleSearch(library, search.text, {
         archived: search.archived,
@@ -35,9 +36,15 @@ export function useResults(
     { enabled: pausedAt === search },
   );
 
+  // What the owner has opened meanwhile gets the connection. The ranking starts again on their return.
+  const [queries, isFocused] = [useQueryClient(), useIsFocused()];
+  useEffect(() => {
+    if (!isFocused) void queries.cancelQueries({ queryKey: ['search'] });
+  }, [queries, isFocused]);
+
   const settled = ranking.data ?? (byWords?.search === search ? byWords.results : undefined);
   const shown = useLibraryQuery(
-    ['search-window', search, settled && [page, ranking.dataUpdatedAt]],
+    ['search', 'window', search, settled && [page, ranking.dataUpdatedAt]],
     (library, { signal }) => readResultWindow(library, search, settled && { settled, page, signal }),
     settled ? [] : TOPICS,
     { keepPrevious: true },

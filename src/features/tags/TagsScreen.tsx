@@ -8,9 +8,10 @@ import { Loaded } from '../../components/Loaded';
 import { TagChip } from '../../components/TagChip';
 import { TextSheet } from '../../components/TextSheet';
 import { narrowByName } from '../../core/names';
+import { readTags } from '../../core/tags/read-tags';
 import { createTag } from '../../core/tags/tags';
-import { useTags } from '../../state/queries';
 import { useNavigator } from '../../state/routes';
+import { useLibraryQuery } from '../../state/use-library-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatNumber } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
@@ -20,7 +21,7 @@ import { TagMenu } from './TagMenu';
 
 export function TagsScreen(): ReactNode {
   const { navigate } = useNavigator();
-  const query = useTags();
+  const query = useLibraryQuery(['counted-tags'], readTags, ['tags', 'purged']);
   const [typed, setTyped] = useState('');
   const [sheet, setSheet] = useState<'new' | number | null>(null);
   const listed = useMemo(() => narrowByName(query.data ?? [], typed), [query.data, typed]);
