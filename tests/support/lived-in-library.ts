@@ -47,7 +47,7 @@ export async function liveIn(library: Library): Promise<void> {
 
   const { text } = (await readBody(library, train))!;
   for (const [quote, color, comment] of [
-    ['a stranger has offered me half of her orange', 'yellow', null],
+    ['a stranger has offered me half of her orange', 'yellow', undefined],
     ['What brought them back was arithmetic.', 'green', 'Count the hours for June'],
   ] as const) {
     const start = text.indexOf(quote);
