@@ -1,4 +1,5 @@
 import type { Item } from '../../db/schema';
+import { reasonToKeepSaved } from '../../links/refetch';
 import type { ItemRecord } from '../format/records';
 
 export type Column = Exclude<keyof ItemRecord & keyof Item, 'id'>;
@@ -11,6 +12,8 @@ interface Aspect {
   columns: Column[];
   /** `savedApart`: the copies are two saves of one address, so what one lacks was never taken off it. */
   worth(copy: Copy, savedApart: boolean): number;
+  /** Whether the library's copy stays whatever the worth, because replacing it would lose something. */
+  isKept?(own: Copy, backedUp: Copy): boolean;
 }
 
 const CONTENT: Aspect = {
@@ -30,7 +33,10 @@ const CONTENT: Aspect = {
     'sizeBytes',
     'durationSec',
   ],
-  worth: (copy) => (copy.hasBody || copy.filePath !== null ? 2 : Number(copy.fetchState === 'done')),
+  worth: (copy) => (hasContent(copy) ? 2 : Number(copy.fetchState === 'done')),
+  isKept: (own, { type, wordCount, sizeBytes }) =>
+    hasContent(own) &&
+    reasonToKeepSaved(own, type, { wordCount: wordCount ?? 0, sizeBytes: sizeBytes ?? 0 }) !== null,
 };
 
 const ASPECTS: Aspect[] = [
@@ -38,10 +44,12 @@ const ASPECTS: Aspect[] = [
   {
     columns: ['title', 'titleSource'],
     worth: ({ titleSource }) => (titleSource === 'owner' ? 2 : Number(titleSource !== 'placeholder')),
+    isKept: ({ titleSource }) => titleSource === 'owner',
   },
   {
     columns: ['summary', 'summarySource'],
     worth: ({ summary, summarySource }) => (summarySource === 'owner' ? 2 : Number(summary !== null)),
+    isKept: ({ summary, summarySource }) => summarySource === 'owner' && summary !== null,
   },
   { columns: ['url', 'host'], worth: ({ url }) => Number(url !== null) },
   {
@@ -68,6 +76,7 @@ export function mergeItem(
 ): { columns: Column[]; takesBody: boolean } {
   const taken = ASPECTS.filter(
     (aspect) =>
+      !aspect.isKept?.(own, backedUp) &&
       (aspect.worth(backedUp, savedApart) - aspect.worth(own, savedApart) ||
         backedUp.updatedAt - own.updatedAt) > 0,
   );
@@ -80,4 +89,8 @@ export function mergeItem(
   if (backedUp.thumbnailPath !== null && own.thumbnailPath === null)
     columns.push('thumbnailPath', 'coverSrc');
   return { columns, takesBody: takesContent && backedUp.hasBody };
+}
+
+function hasContent({ hasBody, filePath }: Copy): boolean {
+  return hasBody || filePath !== null;
 }

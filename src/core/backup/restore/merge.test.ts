@@ -1,13 +1,21 @@
 import { readFileSync, writeFileSync } from 'node:fs';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { testOwner } from '../../../../tests/support/backups';
+import { fakeClock } from '../../../../tests/support/clock';
 import { addLongText, fillLibrary } from '../../../../tests/support/fill-library';
+import { importInto, sample } from '../../../../tests/support/importing';
 import { addItem } from '../../../../tests/support/library';
 import { createCollection } from '../../collections/collections';
-import { writeBody } from '../../items/body';
+import { changeHighlight, listHighlights } from '../../highlights/highlights';
+import { readBody, writeBody } from '../../items/body';
 import { archiveItems, moveItems, retitleItem, setRead } from '../../items/change-items';
 import { deleteItems, purgeItems } from '../../items/delete-items';
 import { bodyOfText } from '../../items/plain-text';
+import { readItem } from '../../items/read-item';
+import { pasteArticleText } from '../../links/link-actions';
+import { saveLink } from '../../links/save-link';
+import { addNote, readNotes, rewriteNote } from '../../notes/notes';
 import { readPreferences, writePreferences } from '../../preferences/preferences';
 import { deleteTag, findOrCreateTag } from '../../tags/tags';
 
@@ -45,8 +53,16 @@ test('the newer copy of an item wins, whether it is in the library or in the bac
   await moveItems(library, [articleId], null);
   await setRead(library, [articleId], false);
   await library.write(async (tx, changed) => {
-    await writeBody(tx, changed, articleId, bodyOfText('Now it says that six hours will do.'));
-    await tx.updateTable('notes').set({ body: 'Edited', updatedAt: library.clock.now() }).execute();
+    await writeBody(
+      tx,
+      changed,
+      articleId,
+      bodyOfText('Now it says that six hours of sun a day will do for basil.'),
+    );
+    await tx
+      .updateTable('notes')
+      .set({ body: sql`body || ' Edited'`, updatedAt: library.clock.now() })
+      .execute();
   });
   const edited = await dump();
 
@@ -54,6 +70,60 @@ test('the newer copy of an item wins, whether it is in the library or in the bac
   expect(await dump()).toEqual(edited);
   expect(await other.restore(await backUp())).toEqual({ added: 0, updated: 2, unchanged: 9 });
   expect(await other.dump()).toEqual(edited);
+});
+
+test('a note, a comment and a title that were edited apart lose no wording, either way', async () => {
+  const clock = fakeClock();
+  const [phone, tablet] = [await testOwner({ clock }), await testOwner({ clock })];
+  await importInto(phone.library, 'url,excerpt,highlights\nhttps://example.org/,,Highlight:Basil');
+  const note = await addNote(phone.library, 'Sow basil', { itemId: 1 });
+  await tablet.restore(await phone.backUp());
+  for (const [{ library }, name] of [
+    [phone, 'phone'],
+    [tablet, 'tablet'],
+  ] as const) {
+    clock.advance(1000);
+    await rewriteNote(library, note, `Sow basil\nBy ${name}`);
+    await changeHighlight(library, 1, { comment: name });
+    await retitleItem(library, 1, name);
+  }
+  const [fromPhone, fromTablet] = [await phone.backUp(), await tablet.backUp()];
+
+  const mark = '\n\n— Only in the other copy —\n';
+  for (const [{ library, restore }, path, name, other] of [
+    [phone, fromTablet, 'phone', 'tablet'],
+    [tablet, fromPhone, 'tablet', 'phone'],
+  ] as const) {
+    expect(await restore(path)).toMatchObject({ updated: 1 });
+    expect(await restore(path)).toMatchObject({ updated: 0 });
+    expect(await readNotes(library, 1)).toMatchObject([{ body: `Sow basil\nBy tablet${mark}By phone` }]);
+    expect(await listHighlights(library, 1)).toMatchObject([{ comment: name + mark + other }]);
+    expect(await readItem(library, 1)).toMatchObject({ title: name });
+  }
+});
+
+test('one export that was imported into both libraries leaves each note and highlight once', async () => {
+  const [from, to] = [await testOwner(), await testOwner()];
+  for (const { library } of [from, to]) await importInto(library, sample('10-raindrop-csv.csv'));
+  const { notes, highlights } = await to.dump();
+  expect(notes.length * highlights.length).toBeGreaterThan(0);
+  await to.restore(await from.backUp());
+  expect(await to.dump()).toMatchObject({ notes, highlights });
+});
+
+test('a later save that got only a stub does not replace the whole article', async () => {
+  const clock = fakeClock();
+  const [to, from] = [await testOwner({ clock }), await testOwner({ clock })];
+  for (const [{ library }, text] of [
+    [to, 'The whole of it, to the last word.'],
+    [from, 'Subscribe now.'],
+  ] as const) {
+    clock.advance(1000);
+    await saveLink(library, { url: 'https://example.org/', origin: 'share' });
+    await pasteArticleText(library, 1, text);
+  }
+  await to.restore(await from.backUp());
+  expect((await readBody(to.library, 1))?.text).toContain('last word');
 });
 
 test('a link, tag and collection that were made again by hand join those of the backup', async () => {

@@ -1,4 +1,4 @@
-import { COLLECTION_NAME_MAX } from '../../collections/collections';
+import { COLLECTION_NAME_MAX, placeKey } from '../../collections/collections';
 import type { Library, Tx } from '../../db/library';
 import { cutTo } from '../../names';
 import { TAG_NAME_MAX, tagKey } from '../../tags/tag-name';
@@ -36,11 +36,10 @@ async function restoreCollections(
   tx: Tx,
   records: Records['collections'][],
 ): Promise<FilingIds['collections']> {
-  const placeOf = (parentId: number | null, name: string): string => `${parentId} ${name.toLowerCase()}`;
   const own = await tx.selectFrom('collections').selectAll().execute();
   const inBackup = new Set(records.map(({ id }) => id));
   const strangers = own.filter(({ uuid }) => !inBackup.has(uuid));
-  const byPlace = new Map(strangers.map(({ id, parentId, name }) => [placeOf(parentId, name), id]));
+  const byPlace = new Map(strangers.map(({ id, parentId, name }) => [placeKey(parentId, name), id]));
   const ids: FilingIds['collections'] = new Map(own.map(({ uuid, id }) => [uuid, id]));
 
   for (const { id: uuid, ...record } of records) {
@@ -51,7 +50,7 @@ async function restoreCollections(
       .insertInto('collections')
       .values({ ...record, uuid, name, parentId })
       .returning('id');
-    ids.set(uuid, byPlace.get(placeOf(parentId, name)) ?? (await insert.executeTakeFirstOrThrow()).id);
+    ids.set(uuid, byPlace.get(placeKey(parentId, name)) ?? (await insert.executeTakeFirstOrThrow()).id);
   }
   return ids;
 }

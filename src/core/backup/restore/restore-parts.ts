@@ -5,6 +5,7 @@ import { groupBy } from '../batches';
 import type { ItemRecord } from '../format/records';
 import type { CheckedBackup } from './check-backup';
 import { insertRows } from './insert-rows';
+import { mergeHighlights, mergeNotes } from './merge-writings';
 import type { FilingIds } from './restore-filing';
 
 /** Gives the ids of the items that gained something. */
@@ -31,6 +32,8 @@ export function createPartsWriter({ records }: CheckedBackup, ids: FilingIds): W
     const links = rowsOf(({ id }) => itemTags.get(id))
       .map((link) => ({ ...link, tagId: ids.tags.get(link.tagId) as number }))
       .filter(({ itemId, tagId, source }) => source === 'user' || !dismissed.has(`${itemId} ${tagId}`));
+    const backedUpHighlights = rowsOf(({ id }) => highlights.get(id)?.map(withUuid));
+    const backedUpNotes = rowsOf(({ id }) => notes.get(id)?.map(withUuid));
 
     const gained = [
       await insertRows(
@@ -43,16 +46,16 @@ export function createPartsWriter({ records }: CheckedBackup, ids: FilingIds): W
       await insertRows(
         tx,
         'highlights',
-        rowsOf(({ id }) => highlights.get(id)?.map(withUuid)),
+        await mergeHighlights(tx, backedUpHighlights),
         ['itemId'],
-        'DO UPDATE SET comment = excluded.comment WHERE comment IS NULL AND excluded.comment IS NOT NULL',
+        'DO UPDATE SET comment = excluded.comment',
       ),
       await insertRows(
         tx,
         'notes',
-        rowsOf(({ id }) => notes.get(id)?.map(withUuid)),
+        await mergeNotes(tx, backedUpNotes),
         ['itemId'],
-        'DO UPDATE SET body = excluded.body, updatedAt = excluded.updatedAt WHERE excluded.updatedAt > updatedAt',
+        'DO UPDATE SET body = excluded.body, updatedAt = excluded.updatedAt',
       ),
       await insertRows(
         tx,
