@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { lookup } from 'node:dns/promises';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
@@ -53,7 +54,7 @@ export async function fetchOneHop({ url, accept, allowPrivate, signal }: Network
     headers: {
       'content-type': headers['content-type'],
       'content-length': decoder ? undefined : headers['content-length'],
-      'content-disposition': headers['content-disposition'],
+      'content-disposition': headers['content-disposition']?.replace(/[\x80-\xff]{2,}/g, asUtf8),
       'retry-after': headers['retry-after'],
       location: headers.location?.replace(/[\x80-\xff]/g, percentEncodeByte),
     },
@@ -63,7 +64,13 @@ export async function fetchOneHop({ url, accept, allowPrivate, signal }: Network
   };
 }
 
-/** Node reads header bytes as Latin-1, which would garble an address sent as raw UTF-8. */
+// Node reads header bytes as Latin-1, which would garble a name or an address sent as raw UTF-8.
+
+function asUtf8(latin1: string): string {
+  const bytes = Buffer.from(latin1, 'latin1');
+  return isUtf8(bytes) ? bytes.toString() : latin1;
+}
+
 function percentEncodeByte(byte: string): string {
   return `%${byte.charCodeAt(0).toString(16).toUpperCase()}`;
 }

@@ -8,7 +8,9 @@ const SIGNATURE_BYTES = 1024;
 const UNKNOWN = 'application/octet-stream';
 
 /** A file's type by its sender, else by its name, else by its first bytes; and a name that ends to match. */
-export async function identifyFile(file: FileSource): Promise<{ fileName: string; mimeType: string }> {
+export async function identifyFile(
+  file: Omit<FileSource, 'release'>,
+): Promise<{ fileName: string; mimeType: string }> {
   const name = tidyLine(file.name) || 'File';
   const declared = definite(file.mimeType);
   const named = definite(/\.\w+$/.test(name) ? mime.getType(name) : null);

@@ -12,6 +12,9 @@ import type { LoadedFile } from './load-link';
 import { reasonToKeepSaved } from './refetch';
 import type { Answer } from './request';
 
+/** These name the program that sends a file, and not the file's type. */
+const SCRIPT_ENDING = /\.(?:php|as[hp]x?|jsp|cgi|cfm)$/i;
+
 /** Stores a link's answer that is not a page. Returns why it was not kept, or null. */
 export async function keepFile(
   library: Library,
@@ -52,13 +55,19 @@ export async function attachFile(
   answer: Answer,
   { path, ...file }: StoredFile & { mimeType: string },
 ): Promise<void> {
-  const fileName = safeFileName(fileNameOf(answer));
-  const type = itemTypeOf(file.mimeType);
+  const { identifyFile } = await import('../capture/identify-file');
+  const { fileName, mimeType } = await identifyFile({
+    ...file,
+    name: safeFileName(fileNameOf(answer)),
+    read: (offset, length) => library.files.read(path, offset, length),
+  });
+  const type = itemTypeOf(mimeType);
   await library.write(async (tx, changed) => {
     const item = tx.updateTable('items').where('id', '=', itemId).where('type', '!=', 'article');
     await item
       .set({
-        ...file,
+        sizeBytes: file.sizeBytes,
+        mimeType,
         type: type === 'text' ? 'file' : type,
         filePath: path,
         fileName,
@@ -78,9 +87,10 @@ export async function attachFile(
 function fileNameOf(answer: Answer): string {
   const disposition = answer.header('content-disposition') ?? '';
   const name =
-    /filename\*=utf-8''([^;]+)/i.exec(disposition)?.[1] ??
-    /filename="?([^";]+)/i.exec(disposition)?.[1] ??
-    answer.url.pathname.split('/').pop();
+    /filename\*=utf-8'[\w-]*'([^;]+)/i.exec(disposition)?.[1] ??
+    /filename="((?:\\.|[^"\\])+)/i.exec(disposition)?.[1] ??
+    /filename=([^";]+)/i.exec(disposition)?.[1] ??
+    answer.url.pathname.split('/').pop()?.replace(SCRIPT_ENDING, '');
   // Unlike decodeURIComponent, this does not throw at a stray percent sign.
   return (
     new URLSearchParams(`name=${(name ?? '').replace(/[+&]/g, encodeURIComponent)}`).get('name') ||

@@ -12,6 +12,8 @@ import { reasonToKeepSaved, reasonToKeepText } from './refetch';
 
 /** Behind these, the title and cover are still the article's own. */
 const HONEST_WALLS: FetchFailure[] = ['paywall', 'script-shell', 'no-text'];
+/** What services put in place of a title that they could not find. */
+const NO_TITLE = /^(?:https?:\/\/\S+|untitled|no title found|\[no title\])$/i;
 
 interface Kept {
   /** Why the page's text was not kept, or null. */
@@ -63,6 +65,7 @@ function fellBackToHome(url: URL, item: Item): boolean {
 
 function givesWayTo({ title, titleSource }: Item, pageTitle: string): boolean {
   if (titleSource !== 'import') return titleSource !== 'owner';
+  if (NO_TITLE.test(title)) return true;
   // An imported title may be the owner's own wording, so it gives way only to its own full form.
   const start = tidyLine(title.replace(/(?:…|\.{3})$/, '')).toLowerCase();
   return pageTitle.length > start.length && pageTitle.toLowerCase().startsWith(start);

@@ -78,6 +78,8 @@ describe('a page', () => {
   test.each([
     ['Growing Basil Ind…', 'Growing Basil Indoors'],
     ['For the kitchen sill', 'For the kitchen sill'],
+    ['No title found', 'Growing Basil Indoors'],
+    ['https://short.example/x', 'Growing Basil Indoors'],
   ])('imported as "%s" is called "%s"', async (imported, title) => {
     const { site, addImported, once } = await startFetching();
     site.serve('/page', articlePage({ head: '<title>Growing Basil Indoors</title>' }));
@@ -162,6 +164,27 @@ describe('a file', () => {
     const item = await fetch('/café.bin');
     expect(item).toMatchObject({ type, title: 'café.bin', sizeBytes: body.length, fetchState: 'done' });
     expect(await library.files.read(item.filePath!)).toEqual(body);
+  });
+
+  test.each([
+    ['/2401.12345v2', '', '2401.12345v2.pdf'],
+    ['/download.php', '', 'download.pdf'],
+    ['/a', 'inline; filename="Tides; a study.pdf"; size=9', 'Tides; a study.pdf'],
+    ['/a', `inline; filename="a.pdf"; filename*=UTF-8'fr'mar%C3%A9e.pdf`, 'marée.pdf'],
+    ['/a', 'inline; filename="mar\xc3\xa9e.pdf"', 'marée.pdf'],
+    ['/a', 'inline; filename=Gr\xf6\xdfe.pdf', 'Größe.pdf'],
+  ])('at %s with the disposition %j is named %s', async (path, disposition, fileName) => {
+    const { site, fetch } = await startFetching();
+    // Node would encode the header anew.
+    const head = `HTTP/1.1 200 OK\r\ncontent-disposition: ${disposition}\r\n\r\n`;
+    site.serve(path, ({ socket }) => socket.end(Buffer.concat([Buffer.from(head, 'latin1'), PDF])));
+    expect(await fetch(path)).toMatchObject({ type: 'pdf', fileName });
+  });
+
+  test('that is sent as plain bytes gets its type from its name', async () => {
+    const { site, fetch } = await startFetching();
+    site.serve('/talk.mp3', typed('binary/octet-stream', Buffer.from('song')));
+    expect(await fetch('/talk.mp3')).toMatchObject({ type: 'audio', mimeType: 'audio/mpeg' });
   });
 
   test('of plain text is read as text, not as markup', async () => {
