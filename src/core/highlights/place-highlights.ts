@@ -13,7 +13,7 @@ export async function placeHighlights(tx: Tx, changed: Changed, itemId: number, 
   if (highlights.length === 0) return;
   const locate = createLocator(text);
   const places = highlights.map((highlight) => {
-    const range = locate(highlight);
+    const range = locate(highlight) ?? locate({ ...highlight, text: withoutMarkdown(highlight.text) });
     const { prefix, suffix } = range ? contextOf(text, range) : highlight;
     return [highlight.id, range?.start ?? null, range?.end ?? null, prefix, suffix];
   });
@@ -21,4 +21,9 @@ export async function placeHighlights(tx: Tx, changed: Changed, itemId: number, 
             SET startOffset = value ->> 1, endOffset = value ->> 2, prefix = value ->> 3, suffix = value ->> 4
             FROM ${jsonRows(places)} WHERE highlights.id = value ->> 0`.execute(tx);
   changed('highlights');
+}
+
+/** Omnivore keeps a passage as Markdown, with the addresses of its links. */
+function withoutMarkdown(text: string): string {
+  return text.replace(/\[([^[\]]*)\]\([^\s()]*\)|\\(.)|[*_`]/g, '$1$2');
 }

@@ -49,6 +49,7 @@ export interface ExportFile {
   format: Format;
   /** Read as they are asked for, so that a large file can be read in slices. */
   entries: Iterable<Placed>;
+  unreadColumns?: string[];
   zip?: Zip;
 }
 

@@ -1,9 +1,10 @@
 import { AppError } from '../errors';
+import { decodeText } from '../files/decode-text';
 import type { FileSource } from '../ports';
-import { type ExportFile, within } from './entry';
+import { type ExportFile, type Placed, within } from './entry';
 import { chromeJson } from './formats/chrome';
 import { firefoxJson } from './formats/firefox';
-import { genericCsv } from './formats/generic-csv';
+import { genericCsv, unreadColumnsOf } from './formats/generic-csv';
 import { goodlinksJson } from './formats/goodlinks';
 import { instapaperCsv, instapaperHtml } from './formats/instapaper';
 import { karakeepJson } from './formats/karakeep';
@@ -19,7 +20,6 @@ import { readUrlList } from './formats/url-list';
 import { wallabagCsv, wallabagJson } from './formats/wallabag';
 import { MAX_FILE_BYTES, MAX_ZIP_BYTES, refuseOversized } from './limits';
 import { csvEntries, refuseTooManyRows } from './read/csv';
-import { decodeText } from '../files/decode-text';
 import { findTable } from './read/find-table';
 import { parseJson } from './read/json';
 import { pageEntries } from './read/link-page';
@@ -40,11 +40,25 @@ const TITLED_PAGE_FORMATS = [pocketHtml, instapaperHtml, readLaterHtml];
 
 /** Excel, LibreOffice and Numbers keep their documents as zips. */
 const WORKBOOK_PART = /^(?:xl\/workbook\.xml|content\.xml|Index\/Document\.iwa)$/;
+const SPREADSHEET = 'This is a spreadsheet. Save it as CSV, and choose that file.';
+/** By their first bytes. The addresses in these would otherwise pass for a list, with rubbish attached. */
+const NOT_PLAIN_TEXT: [start: string, message: string][] = [
+  ['\xd0\xcf\x11\xe0', SPREADSHEET],
+  ['mozLz40', 'This is one of Firefox’s compressed backups. In Firefox, export the bookmarks to HTML.'],
+  ['{\\rtf', 'This is a rich text document. Save it as plain text, and choose that file.'],
+  ['bplist', 'This is Safari’s own file of bookmarks. Export them from Safari.'],
+  ['SQLite format', 'This is a program’s own database. Export the links from that program.'],
+  ['%PDF-', 'This is a PDF, not an export. To keep it, add it to the library as a file.'],
+  ['\x1f\x8b', 'This file is compressed with gzip. Unpack it, and choose a file from it.'],
+];
 const BYTES_A_READ = 4_000_000;
 
 /** Tells an export's format from its content, never from its name. Throws an error that names the cause. */
 export async function openExport(source: FileSource, pace: () => Promise<void>): Promise<ExportFile> {
-  const isZipped = isZip(await source.read(0, 4));
+  const head = await source.read(0, 16);
+  for (const [start, message] of NOT_PLAIN_TEXT)
+    if (String.fromCharCode(...head).startsWith(start)) refuse(message);
+  const isZipped = isZip(head);
   refuseOversized('This file', source.sizeBytes, isZipped ? MAX_ZIP_BYTES : MAX_FILE_BYTES);
   // In pieces, since on Android each read passes through the small Java heap.
   const bytes = new Uint8Array(source.sizeBytes);
@@ -58,16 +72,21 @@ export async function openExport(source: FileSource, pace: () => Promise<void>):
 function readZip(zip: Zip): ExportFile {
   const file = readPocketZip(zip) ?? readOmnivoreZip(zip);
   if (file) return file;
-  if (zip.find(WORKBOOK_PART).length > 0)
-    refuse('This is a spreadsheet. Save it as CSV, and choose that file.');
+  if (zip.find(WORKBOOK_PART).length > 0) refuse(SPREADSHEET);
   // Safari's zip also holds passwords, cards and history, so no CSV or JSON in it is ever unpacked.
-  for (const [path, bytes] of zip.read(zip.find(/\.html?$/i))) {
+  const pages = [...zip.read(zip.find(/\.html?$/i))].flatMap(([path, bytes]) => {
     const page = readPage(decodeText(bytes));
-    if (page) return { ...page, entries: within(path, page.entries) };
-  }
+    return page ? { ...page, entries: within(path, page.entries) } : [];
+  });
+  // The Reading List may be a file beside the bookmarks.
+  if (pages[0]) return { format: pages[0].format, entries: entriesOfAll(pages) };
   return refuse(
     'This zip holds no export from Pocket, Omnivore or Safari. Unpack it, and choose a file from it.',
   );
+}
+
+function* entriesOfAll(files: ExportFile[]): Generator<Placed> {
+  for (const { entries } of files) yield* entries;
 }
 
 function readText(text: string): ExportFile {
@@ -113,7 +132,8 @@ function readCsv(text: string): ExportFile | null {
   refuseTooManyRows([table]);
   const format =
     CSV_FORMATS.find(({ signs }) => signs.every((sign) => table.columns.includes(sign))) ?? genericCsv;
-  return { format, entries: csvEntries(format, table) };
+  const unreadColumns = format === genericCsv ? unreadColumnsOf(table) : [];
+  return { format, entries: csvEntries(format, table), unreadColumns };
 }
 
 function refuse(message: string): never {

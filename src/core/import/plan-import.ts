@@ -20,6 +20,8 @@ export interface ImportPlan {
   skipped: SkippedEntry[];
   /** Dates that are written in a form that could mean several days, or none. Their links get today's. */
   unreadDates: Quoted[];
+  /** Of a CSV that is from no known service. The owner may want to rename them first. */
+  unreadColumns: string[];
   zip?: Zip;
 }
 
@@ -45,8 +47,16 @@ export async function planImport(
   { signal, onProgress }: Task = {},
 ): Promise<ImportPlan> {
   const pace = createPacer(signal);
-  const { format, entries, zip } = await openExport(source, pace);
-  const plan: ImportPlan = { format, links: [], duplicates: 0, skipped: [], unreadDates: [], zip };
+  const { format, entries, unreadColumns = [], zip } = await openExport(source, pace);
+  const plan: ImportPlan = {
+    format,
+    links: [],
+    duplicates: 0,
+    skipped: [],
+    unreadDates: [],
+    unreadColumns,
+    zip,
+  };
   const clean = createCleaner();
   const distinct = new Map<string, ImportedLink>();
   let count = 0;

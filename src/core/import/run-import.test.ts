@@ -13,7 +13,7 @@ import { readFetchBacklog } from '../links/pending-links';
 import { saveLink } from '../links/save-link';
 import { findOrCreateTag } from '../tags/tags';
 import { declinePrivateAddresses } from '../links/private-permission';
-import { MAX_ARTICLE_BYTES } from './limits';
+import { MAX_ARTICLE_BYTES, MAX_FILE_BYTES } from './limits';
 import { planImport } from './plan-import';
 import { runImport } from './run-import';
 
@@ -135,6 +135,30 @@ test('a highlight finds its place when the text arrives', async () => {
     { startOffset: 7, comment: 'check this' },
     { startOffset: null, text: 'Wait a day before slicing.' },
   ]);
+});
+
+test('a passage that Omnivore kept as Markdown finds its place', async () => {
+  const library = await testLibrary();
+  const zip = zipOf({
+    'metadata_0_to_1.json': [{ slug: 'a', url: 'https://example.org/a' }],
+    'content/a.html': '<p>Now: sow <b>basil</b> in <a href="/march">March</a>. Then wait.</p>',
+    'highlights/a.md': '> sow **basil** in [March](https://example.org/march)\\.',
+  });
+  await importInto(library, zip);
+  expect(await listHighlights(library, 1)).toMatchObject([{ startOffset: 5, endOffset: 24 }]);
+});
+
+test('a PDF that is too large to unpack is left to the fetch, and does not stop the import', async () => {
+  const library = await testLibrary();
+  const zip = Buffer.from(
+    zipOf({
+      'metadata_0_to_1.json': [{ slug: 'a', url: 'https://example.org/a' }],
+      'content/a.pdf': '%PDF-',
+    }),
+  );
+  zip.writeUInt32LE(MAX_FILE_BYTES + 1, zip.lastIndexOf('PK\x01\x02') + 24);
+  await importInto(library, zip);
+  expect(await itemsOf(library)).toMatchObject([{ type: 'link', fetchState: 'pending' }]);
 });
 
 test('Omnivore’s articles, PDFs, notes and progress come along, and count as no reading', async () => {

@@ -6,7 +6,7 @@ import type { Article } from '../extract/write/write-article';
 import type { StoredFile } from '../files/file-store';
 import { writeBody } from '../items/body';
 import type { ImportedLink } from './clean-entry';
-import { MAX_ARTICLE_BYTES } from './limits';
+import { MAX_ARTICLE_BYTES, MAX_FILE_BYTES } from './limits';
 import type { Zip } from './read/zip';
 
 type Saved = NonNullable<ImportedLink['saved']>;
@@ -28,7 +28,7 @@ export async function prepareContents(
   pace: () => Promise<void>,
 ): Promise<Map<ImportedLink, Content>> {
   const wanted = links.filter(
-    ({ saved }) => saved && (isPdf(saved) || sizeOfSaved(saved, zip) <= MAX_ARTICLE_BYTES),
+    ({ saved }) => saved && sizeOfSaved(saved, zip) <= (isPdf(saved) ? MAX_FILE_BYTES : MAX_ARTICLE_BYTES),
   );
   const files = zip?.read(wanted.flatMap(({ saved }) => (saved && 'zipPath' in saved ? saved.zipPath : [])));
   const decoder = new TextDecoder();

@@ -68,7 +68,12 @@ export function ImportPreview({ fileName, plan, onConfirm, onPick }: Props): Rea
         detail={`${countOf(entryCount, 'entry', 'entries')} in ${fileName}${hasNew ? '' : '. There is nothing new to import.'}`}
         counts={{ New: links.length, Duplicates: duplicates, Skipped: skipped.length }}
       />
-      {hasNew && <UnreadDates dates={plan.unreadDates} />}
+      {hasNew &&
+        warningsOf(plan).map((warning) => (
+          <View key={warning} style={LAYOUT.block}>
+            <Text tone="danger">{warning}</Text>
+          </View>
+        ))}
       {hasNew && (
         <Section title="Reading offline">
           <SwitchRow
@@ -92,15 +97,12 @@ export function ImportPreview({ fileName, plan, onConfirm, onPick }: Props): Rea
   );
 }
 
-function UnreadDates({ dates }: { dates: ImportPlan['unreadDates'] }): ReactNode {
-  const [first] = dates;
-  if (!first) return null;
-  return (
-    <View style={LAYOUT.block}>
-      <Text tone="danger">
-        {countOf(dates.length, 'date')} could not be read, such as “{first.text}” ({first.place}), and will be
-        set to today. If a spreadsheet changed the file, import the original instead.
-      </Text>
-    </View>
-  );
+function warningsOf({ unreadDates, unreadColumns }: ImportPlan): string[] {
+  const [date] = unreadDates;
+  return [
+    date &&
+      `${countOf(unreadDates.length, 'date')} could not be read, such as “${date.text}” (${date.place}), and will be set to today. If a spreadsheet changed the file, import the original instead.`,
+    unreadColumns.length > 0 &&
+      `These columns will be left out: ${unreadColumns.join(', ')}. To bring one along, rename it to title, tags, folder, note or created.`,
+  ].filter((warning) => typeof warning === 'string');
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { AppError } from '../../errors';
+import { decodeText } from '../../files/decode-text';
 import { addressKey, parseWebAddress } from '../../links/address';
 import { type Entry, type ExportFile, listOf, type Passage, type Placed, Text, within } from '../entry';
 import { csvEntries, refuseTooManyRows, type Table } from '../read/csv';
-import { decodeText } from '../../files/decode-text';
 import { findTable } from '../read/find-table';
 import { arrayEntries, readJsonFiles } from '../read/json';
 import type { Zip } from '../read/zip';

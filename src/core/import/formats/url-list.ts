@@ -1,14 +1,19 @@
+import { AppError } from '../../errors';
 import { parseWebAddress } from '../../links/address';
-import type { ExportFile, Placed } from '../entry';
+import type { Entry, ExportFile, Placed } from '../entry';
 import { countEntries, refuseTooMany } from '../limits';
+import { cellsOf } from '../read/csv';
 import { filledLines } from '../read/lines';
 
-/** OneTab puts a bar before the title, and a spreadsheet a tab. */
-const BEFORE_TITLE = / \|(?: |$)|\t/;
+/** OneTab puts a bar before the title, and people a dash. */
+const BEFORE_TITLE = /\s+(?:[|–—-](?:\s+|$))?/;
+const ONLY_ADDRESSES = /^https?:\/\/\S+(?:\s+https?:\/\/\S+)*$/i;
+const LINES_JUDGED = 5;
 
 export function readUrlList(text: string): ExportFile | null {
-  if (!/^[^\S\r\n\u2028\u2029]*https?:\/\//im.test(text)) return null;
+  if (!/^[^\S\r\n\u2028\u2029]*"?https?:\/\//im.test(text)) return null;
   refuseTooMany(countEntries(text, /^[ \t]*[^\s#]/gm));
+  refuseTable(text);
   for (const [, { url }] of listed(text)) {
     if (parseWebAddress(url))
       return { format: { id: 'url-list', label: 'List of addresses' }, entries: listed(text) };
@@ -18,10 +23,36 @@ export function readUrlList(text: string): ExportFile | null {
 
 function* listed(text: string): Generator<Placed> {
   for (const line of filledLines(text)) {
-    const written = line.text.trim();
-    if (written.startsWith('#')) continue;
-    const bar = BEFORE_TITLE.exec(written);
-    const title = bar ? written.slice(bar.index + bar[0].length) : '';
-    yield [`line ${line.number}`, { url: written.slice(0, bar?.index), title }];
+    // A spreadsheet puts quotes around an address that has a comma, and a tab before its title.
+    const written = cellsOf(line.text.trim(), '\t').join(' ').trim();
+    if (!written.startsWith('#'))
+      for (const entry of entriesOf(written)) yield [`line ${line.number}`, entry];
   }
+}
+
+function entriesOf(line: string): Entry[] {
+  if (ONLY_ADDRESSES.test(line)) return line.split(/[,;]?\s+/).map((url) => ({ url }));
+  const gap = /^\w+:\S/.test(line) ? BEFORE_TITLE.exec(line) : null;
+  return [{ url: line.slice(0, gap?.index), title: gap ? line.slice(gap.index + gap[0].length) : '' }];
+}
+
+/** Read as a list, each row's other cells would become a part of its address. */
+function refuseTable(text: string): void {
+  const lines: string[] = [];
+  for (const line of filledLines(text)) if (lines.push(line.text.trim()) === LINES_JUDGED) break;
+  if (lines.length < 2 || lines.every((line) => line.includes(' | ') || isLoneAddress(line))) return;
+  for (const delimiter of ',;|') {
+    const rows = lines.map((line) => cellsOf(line, delimiter));
+    const isEven = rows.every(({ length }) => length > 1 && length === rows[0]?.length);
+    if (isEven && rows.some(([first = '']) => isLoneAddress(first))) {
+      throw new AppError(
+        'unknown-format',
+        'This looks like a table without a “url” column. Give it a first line that names its columns, such as “url,title”.',
+      );
+    }
+  }
+}
+
+function isLoneAddress(text: string): boolean {
+  return /^https?:\/\/\S+$/i.test(text) && !/[,;](?:[,;"]|http|$)/i.test(text);
 }

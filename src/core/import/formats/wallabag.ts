@@ -7,6 +7,9 @@ import { arrayFormat } from '../read/json';
 const FETCH_FAILED =
   /^\W*(?:<p>\W*)?(?:wallabag can.{1,6}t retrieve contents|unable to retrieve full-text content)/i;
 
+/** PHP does not double a quote that follows a backslash. One that ends the title needs no mending. */
+const UNDOUBLED_QUOTE = /\\"(?=(?:"")*(?!"))(?!;"?http)/g;
+
 const Article = z
   .object({
     url: Text,
@@ -50,6 +53,7 @@ export const wallabagCsv: CsvFormat = {
   id: 'wallabag-csv',
   label: 'Wallabag',
   signs: ['mime_type'],
+  mend: (body) => body.replace(UNDOUBLED_QUOTE, '$&"'),
   Row: z
     .object({ url: Text, title: Text, content: Text, tags: tagList(','), creation_date: Text })
     .transform(({ url, title, tags, content, creation_date: dayFirst }) => ({

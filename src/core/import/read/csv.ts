@@ -8,19 +8,22 @@ export interface CsvFormat extends Format {
   signs: string[];
   /** Reads an object of cells by column name, in snake case. */
   Row: z.ZodType<Entry>;
+  /** Mends what the service's writer does against RFC 4180. */
+  mend?: (body: string) => string;
 }
 
 export interface Table {
   columns: string[];
+  /** One character, and then a space when cells may be padded. */
   delimiter: string;
   /** What follows the header, and the number of the line on which that starts. */
   body: string;
   firstLine: number;
 }
 
-export function* csvEntries({ Row }: CsvFormat, table: Table): Generator<Placed> {
+export function* csvEntries({ Row, mend }: CsvFormat, table: Table): Generator<Placed> {
   const { columns } = table;
-  for (const { cells, linesAbove } of readRows(table.body, table.delimiter)) {
+  for (const { cells, linesAbove } of readRows(mend?.(table.body) ?? table.body, table.delimiter)) {
     if (isBlank(cells)) continue;
     const row: Record<string, string> = {};
     // Backwards, so that the first of two columns with one name wins.
@@ -38,6 +41,10 @@ export function refuseTooManyRows(tables: readonly Table[]): void {
   }
 }
 
+export function cellsOf(line: string, delimiter: string): string[] {
+  return readRows(line, delimiter).next().value?.cells ?? [];
+}
+
 function isBlank(cells: string[]): boolean {
   return cells.every((cell) => cell.trim() === '');
 }
@@ -48,7 +55,7 @@ function isBlank(cells: string[]): boolean {
  */
 export function* readRows(
   text: string,
-  delimiter: string,
+  [delimiter = '', padding]: string,
 ): Generator<{ cells: string[]; linesAbove: number }, undefined> {
   const plainCell = new RegExp(`[^${delimiter}\\r\\n]*`, 'y');
   const cellEnds = `${delimiter}\r\n`;
@@ -57,6 +64,7 @@ export function* readRows(
     const cells: string[] = [];
     const linesAbove = lineCount++;
     do {
+      while (padding && text[at] === padding) at++;
       const close = text[at] === '"' ? closingQuote(text, at) : -1;
       if (close >= 0 && cellEnds.includes(text.charAt(close + 1))) {
         const cell = text.slice(at + 1, close);

@@ -1,6 +1,6 @@
 import { AppError } from '../../errors';
 import { parseWebAddress } from '../../links/address';
-import { readRows, type Table } from './csv';
+import { cellsOf, readRows, type Table } from './csv';
 import { filledLines } from './lines';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -18,17 +18,29 @@ export function findTable(text: string): Table | null {
   for (const line of filledLines(text)) {
     if (/^[\s,;"]*$/.test(line.text)) continue;
     if (linesTried++ === HEADER_LINES) break;
+    // In a list, a link's title may well hold the word "URL" or "password".
+    if (/^\s*https?:\/\//i.test(line.text)) continue;
     for (const delimiter of DELIMITERS) {
-      const cells = readRows(line.text, delimiter).next().value?.cells ?? [];
-      const columns = cells.map(columnName);
+      const columns = cellsOf(line.text, delimiter).map(columnName);
       refusePasswords(columns);
-      const table = { columns, delimiter, body: text.slice(line.end), firstLine: line.number + 1 };
+      const table = {
+        columns,
+        delimiter: delimiterBelow(line.text, delimiter),
+        body: text.slice(line.end),
+        firstLine: line.number + 1,
+      };
       if (columns.includes('url')) return table;
       const index = columns.findIndex((name, at) => OTHER_ADDRESS_COLUMN.test(name) && hasAddress(table, at));
       if (index >= 0) return { ...table, columns: columns.map((name, at) => (at === index ? 'url' : name)) };
     }
   }
   return null;
+}
+
+function delimiterBelow(header: string, delimiter: string): string {
+  // Under a lone heading, a comma is part of the address.
+  if (!header.includes(delimiter)) return '\t';
+  return new RegExp(`${delimiter}[^ ]`).test(header) ? delimiter : `${delimiter} `;
 }
 
 /** “Time Added” and “time_added” are one column. */

@@ -1,5 +1,3 @@
-import { strFromU8 } from 'fflate';
-
 export interface PackedFile {
   path: string;
   /** 0 is stored, and 8 deflated. */
@@ -7,6 +5,7 @@ export interface PackedFile {
   data: Uint8Array;
   /** Unpacked, as the zip states it. */
   sizeBytes: number;
+  crc: number;
 }
 
 const END = 0x06054b50;
@@ -14,7 +13,6 @@ const ZIP64_END_LOCATOR = 0x07064b50;
 const FILE_RECORD = 0x02014b50;
 const ZIP64_FIELD = 1;
 const IS_IN_ZIP64_FIELD = 0xffffffff;
-const UTF8_FLAG = 0x800;
 
 /**
  * A zip's files, still packed. fflate's own reader cannot stop a file that unpacks to more than it
@@ -30,6 +28,7 @@ export function readZipDirectory(bytes: Uint8Array): PackedFile[] {
   while (long(end) !== END) if (bytes.length - --end > 22 + 0xffff) throw new RangeError('No end record.');
   let at = end >= 20 && long(end - 20) === ZIP64_END_LOCATOR ? wide(wide(end - 12) + 48) : long(end + 16);
 
+  const decoder = new TextDecoder();
   const files: PackedFile[] = [];
   while (long(at) === FILE_RECORD) {
     const nameEnd = at + 46 + short(at + 28);
@@ -41,13 +40,15 @@ export function readZipDirectory(bytes: Uint8Array): PackedFile[] {
       (value) => (value === IS_IN_ZIP64_FIELD ? wide(field + 4 + 8 * wideCount++) : value),
     );
     const start = header + 30 + short(header + 26) + short(header + 28);
-    const name = strFromU8(bytes.subarray(at + 46, nameEnd), !(short(at + 8) & UTF8_FLAG));
+    // A Mac writes UTF-8 without saying so, and with its accents decomposed.
+    const name = decoder.decode(bytes.subarray(at + 46, nameEnd)).normalize();
     files.push({
       // PowerShell writes backslashes.
       path: name.replaceAll('\\', '/'),
       method: short(at + 10),
       data: bytes.subarray(start, start + packedBytes),
       sizeBytes,
+      crc: long(at + 16),
     });
     at = fieldsEnd + short(at + 32);
   }

@@ -1,4 +1,4 @@
-import { Inflate } from 'fflate';
+import { Inflate, ZipPassThrough } from 'fflate';
 import { AppError } from '../../errors';
 import { MAX_FILE_BYTES, MAX_UNPACKED_BYTES, refuseOversized } from '../limits';
 import { type PackedFile, readZipDirectory } from './zip-directory';
@@ -48,7 +48,7 @@ function totalBytesOf(files: readonly PackedFile[]): number {
   return files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }
 
-function unpack({ method, data, sizeBytes }: PackedFile): Uint8Array {
+function unpack({ method, data, sizeBytes, crc }: PackedFile): Uint8Array {
   const file = new Uint8Array(sizeBytes);
   let filled = 0;
   // `set` throws as soon as there is more than the zip stated.
@@ -63,8 +63,16 @@ function unpack({ method, data, sizeBytes }: PackedFile): Uint8Array {
       inflater.push(data.subarray(at, at + PACKED_BYTES_A_STEP), at + PACKED_BYTES_A_STEP >= data.length);
     }
   }
-  if (filled < sizeBytes) throw new RangeError('The file is shorter than stated.');
+  if (filled < sizeBytes || crcOf(file) !== crc) throw new RangeError('The file is not as stated.');
   return file;
+}
+
+/** fflate offers its CRC-32 only as a part of writing zips. */
+function crcOf(bytes: Uint8Array): number {
+  const entry = new ZipPassThrough('');
+  entry.ondata = () => {};
+  entry.push(bytes, true);
+  return entry.crc >>> 0;
 }
 
 function orDamaged<Result>(read: () => Result): Result {
