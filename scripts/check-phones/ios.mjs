@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
 import plist from '@expo/plist';
 import { documentedPermissions } from './permissions.mjs';
 import { check, readGenerated } from './workspace.mjs';
@@ -16,6 +17,8 @@ export function checkIos() {
     assert.equal(properties['expo.sqlite.useSQLCipher'], 'true');
     assert.equal(properties['expo.sqlite.enableFTS'], 'true');
     assert.equal(properties['expo.jsEngine'], 'hermes');
+    // CocoaPods would prefer a precompiled expo-sqlite, which is made without the cipher.
+    assert.ok(!existsSync('node_modules/expo-sqlite/prebuilds'), 'List expo-sqlite under buildFromSource');
   });
 
   check('ios: the share extension takes links, text and any files, and reaches the app', () => {

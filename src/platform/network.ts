@@ -3,6 +3,7 @@ import { fetch } from 'expo/fetch';
 import { AppError } from '../core/errors';
 import type { Connectivity, Network } from '../core/ports';
 import { onForegroundChange } from './app-state';
+import { strictOnIos } from './phone/strict-address';
 
 // Many sites refuse the system's own "okhttp" and "CFNetwork". This one is the same for every owner.
 const USER_AGENT =
@@ -13,7 +14,7 @@ export const network: Network = {
     // expo/fetch would also read file: addresses.
     if (!/^https?:\/\//i.test(url)) throw new AppError('unreachable', 'Only web addresses can be fetched.');
 
-    const response = await fetch(url, {
+    const response = await fetch(strictOnIos(url), {
       headers: { Accept: accept, 'Cache-Control': 'no-store', 'User-Agent': USER_AGENT },
       credentials: 'omit',
       redirect: 'manual',
@@ -45,9 +46,10 @@ export const network: Network = {
 };
 
 async function connectivity(): Promise<Connectivity> {
-  // Not isInternetReachable: Android says no on any network that blocks its own probe of Google.
-  const { isConnected, type } = await getNetworkStateAsync();
-  return { online: isConnected !== false, metered: type === NetworkStateType.CELLULAR };
+  // Android denies isInternetReachable on a network that blocks its probe of Google, and isConnected on one
+  // of a kind that expo-network does not know, such as USB or satellite.
+  const { type } = await getNetworkStateAsync();
+  return { online: type !== NetworkStateType.NONE, metered: type === NetworkStateType.CELLULAR };
 }
 
 async function explainFailure(cause: unknown): Promise<never> {

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { AppError } from '../core/errors';
+import { strictOnIos } from './phone/strict-address';
 
 // react-native-web opens a new tab without an opener, so this file needs no twin.
 
@@ -8,7 +9,7 @@ export async function openLink(address: string): Promise<void> {
   if (!canOpenLink(address)) throw new AppError('not-a-link', 'Only web and email addresses can be opened.');
   try {
     // Android matches schemes in lower case only, and QR codes are often in capitals.
-    await Linking.openURL(new URL(address).href);
+    await Linking.openURL(strictOnIos(new URL(address).href));
   } catch (cause) {
     throw new AppError('open-failed', 'No app on this device could open the address.', { cause });
   }

@@ -16,6 +16,7 @@ import { safeFileName } from '../core/files/file-name';
 import type { FileSource } from '../core/ports';
 import { unlessCancelled } from './phone/document-dialog';
 import { openFileSource } from './phone/file-source';
+import { cleaningUpOnFailure } from './phone/picker-copies';
 
 export interface PickOptions {
   multiple: boolean;
@@ -24,30 +25,27 @@ export interface PickOptions {
 }
 
 /** Empty when the owner cancelled. Release each file, which deletes the picker's copy. */
-export async function pickFiles({ multiple, types }: PickOptions): Promise<FileSource[]> {
+export function pickFiles({ multiple, types }: PickOptions): Promise<FileSource[]> {
   const type = types?.map((name) => systemTypes[name]);
-  const documents = (await unlessCancelled(pick({ allowMultiSelection: multiple, type }))) ?? [];
-
-  const files: FileSource[] = [];
-  try {
+  return cleaningUpOnFailure(async () => {
+    const documents = (await unlessCancelled(pick({ allowMultiSelection: multiple, type }))) ?? [];
+    const files: FileSource[] = [];
     for (const document of documents) files.push(await copyDocument(document));
-  } catch (error) {
-    await Promise.all(files.map((file) => file.release()));
-    throw error;
-  }
-  return files;
+    return files;
+  });
 }
 
 /** Pictures and videos from the system's own picker, which needs no permission. Empty when cancelled. */
-export async function pickFromGallery(): Promise<FileSource[]> {
-  const result = await launchImageLibraryAsync({
-    mediaTypes: ['images', 'videos'],
-    allowsMultipleSelection: true,
-    // These two keep the original bytes.
-    quality: 1,
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
-  });
-  return galleryFiles(result);
+export function pickFromGallery(): Promise<FileSource[]> {
+  return cleaningUpOnFailure(() =>
+    launchImageLibraryAsync({
+      mediaTypes: ['images', 'videos'],
+      allowsMultipleSelection: true,
+      // These two keep the original bytes.
+      quality: 1,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+    }).then(galleryFiles, explainFailedCopy),
+  );
 }
 
 /** What the owner chose in the gallery while Android had closed the app behind it. Ask once at start. */
@@ -68,18 +66,19 @@ async function copyDocument({ uri, name, type, size }: DocumentPickerResponse): 
   }
   // Android reports the copy of an empty file as a failure.
   if (size === 0) return openFileSource(new File(uri), details);
-  throw new AppError(
-    'unreadable-file',
-    'The file could not be read. It may be offline, or the device full.',
-    {
-      cause: copy.copyError,
-    },
-  );
+  return explainFailedCopy(copy.copyError);
+}
+
+function explainFailedCopy(cause: unknown): never {
+  const message = 'The file could not be read. It may be offline, or the device full.';
+  throw new AppError('unreadable-file', message, { cause });
 }
 
 function galleryFiles({ assets }: ImagePickerResult): FileSource[] {
   return (assets ?? []).map(({ uri, fileName, mimeType }) => {
     const file = new File(uri);
-    return openFileSource(file, { name: fileName ?? file.name, mimeType: mimeType ?? null, copy: file });
+    // Android makes no copy of what it takes for neither picture nor video, and gives the owner's original.
+    const copy = uri.startsWith('file:') ? file : undefined;
+    return openFileSource(file, { name: fileName ?? file.name, mimeType: mimeType ?? null, copy });
   });
 }

@@ -11,6 +11,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { Recording } from '../core/capture/save-memo';
 import { AppError } from '../core/errors';
+import { entriesOf } from './phone/entries-of';
 
 export interface Recorder {
   /** The system pauses and resumes too, for a call or while the app is in the background. */
@@ -101,8 +102,8 @@ export async function startRecorder(maxSeconds: number): Promise<Recorder | null
 /** What a crash or a failed save left behind. Ask before any recorder starts. */
 export function findLeftRecordings(): Promise<Recording[]> {
   const folder = new Directory(Paths.document, Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio');
-  const entries = folder.exists ? folder.list() : [];
-  return Promise.resolve(entries.filter((entry) => entry instanceof File).map(recordingOf));
+  const files = entriesOf(folder).filter((entry) => entry instanceof File);
+  return Promise.resolve(files.map(recordingOf));
 }
 
 function recordingOf(file: File): Recording {

@@ -3,16 +3,20 @@ import { Linking } from 'react-native';
 import type { IncomingShare } from '../core/ports';
 import { isInForeground, onForegroundChange } from './app-state';
 import { isWaiting, readShare } from './phone/read-share';
+import { findLeftFiles } from './phone/share-inbox';
 
 /**
  * Hands over what other apps share, one share at a time. Its files are readable until `receive` settles.
- * When `receive` rejects, the share is offered again the next time that the app comes forward.
+ * When `receive` rejects, its words are offered again the next time that the app comes forward. Files that
+ * a kill left unreleased are offered at the next start.
  */
 export function watchShares(receive: (share: IncomingShare) => Promise<void>): () => void {
   // The system has one slot, which each share overwrites, so shares wait their turn here.
   const queue: SharePayload[][] = [];
   let received: SharePayload[] | null = null;
   let stopped = false;
+  const left = findLeftFiles();
+  const caughtUp = Promise.allSettled(left.length > 0 ? [deliver({ files: left })] : []);
 
   function look(): void {
     const payloads = getSharedPayloads();
@@ -26,22 +30,17 @@ export function watchShares(receive: (share: IncomingShare) => Promise<void>): (
   }
 
   async function drain(): Promise<void> {
+    await caughtUp;
     for (let payloads = queue[0]; payloads && !stopped; payloads = queue[0]) {
       // `receive` tells the owner what failed. Here a failure only means that the share stays in its slot.
-      if (
-        await deliver(payloads).then(
-          () => true,
-          () => false,
-        )
-      )
-        received = payloads;
+      const [{ status }] = await Promise.allSettled([readShare(payloads).then(deliver)]);
+      if (status === 'fulfilled') received = payloads;
       queue.shift();
     }
     if (queue.length === 0) clearReceived();
   }
 
-  async function deliver(payloads: SharePayload[]): Promise<void> {
-    const share = await readShare(payloads);
+  async function deliver(share: IncomingShare): Promise<void> {
     try {
       await receive(share);
     } finally {

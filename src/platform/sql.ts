@@ -3,6 +3,7 @@ import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from
 import type { PortableSqlStore } from '../core/backup/ports';
 import { AppError } from '../core/errors';
 import type { SqlConnection } from '../core/ports';
+import { entriesOf } from './phone/entries-of';
 import { openFileSink } from './phone/file-sink';
 import { openFileSource } from './phone/file-source';
 import { createSqlConnection } from './phone/sql-connection';
@@ -38,11 +39,7 @@ export const sqlStore: PortableSqlStore = {
   },
 
   list() {
-    const names = folder().exists
-      ? folder()
-          .list()
-          .map(({ name }) => name)
-      : [];
+    const names = entriesOf(folder()).map(({ name }) => name);
     return Promise.resolve(names.filter((name) => !/-(wal|shm|journal)$/.test(name)));
   },
 };

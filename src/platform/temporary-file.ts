@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { safeFileName } from '../core/files/file-name';
+import { entriesOf } from './phone/entries-of';
+import { listPickerCopies } from './phone/picker-copies';
 import { explainWriteFailure } from './write-failure';
 
 export interface FileDetails {
@@ -25,13 +26,11 @@ const OWN_FOLDER = 'temporary';
 // Named one by one, since the cache also holds fonts that are in use and shares that are waiting.
 const LEFTOVER_FOLDERS = [
   OWN_FOLDER,
-  'ImagePicker',
   'ImageManipulator',
   'VideoThumbnails',
   'expo-sharing-tmp',
   'http-cache',
 ];
-const DOCUMENT_PICKER_FOLDER = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 export async function createTemporaryFile({ name }: FileDetails): Promise<TemporaryFile> {
   const folder = new Directory(Paths.cache, OWN_FOLDER, randomUUID());
@@ -63,17 +62,8 @@ export async function createTemporaryFile({ name }: FileDetails): Promise<Tempor
  * after Wipe. A share that is waiting stays, and so do recordings, which are not kept in the cache.
  */
 export function clearTemporaryFiles(): Promise<void> {
-  deleteFrom(Paths.cache, (name) => LEFTOVER_FOLDERS.includes(name) || DOCUMENT_PICKER_FOLDER.test(name));
-  if (Platform.OS === 'ios') {
-    // The document picker first puts its copies in the container's tmp, which Paths has no name for.
-    deleteFrom(new Directory(Paths.document.parentDirectory, 'tmp'), (name) => name.endsWith('-Inbox'));
-  }
+  const folders = entriesOf(Paths.cache).filter(({ name }) => LEFTOVER_FOLDERS.includes(name));
+  for (const entry of [...folders, ...listPickerCopies()]) entry.delete();
   if (getSharedPayloads().length === 0) clearSharedPayloads();
   return Promise.resolve();
-}
-
-function deleteFrom(folder: Directory, matches: (name: string) => boolean): void {
-  for (const entry of folder.exists ? folder.list() : []) {
-    if (matches(entry.name)) entry.delete();
-  }
 }

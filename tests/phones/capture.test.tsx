@@ -2,9 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
+import { readStagedShares } from '../../src/core/capture/stage-share';
 import { readBody } from '../../src/core/items/body';
 import { pickFiles, pickFromGallery } from '../../src/platform/pick-files';
 import { startRecorder } from '../../src/platform/recorder';
+import { watchShares } from '../../src/platform/shares';
 import { drawPicture } from '../support/draw-picture';
 import { makePdf } from '../support/make-media';
 import { microphone, speakFor } from './native/ExpoAudio';
@@ -98,7 +100,37 @@ describe('files', () => {
     await expectNoPlainFiles();
   });
 
-  test('a cancelled picker gives nothing, and a failed copy says why', async () => {
+  test('a kill in the middle of a share loses no file, and repeats none', async () => {
+    const names = ['first.png', 'second [50%].png', 'שלישי.png'];
+    shareIntoApp(...names.map((name) => ({ ...HILLS, name })));
+    const killed = Promise.withResolvers<void>();
+    const stop = watchShares(({ files }) => new Promise(() => killed.resolve(files[0].release())));
+    await killed.promise;
+    stop();
+    // Android's slot lives in memory.
+    if (!isIos) sharing.slot = [];
+
+    const library = await launchApp();
+    await screen.findByText('Save 2 items');
+    await expectNoPlainFiles();
+    await waitFor(() => expect(sharing.slot).toEqual([]));
+    const staged = await readStagedShares(library);
+    expect(staged.map(({ fileName }) => fileName).sort()).toEqual(names.slice(1));
+    for (const { filePath } of staged)
+      expect(Buffer.compare(await library.files.read(filePath!), HILLS.content)).toBe(0);
+  });
+
+  test('the owner’s original stays when the gallery hands it over in place of a copy', async () => {
+    const original = fileElsewhere('scan', 'Basil');
+    gallery.picks = [{ name: 'scan', mimeType: 'application/octet-stream', content: Buffer.from('Basil') }];
+    await (await pickFromGallery())[0].release();
+    expect(readFileSync(pathOf(original), 'utf8')).toBe('Basil');
+    await expectNoPlainFiles();
+  });
+
+  test('a cancelled picker gives nothing, and a failed one says why and takes only its own copies away', async () => {
+    gallery.picks = [HILLS];
+    const [inUse] = await pickFromGallery();
     documentPicker.cancels = true;
     expect([await pickFiles({ multiple: true }), await pickFromGallery()]).toEqual([[], []]);
     Object.assign(documentPicker, {
@@ -107,6 +139,12 @@ describe('files', () => {
       picks: [fileElsewhere('a.pdf', 'A')],
     });
     await expect(pickFiles({ multiple: true })).rejects.toMatchObject({ code: 'unreadable-file' });
+    Object.assign(gallery, { picks: [FILM], failsToCopy: true });
+    await expect(pickFromGallery()).rejects.toMatchObject({ code: 'unreadable-file' });
+
+    expect(await inUse.read(1, 3)).toHaveLength(3);
+    await inUse.release();
+    await expectNoPlainFiles();
   });
 });
 

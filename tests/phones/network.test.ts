@@ -22,4 +22,13 @@ test('tells being offline from a site that is down, and mobile data from Wi-Fi',
   await expect(get(site.url('/'))).rejects.toMatchObject({ code: 'offline' });
   setConnection('CELLULAR');
   expect(await network.connectivity()).toEqual({ online: true, metered: true });
+  setConnection('UNKNOWN');
+  expect(await network.connectivity()).toEqual({ online: true, metered: false });
+});
+
+test('asks for the same page when an address mixes escapes with brackets or bars', async () => {
+  await get(site.url('/caf%C3%A9|1?tags[]=a%20b&off=5%'));
+  const { pathname, searchParams } = new URL(site.url(site.requests[0]!.path));
+  expect(decodeURIComponent(pathname)).toBe('/café|1');
+  expect(Object.fromEntries(searchParams)).toEqual({ 'tags[]': 'a b', off: '5%' });
 });

@@ -3,11 +3,13 @@ import { getResolvedSharedPayloadsAsync, getSharedPayloads, type SharePayload } 
 import { Platform } from 'react-native';
 import type { FileSource, IncomingShare } from '../../core/ports';
 import { openFileSource } from './file-source';
+import { moveToInbox } from './share-inbox';
 
 export async function readShare(payloads: SharePayload[]): Promise<IncomingShare> {
   const words = payloads.filter((payload) => !isFile(payload));
   const link = words.find(({ shareType }) => shareType === 'url');
   const text = words.flatMap((payload) => (payload === link ? [] : payload.value)).join('\n');
+  const readFiles = Platform.OS === 'ios' ? readOnIos : readOnAndroid;
   return { url: link?.value, text: text || undefined, files: await readFiles(payloads) };
 }
 
@@ -18,19 +20,27 @@ export function isWaiting(payloads: SharePayload[], slot = getSharedPayloads()):
   );
 }
 
-async function readFiles(payloads: SharePayload[]): Promise<FileSource[]> {
-  // Android tells a file's name only by resolving, which reads whatever is in the slot and would request a
-  // link that is there. iOS has already copied each file under its name.
-  const canResolve = Platform.OS === 'android' && payloads.every(isFile) && isWaiting(payloads);
+/** The extension has copied each file under its name. One that is gone was moved to the inbox before a kill. */
+function readOnIos(payloads: SharePayload[]): Promise<FileSource[]> {
+  const copies = payloads.filter((payload) => isFile(payload) && new File(payload.value).exists);
+  return Promise.all(copies.map(({ value, mimeType = null }) => moveToInbox(new File(value), mimeType)));
+}
+
+async function readOnAndroid(payloads: SharePayload[]): Promise<FileSource[]> {
+  // Only resolving tells a file's name. It copies whatever is in the slot, and would request a link there.
+  const canResolve = payloads.every(isFile) && isWaiting(payloads);
   const resolved = canResolve ? await getResolvedSharedPayloadsAsync().catch(() => []) : [];
 
-  return payloads.filter(isFile).map(({ value, mimeType }) => {
-    const details = resolved.find((payload) => payload.value === value);
-    // Android hides a failed copy. The sender's own file stays readable while the app is open.
-    const copy = details?.contentUri ? new File(details.contentUri) : null;
-    const file = copy?.exists ? copy : new File(value);
-    return openFileSource(file, { name: details?.originalName ?? file.name, mimeType: mimeType ?? null });
-  });
+  return Promise.all(
+    payloads.filter(isFile).map(async ({ value, mimeType = null }) => {
+      const details = resolved.find((payload) => payload.value === value);
+      const copy = details?.contentUri ? new File(details.contentUri) : null;
+      if (copy?.exists) return moveToInbox(copy, mimeType);
+      // Android hides a failed copy. The sender's own file stays readable while the app is open.
+      const original = new File(value);
+      return openFileSource(original, { name: details?.originalName ?? original.name, mimeType });
+    }),
+  );
 }
 
 function isFile({ shareType }: SharePayload): boolean {

@@ -64,9 +64,12 @@ async function run(
   return { rows, changes: /\breturning\b/i.test(sql) ? rows.length : 0 };
 }
 
-/** iOS would drop everything after a NUL, and binds every number as a real. Android takes no bigint. */
 function forBinding(value: SqlValue): SqlValue | bigint {
+  // iOS would drop everything after a NUL.
   if (typeof value === 'string') return value.replaceAll('\0', '');
+  // Android's converter is a library that Gradle downloads, and is not known to keep to a view's bounds.
+  if (value instanceof Uint8Array) return value.length < value.buffer.byteLength ? value.slice() : value;
+  // iOS binds every number as a real, and a bigint as an integer. Android needs no such help.
   const isWhole = typeof value === 'number' && Number.isSafeInteger(value);
   return isWhole && Platform.OS === 'ios' ? BigInt(value) : value;
 }

@@ -56,12 +56,16 @@ class NativeRequest {
   constructor(private response: NativeResponse) {}
 
   async start(url: string, init: Init): Promise<void> {
-    if (!connection.isConnected || !/^http:\/\/127\.0\.0\.1:\d+(\/|$)/.test(url)) {
+    if (connection.type === 'NONE' || !/^http:\/\/127\.0\.0\.1:\d+(\/|$)/.test(url)) {
       throw new Error('Unable to resolve host');
     }
     const usesCookies = init.credentials !== 'omit';
     const sent = { ...Object.fromEntries(init.headers), ...(usesCookies && jar.cookie ? jar : {}) };
-    const request = get(url, { headers: sent, agent: false, signal: this.cancelled.signal });
+    const request = get(isIos ? parseAsIos(url) : url, {
+      headers: sent,
+      agent: false,
+      signal: this.cancelled.signal,
+    });
     // An error after the response has begun shows in its body.
     request.on('error', () => {});
     const [message] = (await once(request, 'response')) as [IncomingMessage];
@@ -84,3 +88,8 @@ class NativeRequest {
 }
 
 export default { NativeRequest, NativeResponse };
+
+/** One character that RFC 3986 forbids makes Foundation escape the escapes too. */
+function parseAsIos(url: string) {
+  return /[[\]|^`{}\\]|%(?![\da-f]{2})/i.test(url) ? encodeURI(url) : url;
+}

@@ -1,11 +1,11 @@
 import { emitNative, phoneState } from '../support/phone';
 
-type ConnectionType = 'WIFI' | 'CELLULAR' | 'NONE';
+type ConnectionType = 'WIFI' | 'CELLULAR' | 'UNKNOWN' | 'NONE';
 
 // As on a network that blocks Android's probe of Google, the internet never counts as reachable.
 const stateOf = (type: ConnectionType) => ({
   type,
-  isConnected: type !== 'NONE',
+  isConnected: type !== 'NONE' && type !== 'UNKNOWN',
   isInternetReachable: false,
 });
 

@@ -10,7 +10,7 @@ export const documentPicker = phoneState(() => ({
   /** The URIs, from `fileElsewhere`, that the owner picks. */
   picks: [] as string[],
   cancels: false,
-  /** Copies fail with this text, which arrives in a resolved promise. */
+  /** Copies fail with this text, which arrives in a resolved promise. What was written stays. */
   copyError: null as string | null,
 }));
 
@@ -57,8 +57,8 @@ function showDialog() {
 }
 
 function transfer(uri: string, to: string, removesSource: boolean) {
-  if (documentPicker.copyError) return documentPicker.copyError;
   cpSync(pathOf(uri), to);
+  if (documentPicker.copyError) return documentPicker.copyError;
   if (removesSource) rmSync(pathOf(uri));
   return !isIos && statSync(to).size === 0 ? 'No data was copied' : null;
 }

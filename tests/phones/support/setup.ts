@@ -10,6 +10,10 @@ import { discardPhone, resetPhone } from './phone';
 
 // Metro makes a number of an asset. Jest's preset gives 1 for every kind that it knows.
 jest.mock('../../../public/generated/meaning.model', () => 2);
+jest.mock('react-native/Libraries/Image/resolveAssetSource', () => {
+  const { default: resolve } = jest.requireActual('react-native/Libraries/Image/resolveAssetSource');
+  return { __esModule: true, default: Object.assign(jest.fn(resolve), resolve) };
+});
 
 const core = jest.requireMock('expo-modules-core');
 const modules = new Map<string, object>();
@@ -29,7 +33,8 @@ for (const [registry, method] of [
   [TurboModuleRegistry, 'getEnforcing'],
 ]) {
   const original = registry[method];
-  registry[method] = (name: string) => standInFor(name) ?? original(name);
+  // The preset passes for Expo Go, which finds its assets in another way than a build of the app.
+  registry[method] = (name: string) => (name === 'ExpoGo' ? null : (standInFor(name) ?? original(name)));
 }
 
 // Timers end with the app's process. Here a long one, such as a cache's, would keep Jest running.
