@@ -24,6 +24,7 @@ describe('the title', () => {
       `<title>Garden Notes » ${TITLE}</title><h1><a href="/">Garden Notes</a></h1><h2>${TITLE}</h2>`,
     ],
     ['a heading alone', `<h1>${TITLE}</h1>`],
+    ['a heading whose lines are boxes', '<h1><div>Growing Basil</div><div>Indoors</div></h1>'],
   ])('is %s', async (_, markup) => {
     const page = await describedBy(markup);
     expect(page.title).toBe(TITLE);

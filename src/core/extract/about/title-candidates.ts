@@ -52,7 +52,7 @@ export function listTitleCandidates(page: Page): Candidate[] {
   const path = keyOf(parseAddress(url, null)?.pathname ?? '');
   const h1s = [...found].filter(([, { text, signs }]) => signs.has('h1') && !isSite(text));
   const isShown = (signs: Set<Sign>): boolean =>
-    (signs.has('h1') || signs.has('lowerHeading')) && !signs.has('masthead');
+    (signs.has('h1') || signs.has('partOfH1') || signs.has('lowerHeading')) && !signs.has('masthead');
   const pageFeatures = {
     pageShowsClaim: [...found].some(
       ([key, { text, signs }]) => isShown(signs) && isClaimed(key) && !isSite(text),
@@ -77,7 +77,8 @@ export function listTitleCandidates(page: Page): Candidate[] {
       words.filter((word) => other.includes(word)).length / (words.length || 1);
     // og:title gives way only to another form of itself, or to a heading that the page's other claims confirm.
     const isConfirmed = isShown(signs) && (isClaimed(key) || signs.has('linkedDataWhole'));
-    if (hasClaim && !social.includes(key) && shareIn(social) < 0.5 && !isConfirmed) return [];
+    if (hasClaim && !social.includes(key) && shareIn(social) < (signs.has('h1') ? 0.2 : 0.5) && !isConfirmed)
+      return [];
     const pieces = text.split(TITLE_SEPARATOR);
     const features = {
       socialWhole: signs.has('socialWhole'),
@@ -111,6 +112,9 @@ export function listTitleCandidates(page: Page): Candidate[] {
       hasBar: text.includes('|'),
       isShort: Math.max(0, 1 - sizeOf(text) / 30),
       isLong: Math.max(0, sizeOf(text) / 100 - 0.9),
+      joinsParts: signs.has('joinsParts'),
+      aside: signs.has('aside'),
+      opensText: signs.has('opensText'),
       ...pageFeatures,
     };
     return [{ text, features }];

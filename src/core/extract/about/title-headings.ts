@@ -5,13 +5,24 @@ import { lineOf } from './claims';
 import { keyOf } from './wording';
 
 export type HeadingSign =
-  'h1' | 'firstOfRank' | 'partOfH1' | 'lowerHeading' | 'namedTitle' | 'masthead' | 'link' | 'beforeProse';
+  | 'h1'
+  | 'firstOfRank'
+  | 'partOfH1'
+  | 'joinsParts'
+  | 'lowerHeading'
+  | 'namedTitle'
+  | 'masthead'
+  | 'aside'
+  | 'link'
+  | 'beforeProse'
+  | 'opensText';
 
 const MAX_HEADING_LENGTH = 600;
 const MAX_HEADINGS = 40;
 export const BLOCKS_TO_SEARCH = 3000;
 const PROSE_SIZE = 120;
 const BLOCKS_TO_PROSE = 8;
+const TITLE_NAME = /title|titel|headline/i;
 
 /** Offers each heading that could be the title: an h1, one that leads into prose, or one that the page claims. */
 export function addHeadings(
@@ -21,37 +32,51 @@ export function addHeadings(
 ): void {
   let h1s = 0;
   let others = 0;
+  let openers = 0;
   blocks.slice(0, BLOCKS_TO_SEARCH).forEach(({ owner, holder, text, linkSize, size }, index) => {
-    if (!isHeading(owner.tag) || text.length > MAX_HEADING_LENGTH) return;
+    const looksLikeHeading =
+      isHeading(owner.tag) ||
+      (linkSize === 0 && size < PROSE_SIZE && others < 5 && TITLE_NAME.test(owner.attributes.class ?? ''));
+    if (!looksLikeHeading || text.length > MAX_HEADING_LENGTH) return;
     const isH1 = owner.tag === 'h1';
+    const isRival = (block: Block): boolean =>
+      block.owner.tag === 'h1' || (isHeading(owner.tag) && block.owner.tag === owner.tag);
     const next = blocks
       .slice(index + 1, index + BLOCKS_TO_PROSE)
-      .find((block) => block.size - block.linkSize > PROSE_SIZE || block.owner.tag === owner.tag);
-    const isBeforeProse = !!next && next.owner.tag !== owner.tag;
+      .find((block) => block.size - block.linkSize > PROSE_SIZE || isRival(block));
+    const isBeforeProse = !!next && !isRival(next);
     if (
       isH1 ? ++h1s > MAX_HEADINGS : (!isBeforeProse || ++others > 5) && !(size > 8 && isClaimed(keyOf(text)))
     )
       return;
     const href = closest(holder, 3, ({ tag }) => tag === 'a')?.attributes.href;
     const names = `${namesOf(owner)} ${namesOf(holder)} ${owner.parent ? namesOf(owner.parent) : ''}`;
+    const isMasthead =
+      /logo|brand|(?:site|blog).?(?:title|name)/i.test(names) ||
+      /^(?:https?:\/\/[^/]+\/?|\/)$/.test(href ?? '');
+    const isAside =
+      !!closest(owner, 8, ({ tag }) => /^(?:nav|aside|footer|dialog)$/.test(tag)) ||
+      /hidden|sr-only|widget|modal/i.test(names);
     add(
       lineOf(labelOf(owner)),
       isH1 ? 'h1' : 'lowerHeading',
       (isH1 ? h1s : others) === 1 && 'firstOfRank',
-      /title|titel|headline/i.test(names) && 'namedTitle',
-      (/logo|brand|(?:site|blog).?(?:title|name)/i.test(names) ||
-        /^(?:https?:\/\/[^/]+\/?|\/)$/.test(href ?? '')) &&
-        'masthead',
+      TITLE_NAME.test(names) && 'namedTitle',
+      isMasthead && 'masthead',
+      isAside && 'aside',
       linkSize > size / 2 && 'link',
       isBeforeProse && 'beforeProse',
+      isBeforeProse && !isMasthead && !isAside && ++openers === 1 && 'opensText',
     );
-    if (!isH1) return;
+    if (!isH1 || isClaimed(keyOf(text))) return;
     // A kicker or a subtitle often shares the heading with the title.
     const parts = holder.children
       .slice(0, 10)
       .map((node) => lineOf(node.tag === null ? node.text : labelOf(node)) ?? '')
-      .filter(Boolean);
-    if (parts.length > 1)
-      add(parts.sort((a, b) => b.length - a.length)[0] ?? null, 'partOfH1', isBeforeProse && 'beforeProse');
+      .filter(keyOf)
+      .sort((a, b) => b.length - a.length);
+    if (parts.length < 2) return;
+    add(lineOf(labelOf(owner)), 'joinsParts');
+    add(parts[0] ?? null, 'partOfH1', isBeforeProse && 'beforeProse');
   });
 }

@@ -3,7 +3,7 @@ import { type Handler, Parser, Tokenizer } from 'htmlparser2';
 import type { Steps } from '../steps';
 import { BLOCK_TAGS, tagSet } from './tags';
 import { tokenize } from './tokenize';
-import type { Element, Tree } from './tree';
+import { type Element, type Tree, createText } from './tree';
 
 /** Deeper elements become siblings, which bounds every climb and recursion over the tree. */
 const MAX_DEPTH = 120;
@@ -44,7 +44,7 @@ function createTreeBuilder({ root, elements, byTag }: Tree): Partial<Handler> {
   const addText = (text: string): void => {
     const last = current.children.at(-1);
     if (last?.tag === null && last.text.length < MAX_JOINED_TEXT) last.text += text;
-    else current.children.push({ tag: null, text, dropped: false });
+    else current.children.push(createText(text));
   };
   const closeCurrent = (): void => {
     current.lastIndex = elements.length - 1;

@@ -27,6 +27,10 @@ export interface Tree {
   byTag: Map<string, Element[]>;
 }
 
+export function createText(text: string): Text {
+  return { tag: null, text, dropped: false };
+}
+
 export function elementsNamed(tree: Tree, tag: string): readonly Element[] {
   return tree.byTag.get(tag) ?? [];
 }

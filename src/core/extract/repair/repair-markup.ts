@@ -1,5 +1,13 @@
 import { BLOCK_TAGS, isHeading } from '../parse/tags';
-import { type Element, type Tree, closest, descendants, elementsNamed, labelOf } from '../parse/tree';
+import {
+  type Element,
+  type Tree,
+  closest,
+  createText,
+  descendants,
+  elementsNamed,
+  labelOf,
+} from '../parse/tree';
 import { type Steps, inBatches } from '../steps';
 import { repairListing } from './listings';
 import { repairEmoji, repairFormula, repairNoscript, repairTex } from './stand-ins';
@@ -8,6 +16,7 @@ const UNSEEN_CLASS =
   /(?:^|\s)(?:sr-only|(?:u-)?visually-?hidden|screen-?reader(?:-text|-only)?|hidden|noprint|tooltip-?(?:text|content)|material-(?:icons|symbols)\S*|\S*editsection)(?:\s|$)/i;
 const SHOWN_WHEN_WIDE = /:(?:inline|block|flex|grid)/;
 const MAX_ORNAMENT_ELEMENTS = 12;
+const MAX_HEADING_LENGTH = 200;
 
 /** Turns markup that relies on scripts and styles into what a visitor would have seen. */
 export function* repairMarkup(tree: Tree): Steps<void> {
@@ -22,6 +31,9 @@ export function* repairMarkup(tree: Tree): Steps<void> {
     ['math', repairFormula],
     ['script', repairTex],
     ['pre', repairListing],
+    ['h1', joinHeading],
+    ['h2', joinHeading],
+    ['h3', joinHeading],
   ];
   for (const [tag, repair] of repairs)
     yield* inBatches(elementsNamed(tree, tag), (element) => repair(tree, element));
@@ -52,6 +64,16 @@ function dropIfPermalink(_: Tree, link: Element): void {
   if (/^(?:[#¶§\u200b]|🔗|permalink)$/i.test(labelOf(link))) link.children = [];
   else if (closest(link, 2, ({ attributes }) => `#${attributes.id}` === href))
     link.attributes.href = undefined;
+}
+
+/** The lines of a heading are often boxes of their own, which would pass for paragraphs. */
+function joinHeading(tree: Tree, heading: Element): void {
+  if (heading.lastIndex - heading.index > MAX_ORNAMENT_ELEMENTS) return;
+  for (const box of descendants(tree, heading)) {
+    if ((box.tag !== 'div' && box.tag !== 'p') || labelOf(heading).length > MAX_HEADING_LENGTH) continue;
+    box.tag = 'span';
+    box.children = [createText(' '), ...box.children, createText(' ')];
+  }
 }
 
 function isSlight(tree: Tree, element: Element): boolean {
