@@ -14,7 +14,7 @@ import { Spinner } from '../../ui/Spinner';
 import { LAYOUT } from '../../ui/tokens';
 import { BackupPreview } from './BackupPreview';
 import { PassphraseField } from './PassphraseField';
-import { TaskProgress } from './TaskProgress';
+import { StageProgress } from './StageProgress';
 import { useRestore } from './use-restore';
 
 interface Props {
@@ -32,7 +32,7 @@ export function RestoreBackup({ source, onClose }: Props): ReactNode {
   if (progress) {
     return (
       <Section title="Restoring" note="Keep the app open until this has finished.">
-        <TaskProgress progress={progress} onCancel={cancel} />
+        <StageProgress {...progress} onStop={cancel} />
       </Section>
     );
   }

@@ -7,7 +7,7 @@ import { AppError, hasCode } from '../../core/errors';
 import type { FileSource } from '../../core/ports';
 import { backupDevice } from '../../platform/backup-device';
 import { useLibrary } from '../../state/library';
-import { useTask } from './use-task';
+import { useTask } from '../../state/use-task';
 
 type Step =
   | { kind: 'starting' }
@@ -28,12 +28,12 @@ interface Restore {
 export function useRestore(source: FileSource): Restore {
   const library = useLibrary();
   const [step, setStep] = useState<Step>({ kind: 'starting' });
-  const { progress, run, cancel } = useTask('The restore was stopped.');
+  const { progress, run, cancel } = useTask<Progress>('The restore was stopped.');
   const opener = useRef<BackupOpener>(null);
 
   const open = useCallback(
     (passphrase: string | null) =>
-      void run('opening', async (task) => {
+      void run({ stage: 'opening', share: 0 }, async (task) => {
         try {
           const { createBackupOpener } = await import('../../core/backup/open-backup');
           opener.current ??= createBackupOpener(backupDevice, source);
@@ -50,7 +50,7 @@ export function useRestore(source: FileSource): Restore {
   );
 
   const restore = (backup: OpenBackup): void =>
-    void run('checking', async (task) => {
+    void run({ stage: 'checking', share: 0 }, async (task) => {
       try {
         const { restoreBackup } = await import('../../core/backup/restore/restore-backup');
         setStep({ kind: 'done', report: await restoreBackup(library, backupDevice, backup, task) });

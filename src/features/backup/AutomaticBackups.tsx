@@ -4,7 +4,7 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Folder from 'lucide-react-native/icons/folder';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
-import { TaskProgress } from '../../components/restore/TaskProgress';
+import { StageProgress } from '../../components/restore/StageProgress';
 import {
   BACKUPS_KEPT,
   changeBackupFolder,
@@ -90,7 +90,7 @@ export function AutomaticBackups({ automatic }: Pick<BackupStatus, 'automatic'>)
             onPress={() => setSheet('interval')}
           />
           {progress ? (
-            <TaskProgress progress={progress} onCancel={() => act(async () => worker?.cancel())} />
+            <StageProgress {...progress} onStop={() => act(async () => worker?.cancel())} />
           ) : (
             <Row
               icon={automatic.failure ? CircleAlert : DatabaseBackup}

@@ -2,11 +2,12 @@ import Braces from 'lucide-react-native/icons/braces';
 import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
-import { TaskProgress } from '../../components/restore/TaskProgress';
-import { useTask } from '../../components/restore/use-task';
+import { StageProgress } from '../../components/restore/StageProgress';
+import type { Progress } from '../../core/backup/task';
 import { backupDevice } from '../../platform/backup-device';
 import { createFileSink } from '../../platform/save-file';
 import { useAction } from '../../state/use-action';
+import { useTask } from '../../state/use-task';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
@@ -15,14 +16,14 @@ import { NewPassphraseSheet } from './NewPassphraseSheet';
 
 export function MakeBackup(): ReactNode {
   const act = useAction();
-  const { progress, run, cancel } = useTask('The backup was stopped, and no file was saved.');
+  const { progress, run, cancel } = useTask<Progress>('The backup was stopped, and no file was saved.');
   const [includesFiles, setIncludesFiles] = useState(true);
   const [isAsking, setAsking] = useState(false);
 
   function backUp(passphrase: string | null): void {
     setAsking(false);
     act((library) =>
-      run('writing', async (task) => {
+      run({ stage: 'writing', share: 0 }, async (task) => {
         const { describeBackupFile, exportBackup } = await import('../../core/backup/make-backup');
         const file = describeBackupFile(library.clock.now(), passphrase !== null);
         const sink = await createFileSink({ ...file, destination: 'save' });
@@ -35,7 +36,7 @@ export function MakeBackup(): ReactNode {
   return (
     <Section title="Make a backup">
       {progress ? (
-        <TaskProgress progress={progress} onCancel={cancel} />
+        <StageProgress {...progress} onStop={cancel} />
       ) : (
         <>
           <Row
