@@ -3,6 +3,7 @@ import type { ListedItem } from '../core/items/item-rows';
 import type { ItemType } from '../core/items/kinds';
 import { lengthSecOf } from '../core/items/length';
 import { FETCH_FAILURES } from '../core/links/failures';
+import { READ_FROM } from '../core/reading/save-reading';
 import { countOf, formatClock, formatDate, formatMinutes } from '../ui/format';
 
 export const TYPE_NAMES: Record<ItemType, string> = {
@@ -29,13 +30,20 @@ export function sourceOf({ type, title, url, siteName, host, createdAt }: Listed
 
 /** A row's quiet line, such as "10 min · 40% · 3 highlights". */
 export function factsOf(item: ListedItem): string {
-  const percent = Math.round(item.progress * 100);
   const facts = [
     item.type === 'link' ? fetchStateOf(item) : sizeOf(item),
-    item.readAt === null ? percent > 0 && `${percent}%` : 'Read',
+    progressOf(item),
     item.highlightCount > 0 && countOf(item.highlightCount, 'highlight'),
   ];
   return facts.filter(Boolean).join(' · ');
+}
+
+/** An item counts as read before its end, and stays so when it is begun again. Both can be continued. */
+function progressOf({ progress, readAt }: ListedItem): string | null {
+  const percent = Math.round(progress * 100);
+  if (readAt === null) return percent > 0 ? `${percent}%` : null;
+  if (progress < 0.01 || progress > 0.99) return 'Read';
+  return progress >= READ_FROM ? `${percent}% read` : `Rereading, ${percent}%`;
 }
 
 function fetchStateOf({ fetchState, failureReason }: ListedItem): string | null {

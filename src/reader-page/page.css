@@ -120,8 +120,8 @@ header[dir='rtl'] h1 {
 
 .summary p {
   margin: 0;
-  font-size: 0.89rem;
-  line-height: 1.5;
+  color: var(--muted);
+  font: calc(var(--label) * 1.07) / 1.45 var(--sans);
 }
 
 .summary h2,

@@ -41,7 +41,7 @@ export function ActionBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: MARGIN, paddingVertical: 8 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: MARGIN, paddingVertical: 8 },
   action: { flexGrow: 1, alignItems: 'center', gap: 6, paddingVertical: 11, borderRadius: RADIUS },
-  label: { textAlign: 'center', letterSpacing: -0.1 },
+  label: { textAlign: 'center', letterSpacing: -0.35 },
 });

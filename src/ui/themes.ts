@@ -54,6 +54,22 @@ const HUES: Record<SwatchName, [deep: string, pale: string]> = {
   brown: ['#523A2A', '#E6D6C8'],
 };
 
+/** Each hue where it stands alone, as a dot or a bar: the grounds for text are too near each other. */
+export const VIVID: Record<SwatchName, string> = {
+  red: '#EC6A5E',
+  orange: '#F59E4B',
+  yellow: '#F4CE46',
+  lime: '#B3D455',
+  green: '#66C27C',
+  teal: '#45BBAA',
+  cyan: '#62C6E6',
+  blue: '#6CA6F2',
+  indigo: '#8685EC',
+  purple: '#B68AEE',
+  pink: '#F18DB9',
+  brown: '#AD8868',
+};
+
 const LIGHT_MARKERS = {
   yellow: '#FBE58C',
   green: '#BCE8B6',

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { writePreferences } from '../../src/core/preferences/preferences';
 import { addItem } from '../support/add-item';
 import { BASIL } from '../support/articles';
 import { hasModel } from '../support/has-model';
@@ -73,6 +74,28 @@ test('kept and removed tags and an edited summary outlast a re-run, and one tap 
   await openAiSettings(page);
   await button(page, 'Clear 3 one-use tags').click();
   await expect(page.getByText('None to clear')).toBeVisible();
+});
+
+test('suggestions that arrive while the first lines are being read do not move them', async ({ page }) => {
+  const ai = Promise.withResolvers<void>();
+  await page.route('**/device-ai-*.js', (route) => ai.promise.then(() => route.continue()));
+  await openWith(page, async (library) => {
+    await writePreferences(library, { aiDefaults: { tags: true, title: true, summary: true } });
+    await addItem(library, SOURDOUGH);
+    await addItem(library, { ...BAGUETTES, text: `${BAGUETTES.text}\n`.repeat(8) });
+  });
+  await openItem(page, BAGUETTES.title);
+  const article = articleOf(page);
+  const textTop = async () => (await article.getByRole('article').boundingBox())!.y;
+  const before = await textTop();
+
+  ai.resolve();
+  await expect(article.getByText(SOURDOUGH.title), 'Related, which comes last').toBeAttached();
+  expect(await textTop()).toBe(before);
+
+  await article.getByRole('article').evaluate(() => scrollBy(0, 400));
+  await expect(article.getByRole('heading', { name: 'Summary' })).toBeAttached();
+  expect(await textTop()).toBeCloseTo(before - 400, -0.5);
 });
 
 test('the real model finds an item by meaning, and related ones, with no request leaving the app', async ({

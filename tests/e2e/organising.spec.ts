@@ -112,6 +112,16 @@ test('acceptance 12: streak', async ({ page, site }) => {
   }
 });
 
+test('what is read but can be continued says how far it is', async ({ page }) => {
+  await openWith(page, async (library) => {
+    for (const progress of [0.2, 0.96, 1])
+      await addItem(library, { title: `At ${progress}`, text: 'Words.', progress, readAt: 1 });
+  });
+  await expect(row(page, 'Rereading, 20%')).toHaveCount(2);
+  await expect(row(page, '96% read')).toHaveCount(2);
+  await expect(row(page, 'At 1')).toContainText('· Read');
+});
+
 test('a deletion can be undone for five seconds, and asks first above twenty items', async ({ page }) => {
   await openWith(page, (library) => addNumbered(library, 21));
   await openTab(page, 'Library');

@@ -50,7 +50,7 @@ test('results come as you type, in groups, with the Archive one tap away', async
 });
 
 test('a result opens at its match, and its search is remembered until cleared', async ({ page }) => {
-  const text = `A ferry. ${FILLER}The last ferry to Ærø. ${FILLER}Gulls follow it. ${FILLER}`;
+  const text = `A ferry. ${FILLER}The last ferry to Ærø. Ferry folk wave. ${FILLER}Gulls follow it. ${FILLER}`;
   const box = await searchIn(page, async (library) => {
     const id = await addItem(library, { title: 'Islands', text });
     const start = text.indexOf('Gulls');
@@ -59,7 +59,8 @@ test('a result opens at its match, and its search is remembered until cleared', 
   await box.fill('ferry aero');
   await row(page, 'last ferry to Ærø').click();
   await expect(articleOf(page).getByText('Ærø', { exact: true })).toBeInViewport();
-  await page.goBack();
+  await expect(page.getByRole('textbox')).toHaveValue('ferry ærø');
+  await button(page, 'Back').click();
 
   await box.fill('terns');
   await row(page, 'Highlight · Gulls follow').click();

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLOR_NAMES, HIGHLIGHT_COLORS, type HighlightColor } from '../../core/highlights/highlights';
 import { Icon } from '../../ui/Icon';
+import { VIVID } from '../../ui/themes';
 import { TARGET } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useTheme } from '../../ui/use-theme';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 export function HighlightColors({ role = 'button', chosen, onChoose }: Props): ReactNode {
-  const { markers, swatches } = useTheme();
+  const darkTone = useTheme().isDark ? 'background' : 'text';
   return (
     <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label="Colour" style={styles.colors}>
       {HIGHLIGHT_COLORS.map((color) => (
@@ -27,13 +28,8 @@ export function HighlightColors({ role = 'button', chosen, onChoose }: Props): R
           onPress={() => onChoose(color)}
           style={styles.target}
         >
-          <View
-            style={[
-              styles.dot,
-              { backgroundColor: markers[color], borderColor: `${swatches[color].color}66` },
-            ]}
-          >
-            {chosen?.includes(color) && <Icon icon={Check} size={18} />}
+          <View style={[styles.dot, { backgroundColor: VIVID[color] }]}>
+            {chosen?.includes(color) && <Icon icon={Check} size={18} tone={darkTone} />}
           </View>
         </Touch>
       ))}
@@ -45,5 +41,5 @@ const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
 const styles = StyleSheet.create({
   colors: { flexDirection: 'row' },
   target: { ...CENTRED, width: TARGET, height: TARGET },
-  dot: { ...CENTRED, width: 30, height: 30, borderRadius: 15, borderWidth: 1 },
+  dot: { ...CENTRED, width: 28, height: 28, borderRadius: 14 },
 });

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HighlightColor } from '../../core/highlights/highlights';
 import { Text } from '../../ui/Text';
+import { VIVID } from '../../ui/themes';
 import { LAYOUT } from '../../ui/tokens';
-import { useTheme } from '../../ui/use-theme';
 
 interface Props {
   text: string;
@@ -16,7 +16,7 @@ interface Props {
 export function Quote({ text, color, lines, children }: Props): ReactNode {
   return (
     <View style={styles.quote}>
-      <View style={[styles.bar, { backgroundColor: useTheme().markers[color] }]} />
+      <View style={[styles.bar, { backgroundColor: VIVID[color] }]} />
       <View style={[LAYOUT.fill, styles.words]}>
         <Text numberOfLines={lines}>{text}</Text>
         {children}
@@ -27,6 +27,6 @@ export function Quote({ text, color, lines, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   quote: { flexDirection: 'row', gap: 12 },
-  bar: { width: 5, borderRadius: 3 },
+  bar: { width: 4, borderRadius: 2 },
   words: { gap: 6 },
 });

@@ -20,6 +20,7 @@ interface Props {
   insets: Look['insets'];
   /** Where the owner is, and so where a new page or a new text takes up again. */
   place: () => Place;
+  isHeaderInView: boolean;
   page: Page;
   onReady: (page: Page) => void;
   onMessage: (message: FromPage) => void;
@@ -32,7 +33,7 @@ export function ArticlePage(props: Props): ReactNode {
   const letters = useMemo(() => `${title}${html ?? ''}`, [title, html]);
   const sendPicture = usePictures(page, item);
   const hasFont = useLook(page, insets, letters);
-  const hasHeader = useHeader(page, item);
+  const hasHeader = useHeader(page, item, props.isHeaderInView);
   useEffect(() => {
     if (highlights) page?.send({ type: 'highlights', highlights: highlights.flatMap(placed) });
   }, [page, highlights]);

@@ -122,6 +122,7 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
             html={body.data?.html}
             highlights={highlights.data}
             insets={{ top: TOP_BAR_HEIGHT, bottom: bottom + PLAYER_HEIGHT, side: Math.max(left, right) }}
+            isHeaderInView={state.isAtStart && !state.sheet}
             onReady={setPage}
             onMessage={receive}
           />

@@ -12,6 +12,8 @@ export type OpenSheet =
 export interface ReaderState {
   headings: Heading[];
   percent: number;
+  /** The article's first line is in view, and so is what stands above it. */
+  isAtStart: boolean;
   returnTo: number | null;
   areBarsShown: boolean;
   isPictureOpen: boolean;
@@ -27,6 +29,7 @@ export type ReaderEvent =
 export const OPENING: ReaderState = {
   headings: [],
   percent: 0,
+  isAtStart: false,
   returnTo: null,
   areBarsShown: true,
   isPictureOpen: false,
@@ -46,8 +49,10 @@ function changesOf(state: ReaderState, event: ReaderEvent): Partial<ReaderState>
   switch (event.type) {
     case 'shown':
       return { headings: event.headings, isPictureOpen: false, selection: null, found: null };
-    case 'position':
-      return { percent: Math.round(event.position.progress * 100), returnTo: event.position.returnTo };
+    case 'position': {
+      const { progress, offset, returnTo } = event.position;
+      return { percent: Math.round(progress * 100), isAtStart: offset === 0, returnTo };
+    }
     case 'bars':
       return { areBarsShown: event.show === 'toggle' ? !state.areBarsShown : event.show };
     case 'selection':

@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import type { Item } from '../../core/db/schema';
 import { lengthSecOf } from '../../core/items/length';
 import { FETCH_FAILURES } from '../../core/links/failures';
+import type { ItemTag } from '../../core/tags/read-tags';
 import { useItemTags } from '../../state/queries';
 import { formatDate, formatMinutes } from '../../ui/format';
 import { swatchOf } from '../../ui/themes';
@@ -8,9 +11,10 @@ import { useTheme } from '../../ui/use-theme';
 import { type Page, useSent } from './use-page';
 
 /** Fills in what stands above the article. True once it has all of its height. */
-export function useHeader(page: Page, item: Item): boolean {
+export function useHeader(page: Page, item: Item, isInView: boolean): boolean {
   const theme = useTheme();
-  const tags = useItemTags(item.id);
+  const query = useItemTags(item.id);
+  const { summary, tags } = useHeldSuggestions(item.summary, query.data, isInView);
   useSent(page, {
     type: 'header',
     header: {
@@ -18,15 +22,33 @@ export function useHeader(page: Page, item: Item): boolean {
       source: item.url && (item.siteName ?? item.host),
       byline: bylineOf(item),
       notice: item.failureReason && `Not updated. ${FETCH_FAILURES[item.failureReason]}`,
-      summary: item.summary,
-      tags: (tags.data ?? []).map(({ name, color, source }) => ({
+      summary,
+      tags: tags.map(({ name, color, source }) => ({
         name,
         isSuggested: source === 'ai',
         ...swatchOf(theme, color),
       })),
     },
   });
-  return !tags.isPending;
+  return !query.isPending;
+}
+
+/**
+ * A summary or tags that the AI brings while the first lines are being read would push those lines down, so they
+ * wait until the header is out of view. What the owner may have asked for on another screen does not wait.
+ */
+function useHeldSuggestions(
+  summary: string | null,
+  tags: ItemTag[] | undefined,
+  isInView: boolean,
+): { summary: string | null; tags: ItemTag[] } {
+  const [hasLeft, setHasLeft] = useState(false);
+  if (!useIsFocused() && !hasLeft) setHasLeft(true);
+  const [seen, setSeen] = useState({ summary, tags });
+  if ((hasLeft || !isInView) && (summary !== seen.summary || tags !== seen.tags)) setSeen({ summary, tags });
+  const isShown = (tag: ItemTag): boolean =>
+    tag.source === 'user' || !!seen.tags?.some(({ id }) => id === tag.id);
+  return { summary: seen.summary, tags: tags?.filter(isShown) ?? [] };
 }
 
 function bylineOf(item: Item): string {

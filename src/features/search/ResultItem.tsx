@@ -28,8 +28,8 @@ export const ResultItem = memo(function ResultItem({
     if (isNoteOnItem) navigate('Note', { itemId, noteId: snippet.sourceId });
     else if (snippet?.source === 'highlight') navigate('Item', { itemId, highlightId: snippet.sourceId });
     else if (snippet?.source === 'text') {
-      const words = snippet.marks.map(({ start, end }) => snippet.text.slice(start, end));
-      navigate('Item', { itemId, words, matchOffset: snippet.offset });
+      const marked = snippet.marks.map(({ start, end }) => snippet.text.slice(start, end).toLowerCase());
+      navigate('Item', { itemId, words: [...new Set(marked)], matchOffset: snippet.offset });
     } else navigate('Item', { itemId });
   }
 

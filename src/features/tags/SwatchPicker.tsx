@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { SWATCH_NAMES, swatchOf } from '../../ui/themes';
+import { SWATCH_NAMES, VIVID } from '../../ui/themes';
 import { MARGIN } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useTheme } from '../../ui/use-theme';
@@ -14,7 +14,7 @@ export function SwatchPicker({
   chosen: string | null;
   onChoose: (swatch: string | null) => void;
 }): ReactNode {
-  const theme = useTheme();
+  const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
       {[null, ...SWATCH_NAMES].map((name) => (
@@ -24,9 +24,9 @@ export function SwatchPicker({
           aria-label={name ?? 'No colour'}
           aria-checked={name === chosen}
           onPress={() => onChoose(name)}
-          style={[styles.ring, name === chosen && { borderColor: theme.colors.text }]}
+          style={[styles.ring, name === chosen && { borderColor: colors.text }]}
         >
-          <View style={[styles.swatch, { backgroundColor: swatchOf(theme, name).background }]}>
+          <View style={[styles.swatch, { backgroundColor: name ? VIVID[name] : colors.surface }]}>
             {!name && <Icon icon={Ban} size={18} tone="muted" />}
           </View>
         </Touch>

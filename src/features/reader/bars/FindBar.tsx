@@ -1,8 +1,10 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNavigator } from '../../../state/routes';
 import { formatNumber } from '../../../ui/format';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
@@ -20,8 +22,10 @@ interface Props {
 }
 
 export function FindBar({ page, found: { count, index }, words = [], onClose }: Props): ReactNode {
+  const { goBack } = useNavigator();
   // A bar that opens with matches was opened by a search's words.
-  const [phrase, setPhrase] = useState(count > 0 ? words.join(' ') : '');
+  const [isFromSearch] = useState(count > 0);
+  const [phrase, setPhrase] = useState(isFromSearch ? words.join(' ') : '');
   const step = (by: 1 | -1): void => page?.send({ type: 'find-next', step: by });
 
   function find(typed: string): void {
@@ -37,13 +41,13 @@ export function FindBar({ page, found: { count, index }, words = [], onClose }: 
 
   return (
     <View style={styles.bar}>
-      <IconButton icon={X} label="Close find" onPress={close} />
-      <View style={LAYOUT.fill}>
+      {isFromSearch && <IconButton icon={ArrowLeft} mirrored label="Back" onPress={goBack} />}
+      <View style={[LAYOUT.fill, !isFromSearch && styles.first]}>
         <TextField
           label="Find in article"
           hideLabel
           placeholder="Find in article"
-          autoFocus={count === 0}
+          autoFocus={!isFromSearch}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
@@ -61,12 +65,14 @@ export function FindBar({ page, found: { count, index }, words = [], onClose }: 
       </Text>
       <IconButton icon={ChevronUp} label="Previous match" disabled={count === 0} onPress={() => step(-1)} />
       <IconButton icon={ChevronDown} label="Next match" disabled={count === 0} onPress={() => step(1)} />
+      <IconButton icon={X} label="Close find" onPress={close} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: TOP_BAR_HEIGHT, paddingHorizontal: 8 },
+  first: { marginStart: 12 },
   input: { minHeight: TARGET, paddingVertical: 8 },
   count: { paddingStart: 10, fontVariant: ['tabular-nums'] },
 });
