@@ -11,7 +11,7 @@ const TARGETS = ['safari16.4', 'chrome100'];
  * that script and no request. Writes generated/page.ts, which exports PAGE_HTML, and
  * the script's hash for the browser edition's own policy, which an iframe's srcdoc inherits.
  */
-export async function buildSandboxedPage(folder, { allowWasm = false, ...esbuildOptions } = {}) {
+export async function buildSandboxedPage(folder, { title, allowWasm = false, ...esbuildOptions }) {
   const { outputFiles } = await build({
     entryPoints: [join(folder, 'main.ts')],
     outdir: 'page',
@@ -34,7 +34,7 @@ export async function buildSandboxedPage(folder, { allowWasm = false, ...esbuild
     "form-action 'none'",
   ].join('; ');
   const html = [
-    '<!doctype html><html lang="en"><head><meta charset="utf-8">',
+    `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${title}</title>`,
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<meta http-equiv="x-dns-prefetch-control" content="off">',
     '<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, viewport-fit=cover">',

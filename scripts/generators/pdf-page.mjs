@@ -7,6 +7,7 @@ const PDFJS = 'node_modules/pdfjs-dist';
 
 export default async function generatePdfPage() {
   await buildSandboxedPage(FOLDER, {
+    title: 'PDF',
     allowWasm: true,
     // The icons of pdf.js's editing tools, and the branches that it takes under Node.
     loader: { '.svg': 'empty', '.gif': 'empty' },

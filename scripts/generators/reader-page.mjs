@@ -15,7 +15,7 @@ const FONTS = [
 const SUBSET = /-(latin|cyrillic|greek|vietnamese)-/;
 
 export default async function generateReaderPage() {
-  await buildSandboxedPage(FOLDER);
+  await buildSandboxedPage(FOLDER, { title: 'Article' });
   // A module for each family, so that the app loads only the one that is being read in.
   for (const font of FONTS) {
     writeIfChanged(

@@ -20,8 +20,10 @@ export function watchPresses(): void {
     if (hadSelection || hasSelection() || !(target instanceof Element) || target.closest('button')) return;
     if (!press(target)) toggleBars();
   });
-  article.addEventListener('keydown', ({ key, target }) => {
-    if (key === 'Enter' && target instanceof Element) press(target);
+  article.addEventListener('keydown', (event) => {
+    // Otherwise the same stroke would go on to press the button that has just taken the focus.
+    if (event.key === 'Enter' && event.target instanceof Element && press(event.target))
+      event.preventDefault();
   });
 }
 

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { BASIL } from '../support/articles';
 import { noise } from '../support/fill-library';
 import { RELEASE_PASSPHRASE, RELEASES_FOLDER } from '../support/releases';
+import { findAxeFaults } from './support/axe';
 import {
   chooseFile,
   choosePassphrase,
@@ -35,11 +35,6 @@ async function exportContents(page: Page) {
       key.endsWith('Path') && value ? hashOf(value) : value,
     ),
   };
-}
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
 test('acceptance 10: after export, wipe and import, counts, contents and file hashes match', async ({
@@ -103,7 +98,7 @@ test('acceptance 10: after export, wipe and import, counts, contents and file ha
 test('a protected backup brings the library back after its key is lost', async ({ page }) => {
   await page.goto('/');
   await openBackups(page);
-  await expectAccessible(page);
+  await expect.poll(() => findAxeFaults(page)).toEqual([]);
   await chooseFile(
     page,
     'Restore from a backup',
@@ -135,7 +130,7 @@ test('a protected backup brings the library back after its key is lost', async (
   await chooseFile(page, 'Choose a file', path);
   await unlock(page, 'another one');
   await expect(page.getByText('This passphrase does not open the backup.')).toBeVisible();
-  await expectAccessible(page);
+  await expect.poll(() => findAxeFaults(page)).toEqual([]);
   await unlock(page, PASSPHRASE);
   await confirmRestore(page, '11 items added.');
   await openItem(page, 'Growing Basil Indoors');
