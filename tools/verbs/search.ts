@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { indexFor } from '../../src/core/search/indexer';
-import { PAGE_SIZE } from '../../src/core/search/quick-search';
+import { PAGE_SIZE } from '../../src/core/search/result-window';
 import { settleSearch } from '../../src/core/search/settle-search';
 import { printLine, readLines } from '../json-lines';
 import { Article, profileLibrary, RowId, saveArticles } from '../node/articles';

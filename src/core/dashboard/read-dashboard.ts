@@ -29,12 +29,16 @@ export async function readDashboard(library: Library): Promise<Dashboard> {
        WHERE deletedAt IS NULL AND archived = 0 AND progress BETWEEN 0.01 AND 0.99
        ORDER BY lastOpenedAt DESC LIMIT ${STARTED_SHOWN})) AS startedIds`.execute(library.db);
   const { readThisWeek = 0, total = 0, startedIds = '[]' } = rows[0] ?? {};
+  const started = JSON.parse(startedIds) as number[];
+  const recent = await listItemIds(library, {}, RECENT_SHOWN);
+  const listed = await readItemRows(library, [...started, ...recent]);
+  const rowOf = (id: number): ListedItem | [] => listed.find((item) => item.id === id) ?? [];
   return {
     readThisWeek,
     total,
     streak: await readStreak(library),
     weeks: await readRecentWeeks(library, WEEKS_SHOWN),
-    started: await readItemRows(library, JSON.parse(startedIds) as number[]),
-    recent: await readItemRows(library, await listItemIds(library, {}, RECENT_SHOWN)),
+    started: started.flatMap(rowOf),
+    recent: recent.flatMap(rowOf),
   };
 }

@@ -39,5 +39,10 @@ function pastWeeks({ clock }: Library, from: number, count: number): [number, nu
   const monday = startOfISOWeek(clock.now());
   const [year, month, day] = [monday.getFullYear(), monday.getMonth(), monday.getDate()];
   const startOf = (weeksAgo: number): number => new Date(year, month, day - 7 * weeksAgo).getTime();
-  return Array.from({ length: count }, (_, index) => [startOf(from + index), startOf(from + index - 1)]);
+  let start = startOf(from - 1);
+  return Array.from({ length: count }, (_, index) => {
+    const end = start;
+    start = startOf(from + index);
+    return [start, end];
+  });
 }

@@ -6,8 +6,8 @@ import { among, anyPhrase, matching, needsPositions, readIds } from './match';
 import type { Phrase, Query, Term } from './parse-query';
 import type { IndexTable } from './tables';
 
-export const PAGE_SIZE = 20;
-
+/** A tablet's screen holds fewer, and the full results come before anyone can scroll. */
+const QUICK_RESULTS = 10;
 /** While typing, a phrase is looked for among the last items that have all its words, within this many ids. */
 const PHRASE_CANDIDATES = 200;
 const PHRASE_ID_SPAN = 5000;
@@ -28,7 +28,7 @@ export async function quickSearch(library: Library, query: Query, archived: bool
   const newest = (table: IndexTable, expression: string, within = sql``): Promise<number[]> =>
     select(sql`SELECT id FROM (${matching(table, expression)} ${within}) AS found
       WHERE ${sql.join(inFilters, sql` `)} (SELECT ${visible} FROM items WHERE items.id = found.id)
-      ORDER BY id DESC LIMIT ${PAGE_SIZE}`);
+      ORDER BY id DESC LIMIT ${QUICK_RESULTS}`);
 
   // Nearly every item has the commonest words, and their lists are the longest to step through.
   const telling = query.terms.some(isTelling) ? query.terms.filter(isTelling) : query.terms;
@@ -51,16 +51,16 @@ export async function quickSearch(library: Library, query: Query, archived: bool
   if (!last) {
     add(
       await select(sql`SELECT id FROM items WHERE ${sql.join(inFilters, sql` `)} ${visible}
-      ORDER BY createdAt DESC, id DESC LIMIT ${PAGE_SIZE}`),
+      ORDER BY createdAt DESC, id DESC LIMIT ${QUICK_RESULTS}`),
     );
   } else {
     const words = allOf(telling.includes(last) ? telling : [...telling, last]);
     const inDetails = await newest('searchDetails', words);
-    if (inDetails.length === PAGE_SIZE) add(await newest('searchDetails', `title: (${words})`));
+    if (inDetails.length === QUICK_RESULTS) add(await newest('searchDetails', `title: (${words})`));
     add(inDetails);
-    if (found.size < PAGE_SIZE) add(await inText());
+    if (found.size < QUICK_RESULTS) add(await inText());
   }
-  const ids = [...found].slice(0, PAGE_SIZE);
+  const ids = [...found].slice(0, QUICK_RESULTS);
   if (query.excluded.length === 0 || ids.length === 0) return ids;
 
   // An item with all the words of an excluded phrase is left out for now, in whatever order they stand.

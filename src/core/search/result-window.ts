@@ -4,10 +4,11 @@ import type { TextRange } from './find-folded';
 import { createMarker } from './marks';
 import { matchNames, type Names, readNames } from './names';
 import { isEmptyQuery, parseQuery } from './parse-query';
-import { PAGE_SIZE, quickSearch } from './quick-search';
+import { quickSearch } from './quick-search';
 import type { SearchResults } from './settle-search';
 import { readSnippets, type Snippet } from './snippets';
 
+export const PAGE_SIZE = 20;
 const PAGES_OF_IDS_AHEAD = 10;
 
 export interface Search {
