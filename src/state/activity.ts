@@ -6,6 +6,7 @@ const TAP_MS = 400;
 const MOST_WAITS = 4;
 
 let lastActiveAt = Date.now();
+let lastWrite: Promise<unknown> = Promise.resolve();
 
 /** The shell calls this at every touch and key press. */
 export function noteActivity(): void {
@@ -17,14 +18,25 @@ export function idleMs(): number {
   return Date.now() - lastActiveAt;
 }
 
-/** The library for background work, whose writes keep off the connection while a tap is being answered. */
+/**
+ * The library for background work. Its writes keep off the connection while a tap is being answered, and go
+ * one at a time, so that a tap never has more than one of them ahead of it.
+ */
 export function givingWay(library: Library): Library {
+  async function waitForQuiet(): Promise<void> {
+    for (let waits = 0; waits < MOST_WAITS && idleMs() < TAP_MS; waits++)
+      await sleep(library.clock, Math.min(TAP_MS, TAP_MS - idleMs()));
+  }
   return {
     ...library,
-    async write(work) {
-      for (let waits = 0; waits < MOST_WAITS && idleMs() < TAP_MS; waits++)
-        await sleep(library.clock, Math.min(TAP_MS, TAP_MS - idleMs()));
-      return library.write(work);
+    write(work) {
+      const done = lastWrite.then(waitForQuiet).then(() => {
+        const activeBefore = lastActiveAt;
+        // The answer to a tap that came in the middle of the write begins only now.
+        return library.write(work).finally(() => lastActiveAt !== activeBefore && noteActivity());
+      });
+      lastWrite = Promise.allSettled([done]);
+      return done;
     },
   };
 }

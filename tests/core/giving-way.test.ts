@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { systemClock } from '../../src/core/clock';
+import { sleep, systemClock } from '../../src/core/clock';
 import { givingWay, noteActivity } from '../../src/state/activity';
 import { testDevice, testLibrary } from '../support/library';
 
@@ -27,4 +27,21 @@ test('touches without end do not hold it back for ever', async () => {
   await vi.advanceTimersByTimeAsync(2000);
   expect(write).toHaveBeenCalled();
   await done;
+});
+
+test('a tap in the middle of a long write is answered before the next, however many wait', async () => {
+  const library = await testLibrary(testDevice({ clock: systemClock }));
+  const order: string[] = [];
+  async function answerTap() {
+    noteActivity();
+    for (const step of ['ids', 'rows']) await library.write(async () => order.push(step));
+  }
+  await Promise.all([
+    givingWay(library).write(async () => {
+      void answerTap();
+      await sleep(systemClock, 500);
+    }),
+    givingWay(library).write(async () => order.push('background')),
+  ]);
+  expect(order).toEqual(['ids', 'rows', 'background']);
 });

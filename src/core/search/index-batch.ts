@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { anyOf, jsonRows } from '../db/json-rows';
 import type { Library, Tx } from '../db/library';
+import { mergeSegments } from './merge-segments';
 import { INDEX_TABLES, type IndexPart } from './tables';
 import { joinHyphens, toIndexText, withoutScheme } from './tokens';
 
@@ -8,6 +9,9 @@ import { joinHyphens, toIndexText, withoutScheme } from './tokens';
 const BATCH_BYTES = 64_000;
 /** What an item's details are taken to cost, against a body's bytes. */
 const DETAILS_BYTES = 320;
+/** Each word is rewritten about seven times on its way into the largest segment, and merging must keep up. */
+const BYTES_A_MERGED_PAGE = 1000;
+const LEAST_MERGED_PAGES = 8;
 
 /** Indexes some of what is queued, details before texts and the last saved first. False when nothing was. */
 export function indexBatch(library: Library, batchBytes = BATCH_BYTES): Promise<boolean> {
@@ -24,18 +28,22 @@ export function indexBatch(library: Library, batchBytes = BATCH_BYTES): Promise<
     const ids = batch.map(({ itemId }) => itemId);
 
     // FTS5 starts a new segment whenever an id is lower than the one before, so rows go in ascending.
-    const rows = jsonRows(part === 'details' ? await readDetails(tx, ids) : await readTexts(tx, ids));
+    const entries = part === 'details' ? await readDetails(tx, ids) : await readTexts(tx, ids);
+    const rows = jsonRows(entries);
+    const pages = LEAST_MERGED_PAGES + Math.round(entries.join().length / BYTES_A_MERGED_PAGE);
     const columns = sql.raw(part === 'details' ? 'title, site, other' : 'text');
     const values = sql.raw(part === 'details' ? 'value ->> 1, value ->> 2, value ->> 3' : 'value ->> 1');
-    for (const table of INDEX_TABLES[part].map((name) => sql.table(name))) {
+    for (const name of INDEX_TABLES[part]) {
+      const table = sql.table(name);
       await sql`DELETE FROM ${table} WHERE rowid IN ${anyOf(ids)}`.execute(tx);
       await sql`INSERT INTO ${table} (rowid, ${columns}) SELECT value ->> 0, ${values} FROM ${rows}`.execute(
         tx,
       );
+      await mergeSegments(tx, name, pages);
+      if (batch.some(({ purged }) => purged))
+        await tx.insertInto('searchScrubs').orReplace().values({ name }).execute();
     }
     await tx.deleteFrom('searchQueue').where('part', '=', part).where('itemId', 'in', anyOf(ids)).execute();
-    if (batch.some(({ purged }) => purged))
-      await tx.insertInto('searchScrubs').orReplace().values({ part }).execute();
     return true;
   });
 }

@@ -8,6 +8,8 @@ import { deleteItems, purgeItems } from '../items/delete-items';
 import { savePosition } from '../reading/save-reading';
 import { findOrCreateTag, renameTag } from '../tags/tags';
 import { indexFor, startIndexer } from './indexer';
+import { mergeSegments } from './merge-segments';
+import { scrubIndex } from './scrub-index';
 import { settleSearch } from './settle-search';
 import { INDEX_TABLES } from './tables';
 
@@ -42,16 +44,20 @@ test('follows changes to what an item is found by', async () => {
   expect(await library.db.selectFrom('searchQueue').selectAll().execute()).toEqual([]);
 });
 
+/** Enough distinct words that rewriting the index takes several steps. */
+async function addWordyItems(library: Library, count: number) {
+  for (let number = 0; number < count; number++) {
+    const words = Array.from({ length: 8000 }, (_, at) => `m${number}b${at * 7919}`);
+    await addItem(library, { text: `kept ${words.join(' ')}` });
+  }
+  await indexFor(library, Infinity);
+}
+
 test.each([0, 12])('a deleted item’s words leave the index, beside %i others', async (otherCount) => {
   const library = await testLibrary();
   const secrets = ['quinceberry', 'xylograph'];
   for (const secret of secrets) await addItem(library, { title: secret, text: secret });
-  // Enough distinct words that rewriting the index takes several steps.
-  for (let other = 0; other < otherCount; other++) {
-    const words = Array.from({ length: 8000 }, (_, at) => `a${other}b${at * 7919}`);
-    await addItem(library, { text: `kept ${words.join(' ')}` });
-  }
-  await indexFor(library, Infinity);
+  await addWordyItems(library, otherCount);
   onTestFinished(startIndexer(library));
 
   for (const [at, secret] of secrets.entries()) {
@@ -63,6 +69,22 @@ test.each([0, 12])('a deleted item’s words leave the index, beside %i others',
       .toBe(false);
   }
   expect(await find(library, 'kept')).toHaveLength(otherCount);
+});
+
+test('so do those of one that is deleted while a rewrite, which has passed them, is cut short', async () => {
+  const library = await testLibrary();
+  for (const text of ['first', 'aardvark']) await addItem(library, { text });
+  await addWordyItems(library, 12);
+  async function remove(id: number) {
+    await deleteItems(library, [id]);
+    await purgeItems(library, [id]);
+    await indexFor(library, Infinity);
+  }
+  await remove(1);
+  await library.write((tx) => mergeSegments(tx, 'searchText', -5));
+  await remove(2);
+  await scrubIndex(library);
+  expect((await readIndex(library)).includes('ardvark')).toBe(false);
 });
 
 test('a full disk leaves search working, and it says what is not indexed yet', async () => {

@@ -3,6 +3,7 @@ import { sleep } from '../clock';
 import { emptyLog } from '../db/free-space';
 import type { Library } from '../db/library';
 import { throwIfCancelled } from '../errors';
+import { mergeSegments } from './merge-segments';
 import { INDEX_TABLES, type IndexTable } from './tables';
 
 const PAGES_A_STEP = 50;
@@ -12,31 +13,35 @@ const PAGES_A_STEP = 50;
  * this rewrites the index, in steps, and rests between them for as long as each took.
  */
 export async function scrubIndex(library: Library, signal?: AbortSignal): Promise<void> {
-  const scrubs = await library.db.selectFrom('searchScrubs').selectAll().execute();
-  for (const { id, part } of scrubs) {
-    for (const table of INDEX_TABLES[part]) {
-      // A negative count starts a merge of all segments, and a positive one carries it on.
-      for (let pages = -PAGES_A_STEP; ; pages = PAGES_A_STEP) {
-        throwIfCancelled(signal);
-        const start = Date.now();
-        if (!(await merge(library, table, pages))) break;
-        await sleep(library.clock, Date.now() - start);
-      }
+  async function finishMerges(table: IndexTable): Promise<void> {
+    for (let start = Date.now(); await mergeSome(library, table); start = Date.now()) {
+      await sleep(library.clock, Date.now() - start);
+      throwIfCancelled(signal);
     }
+  }
+  for (const { id, name, started } of await library.db.selectFrom('searchScrubs').selectAll().execute()) {
+    throwIfCancelled(signal);
+    if (!started) {
+      // FTS5 would only carry on a merge that is under way, which may have copied the words already.
+      await finishMerges(name);
+      await library.write(async (tx) => {
+        await mergeSegments(tx, name, -PAGES_A_STEP);
+        await tx.updateTable('searchScrubs').set({ started: 1 }).where('id', '=', id).execute();
+      });
+    }
+    await finishMerges(name);
     await emptyLog(library.db);
     await library.write((tx) => tx.deleteFrom('searchScrubs').where('id', '=', id).execute());
   }
 }
 
 /** False when there was nothing left to merge, which FTS5 shows by changing fewer than two rows. */
-function merge(library: Library, table: IndexTable, pages: number): Promise<boolean> {
+function mergeSome(library: Library, table: IndexTable): Promise<boolean> {
   return library.write(async (tx) => {
     const countChanges = async (): Promise<number> =>
       (await sql<{ count: number }>`SELECT total_changes() AS count`.execute(tx)).rows[0]?.count ?? 0;
     const before = await countChanges();
-    await sql`INSERT INTO ${sql.table(table)} (${sql.ref(table)}, rank) VALUES ('merge', ${sql.lit(pages)})`.execute(
-      tx,
-    );
+    await mergeSegments(tx, table, PAGES_A_STEP);
     return (await countChanges()) - before >= 2;
   });
 }

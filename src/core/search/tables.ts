@@ -12,7 +12,7 @@ export const INDEX_TABLES: Record<IndexPart, readonly IndexTable[]> = {
 export interface SearchTables {
   /** What waits to be indexed. Triggers fill it. */
   searchQueue: { part: IndexPart; itemId: number };
-  /** The parts of the index that still hold words of purged items. */
-  searchScrubs: { id: Generated<number>; part: IndexPart };
+  /** The tables that still hold words of purged items. */
+  searchScrubs: { id: Generated<number>; name: IndexTable; started: Generated<0 | 1> };
   recentSearches: { id: Generated<number>; key: string; text: string };
 }

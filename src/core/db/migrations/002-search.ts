@@ -28,10 +28,15 @@ export const searchTables: string[] = [
   // The body twice: with positions for phrases and ranking, and without them for quick prefixes.
   `CREATE VIRTUAL TABLE searchText USING fts5(text, ${INDEX})`,
   `CREATE VIRTUAL TABLE searchPrefixes USING fts5(text, detail = none, prefix = '1 2 3 4', ${INDEX})`,
+  // FTS5 would merge in bursts of up to seconds. Each batch of indexing merges a little instead.
+  ...['searchDetails', 'searchText', 'searchPrefixes'].map(
+    (table) => `INSERT INTO ${table} (${table}, rank) VALUES ('automerge', 0)`,
+  ),
 
   `CREATE TABLE searchQueue (part TEXT NOT NULL, itemId INTEGER NOT NULL, PRIMARY KEY (part, itemId))
      WITHOUT ROWID`,
-  'CREATE TABLE searchScrubs (id INTEGER PRIMARY KEY AUTOINCREMENT, part TEXT NOT NULL UNIQUE)',
+  `CREATE TABLE searchScrubs (id INTEGER PRIMARY KEY AUTOINCREMENT, name TEXT NOT NULL UNIQUE,
+     started INTEGER NOT NULL DEFAULT 0)`,
   `CREATE TABLE recentSearches (id INTEGER PRIMARY KEY AUTOINCREMENT, key TEXT NOT NULL UNIQUE,
      text TEXT NOT NULL)`,
 
