@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { BASIL, TIDES } from '../support/articles';
 import { chooseFromAdd, handOver, HILLS } from './support/capture-steps';
 import { button, confirmShare, openItem, openTab, row, saveLink, share } from './support/steps';
+import { articleOf } from './support/reader-steps';
 import { test } from './support/test';
 
 test('shares wait together across a reload, and nothing is fetched before Save', async ({ page, site }) => {
@@ -75,7 +76,7 @@ test('a link that is shared again opens its item, and offers to restore it from 
   await saveLink(page, `${site.url(BASIL.path)}?utm_source=mail#top`);
   await expect(page.getByText('Already saved')).toBeVisible();
   await button(page, 'Restore').last().click();
-  await expect(page.frameLocator('iframe').getByRole('heading', { name: BASIL.title })).toBeVisible();
+  await expect(articleOf(page).getByRole('heading', { name: BASIL.title })).toBeVisible();
   await button(page, 'Back').click();
   await openTab(page, 'Library');
   await expect(row(page, BASIL.title)).toHaveCount(1);

@@ -1,9 +1,8 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Findings } from '../../../core/capture/inspect-files';
 import type { FromPdfPage } from '../../../pdf-page/protocol';
-import { outOfReach } from '../../../platform/focus';
+import { OutOfSight } from '../../../ui/OutOfSight';
 import { PdfPage } from './PdfPage';
 
 const TIMEOUT_MS = 5 * 60_000;
@@ -31,7 +30,7 @@ export function HiddenPdf({ filePath, resolve, reject }: PdfJob): ReactNode {
   }
 
   return (
-    <View {...outOfReach(true)} style={styles.hidden}>
+    <OutOfSight>
       <PdfPage
         filePath={filePath}
         label="Background work"
@@ -39,10 +38,6 @@ export function HiddenPdf({ filePath, resolve, reject }: PdfJob): ReactNode {
         onMessage={receive}
         onFailure={reject}
       />
-    </View>
+    </OutOfSight>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { position: 'absolute', top: 0, width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
-});
