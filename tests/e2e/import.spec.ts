@@ -30,6 +30,8 @@ test('previews an export, reports every row, and fetches its links once allowed 
   await openImport(page);
   await choose(page, `name,url,username,password\nSite,${site.url('/')},me,secret`);
   await expect(page.getByText('This file holds passwords')).toBeVisible();
+  await choose(page, `url,rating\n${site.url('/')},5`);
+  await expect(page.getByText('These columns will be left out: rating.')).toBeVisible();
 
   await choose(
     page,

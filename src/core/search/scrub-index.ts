@@ -4,7 +4,7 @@ import { emptyLog } from '../db/free-space';
 import type { Library } from '../db/library';
 import { throwIfCancelled } from '../errors';
 import { mergeSegments } from './merge-segments';
-import { INDEX_TABLES, type IndexTable } from './tables';
+import type { IndexTable } from './tables';
 
 const PAGES_A_STEP = 50;
 
