@@ -147,7 +147,7 @@ test('a saved page can neither run a script nor make a request', async ({ page, 
   );
   expect(outcome).toEqual({
     refused: ['img-src', 'script-src-attr', 'script-src-elem', 'style-src-elem'],
-    title: '',
+    title: 'Article',
     origin: 'null',
   });
   await page.close();
