@@ -11,7 +11,7 @@ export function ReaderWarmUp(): ReactNode {
   if (!useHasWaited(DELAY_MS)) return null;
   return (
     <OutOfSight>
-      <SamplePage label="Background work" />
+      <SamplePage label="Reader warm-up" />
     </OutOfSight>
   );
 }

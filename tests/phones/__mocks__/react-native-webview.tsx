@@ -6,5 +6,5 @@ import { View } from 'react-native';
 export function WebView({ ref, ...props }: { ref: Ref<object> }) {
   const [received] = useState<unknown[]>([]);
   useImperativeHandle(ref, () => ({ postMessage: (json: string) => received.push(JSON.parse(json)) }));
-  return <View testID="web-view" {...props} {...{ received }} />;
+  return <View {...props} {...{ received }} />;
 }

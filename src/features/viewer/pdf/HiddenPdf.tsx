@@ -33,7 +33,7 @@ export function HiddenPdf({ filePath, resolve, reject }: PdfJob): ReactNode {
     <OutOfSight>
       <PdfPage
         filePath={filePath}
-        label="Background work"
+        label="PDF text"
         onReady={(page, sizeBytes) => page.send({ type: 'inspect', sizeBytes })}
         onMessage={receive}
         onFailure={reject}
