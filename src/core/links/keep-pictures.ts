@@ -2,12 +2,13 @@ import { anyOf } from '../db/json-rows';
 import { hasCode } from '../errors';
 import { readPicture } from '../files/pictures';
 import type { MakeThumbnail, Picture } from '../ports';
+import { type FetchFailure, reasonOf } from './failures';
 import { type Errand, readWithinLimit, request } from './request';
 import { sniffMimeType } from './sniff-mime-type';
 
 const MAX_PICTURES = 200;
 const MAX_TOTAL_BYTES = 50 * 1024 * 1024;
-const MAX_TOTAL_MS = 120_000;
+const MAX_TIMEOUTS = 8;
 const AT_A_TIME = 4;
 /** Anything smaller is a spacer or a tracking pixel that did not state its size. */
 const LEAST_BYTES = 100;
@@ -29,14 +30,15 @@ export async function keepPictures(
   const all = [...new Set([...(wanted.coverSrc ? [wanted.coverSrc] : []), ...(wanted.sources ?? [])])];
   const stored = await library.db.selectFrom('pictures').select('src').where('itemId', '=', itemId).execute();
   const waiting = all.slice(0, MAX_PICTURES).filter((source) => !stored.some(({ src }) => src === source));
-  const deadline = library.clock.now() + MAX_TOTAL_MS;
   let totalBytes = 0;
+  let timeouts = 0;
 
   async function downloadInTurn(): Promise<void> {
     for (let src = waiting.shift(); src; src = waiting.shift()) {
-      if (totalBytes > MAX_TOTAL_BYTES || library.clock.now() > deadline) return;
+      if (totalBytes > MAX_TOTAL_BYTES || timeouts >= MAX_TIMEOUTS) return;
       const picture = await download(errand, src, wanted.allowPrivate);
-      if (!picture) continue;
+      if (picture === 'timeout') timeouts++;
+      if (typeof picture === 'string') continue;
       totalBytes += picture.bytes.length;
       const { path } = await library.files.put(picture.bytes);
       await library.write(async (tx, changed) => {
@@ -65,29 +67,30 @@ export async function keepPictures(
   });
 }
 
+/** The picture, or why there is none. */
 async function download(
   errand: Errand,
   url: string,
   allowPrivate: boolean,
   triesLeft = 1,
-): Promise<Picture | null> {
+): Promise<Picture | FetchFailure> {
   try {
     return await request(errand, { url, purpose: 'picture', allowPrivate }, async (answer) => {
       const bytes = await readWithinLimit(answer);
       const mimeType = sniffMimeType(answer.header('content-type'), bytes);
       return bytes && bytes.length >= LEAST_BYTES && mimeType.startsWith('image/')
         ? { bytes, mimeType }
-        : null;
+        : 'unreadable';
     });
   } catch (error) {
-    // These say nothing about the picture, so the link stays pending and it is asked for again.
+    // These say nothing about the picture, so they end the whole try.
     if (
-      hasCode(error, 'cancelled', 'offline', 'storage-full') ||
+      hasCode(error, 'cancelled', 'offline', 'storage-full', 'storage-failed') ||
       !(await errand.network.connectivity()).online
     )
       throw error;
     const mayPass = hasCode(error, 'unreachable', 'server-error') && triesLeft > 0;
-    return mayPass ? download(errand, url, allowPrivate, triesLeft - 1) : null;
+    return mayPass ? download(errand, url, allowPrivate, triesLeft - 1) : reasonOf(error);
   }
 }
 

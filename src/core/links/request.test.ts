@@ -1,7 +1,8 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
+import { drawPicture } from '../../../tests/support/draw-picture';
 import { articlePage, PATIENCE, startFetching } from '../../../tests/support/fetching';
-import type { Handler } from '../../../tests/support/site';
+import type { Handler, Site } from '../../../tests/support/site';
 import { AppError } from '../errors';
 import { deleteItems, purgeItems } from '../items/delete-items';
 import { allowPrivateAddresses } from './private-permission';
@@ -10,6 +11,13 @@ import { listRequests } from './request-log';
 
 const FIVE_MB = 5 * 1024 * 1024;
 const redirectTo = (location: string, status = 302) => ({ status, headers: { location } });
+const PNG = drawPicture([200, 220, 240], [20, 80, 40], 60, 40);
+
+function servePictures(site: Site, count: number, handler: Handler) {
+  const paths = Array.from({ length: count }, (_, index) => `/pot-${index}.png`);
+  site.serve('/page', articlePage({ body: paths.map((path) => `<img src="${path}">`).join('') }));
+  for (const path of paths) site.serve(path, handler);
+}
 
 describe('limits', () => {
   test.each<[string, Handler]>([
@@ -20,10 +28,51 @@ describe('limits', () => {
     site.serve('/slow', handler);
     const id = await save('/slow');
     await expect.poll(() => site.requests, PATIENCE).toHaveLength(1);
-    await pass(14_999);
+    for (let second = 1; second < 15; second++) await pass(1000);
     await once(id, { fetchTries: 0 });
-    await pass(1);
+    await pass(1000);
     await once(id, { fetchTries: 1, failureReason: 'timeout', type: 'link' });
+  });
+
+  test('does not hold a busy library against the site', async () => {
+    const { site, save, once, pass, network, library } = await startFetching();
+    site.serve('/short', redirectTo('/page'));
+    site.serve('/page', articlePage());
+    const [answered, isFree] = [Promise.withResolvers<void>(), Promise.withResolvers<void>()];
+    const { get } = network;
+    network.get = (request) =>
+      get(request).finally(() => {
+        void library.write(() => isFree.promise);
+        answered.resolve();
+      });
+    const id = await save('/short');
+    await answered.promise;
+    for (let second = 0; second < 60; second++) await pass(1000);
+    isFree.resolve();
+    await once(id, { fetchTries: 1, type: 'article' });
+  });
+
+  test('loses no picture when the phone suspends the app for an hour', async () => {
+    const { site, save, once, pass, library } = await startFetching();
+    const isBack = Promise.withResolvers<void>();
+    servePictures(site, 9, (_, response) => void isBack.promise.then(() => response.end(PNG)));
+    const id = await save('/page');
+    await expect.poll(() => site.requests, PATIENCE).toHaveLength(5);
+    await pass(3_600_000);
+    isBack.resolve();
+    await once(id, { fetchState: 'done' });
+    expect(await library.db.selectFrom('pictures').select('src').execute()).toHaveLength(9);
+  });
+
+  test('stops asking for an article’s pictures once eight have not come in time', async () => {
+    const { site, save, once, pass, network } = await startFetching();
+    servePictures(site, 40, () => {});
+    const id = await save('/page');
+    await expect.poll(() => site.requests, PATIENCE).toHaveLength(5);
+    for (let second = 0; second < 45; second++) await pass(1000);
+    await once(id, { fetchState: 'done', type: 'article' });
+    // The page, those eight, and three that were under way.
+    expect(network.asked.length).toBeLessThanOrEqual(12);
   });
 
   test('takes a page of 5 MB, and not a byte more once it is unpacked', async () => {

@@ -6,6 +6,7 @@ import { parseWebAddress } from './address';
 import { fetchError, type FetchFailure } from './failures';
 import { isPrivateHost } from './private-address';
 import { logAnswer, logRequest, type Purpose, unlogRequest } from './request-log';
+import { createTimeLimit, type TimeLimit } from './time-limit';
 
 const FETCH_TIMEOUT_MS = 15_000;
 const FETCH_LIMIT_BYTES = 5 * 1024 * 1024;
@@ -43,7 +44,8 @@ export interface Answer extends NetworkResponse {
 
 /**
  * The app's one way to the network. Follows redirects to a successful answer and gives that to
- * `consume`, all within 15 seconds. Every hop is logged, and a public hop never leads to a private one.
+ * `consume`, waiting for the site for 15 seconds in all. Every hop is logged, and a public hop never
+ * leads to a private one.
  */
 export async function request<Result>(
   errand: Errand,
@@ -52,32 +54,22 @@ export async function request<Result>(
 ): Promise<Result> {
   const { library, signal } = errand;
   let hop = new AbortController();
-  let timedOut = false;
-  let cancelDeadline = (): void => {};
   const abortHop = (): void => hop.abort();
-
-  function extendDeadline(): void {
-    cancelDeadline();
-    cancelDeadline = library.clock.after(FETCH_TIMEOUT_MS, () => {
-      timedOut = true;
-      abortHop();
-    });
-  }
+  const limit = createTimeLimit(library.clock, FETCH_TIMEOUT_MS, abortHop);
 
   signal?.addEventListener('abort', abortHop);
-  extendDeadline();
   let redirects = 0;
   try {
     let url = parseWebAddress(target.url);
     let { allowPrivate } = target;
-    for (; redirects <= MAX_REDIRECTS && !timedOut; redirects++) {
+    for (; redirects <= MAX_REDIRECTS && !limit.isUsedUp(); redirects++) {
       throwIfCancelled(signal);
       if (!url) throw fetchError('not-web');
-      const response = await getLogged(errand, url, { ...target, allowPrivate }, hop.signal);
+      const response = await getLogged(errand, url, { ...target, allowPrivate }, hop.signal, limit);
       const location = REDIRECTS.includes(response.status) ? response.header('location') : null;
       if (location === null) {
         if (response.status < 200 || response.status > 299) throw fetchError(failureOf(response.status));
-        return await consume({ ...response, url, extendDeadline });
+        return await consume({ ...response, url, extendDeadline: limit.renew });
       }
       url = parseWebAddress(location.includes('#') ? location : location + url.hash, url);
       allowPrivate &&= response.isPrivate;
@@ -89,9 +81,8 @@ export async function request<Result>(
     throwIfCancelled(signal);
     if (target.isOwn && redirects === 0 && hasCode(error, 'private-address'))
       throw fetchError('needs-permission');
-    throw timedOut ? fetchError('timeout', error) : error;
+    throw limit.isUsedUp() ? fetchError('timeout', error) : error;
   } finally {
-    cancelDeadline();
     signal?.removeEventListener('abort', abortHop);
     abortHop();
   }
@@ -115,6 +106,7 @@ async function getLogged(
   url: URL,
   { purpose, allowPrivate }: Target,
   signal: AbortSignal,
+  limit: TimeLimit,
 ): Promise<NetworkResponse> {
   const looksPrivate = isPrivateHost(url.hostname);
   if (looksPrivate && !allowPrivate) throw fetchError('private-address');
@@ -123,14 +115,16 @@ async function getLogged(
   const sent = url.href.replace(/#.*/s, '');
   const entryId = await logRequest(library, { itemId, purpose, url: sent });
   try {
-    const response = await network.get({ url: sent, accept: ACCEPT[purpose], allowPrivate, signal });
+    const response = await limit.spendOn(
+      network.get({ url: sent, accept: ACCEPT[purpose], allowPrivate, signal }),
+    );
     await logAnswer(library, entryId, response.status);
     return {
       status: response.status,
       isPrivate: response.isPrivate || looksPrivate,
       header: (name) => response.header(name),
       read: () =>
-        response.read().catch((error: unknown) => {
+        limit.spendOn(response.read()).catch((error: unknown) => {
           throw error instanceof AppError ? error : fetchError('unreachable', error);
         }),
     };
