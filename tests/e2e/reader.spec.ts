@@ -17,7 +17,16 @@ async function openAnthology(page: Page, site: Site) {
 
 /** Whether the paragraph's first line is the first one under the top bar. */
 async function expectAtTop(page: Page, number: number) {
-  await expect.poll(async () => Math.abs((await part(page, number).boundingBox())!.y - 56)).toBeLessThan(16);
+  const sidesOfBar = (paragraph: Element) => {
+    const halfLine = parseFloat(getComputedStyle(paragraph).lineHeight) / 2;
+    const lineBefore = paragraph.previousElementSibling!.getBoundingClientRect().bottom - halfLine;
+    const firstLine = paragraph.getBoundingClientRect().top + halfLine;
+    // A font may set its letters a little off the line's middle.
+    return { isLineBeforeCovered: lineBefore < 56 + 3, isFirstLineShown: firstLine > 56 - 3 };
+  };
+  await expect
+    .poll(() => part(page, number).evaluate(sidesOfBar))
+    .toEqual({ isLineBeforeCovered: true, isFirstLineShown: true });
 }
 
 test('keeps the place through a turn, another screen, a font change and a restart', async ({
