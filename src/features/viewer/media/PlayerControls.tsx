@@ -16,6 +16,8 @@ import { useTheme } from '../../../ui/use-theme';
 import type { Playback } from './use-playback';
 
 const SKIP_SECONDS = 10;
+/** The phones' slider makes a list of all its steps at every render. */
+const MOST_STEPS = 1000;
 
 export function PlayerControls({
   playback,
@@ -34,7 +36,7 @@ export function PlayerControls({
         valueText={`${now} of ${whole}`}
         value={seconds}
         max={durationSec}
-        step={durationSec > 100 ? 1 : 0.1}
+        step={durationSec > 100 ? Math.ceil(durationSec / MOST_STEPS) : 0.1}
         color={colors.accent}
         trackColor={colors.muted}
         onSlide={playback.point}
