@@ -1,4 +1,5 @@
 import type { Library } from '../core/db/library';
+import { warmCache } from '../core/db/warm-cache';
 import { startWorker } from '../core/db/worker';
 import { startSweeper } from '../core/files/sweep';
 import { purgeDeletedItems } from '../core/items/delete-items';
@@ -22,6 +23,7 @@ export function startBackgroundWork(library: Library): () => void {
     const patient = givingWay(library);
     stops.push(
       startWorker(library, [], (signal) => purgeDeletedItems(patient, { deletedBy: openedAt, signal })),
+      startWorker(library, [], (signal) => warmCache(patient, signal)),
       startFetchQueue(library, network, makeThumbnail, patient),
       startIndexer(patient),
       startSweeper(patient),
