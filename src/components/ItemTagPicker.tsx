@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { tagItems, untagItems } from '../core/tags/item-tags';
 import { readTagsInUse } from '../core/tags/read-tags';
+import { useTags } from '../state/queries';
 import { useAction } from '../state/use-action';
 import { useLibraryQuery } from '../state/use-library-query';
 import { Sheet } from '../ui/Sheet';
@@ -22,6 +23,8 @@ export function ItemTagPicker({
     (library) => readTagsInUse(library, itemIds),
     ['tags'],
   );
+  // Asked for now, so that the picker need not be drawn twice.
+  useTags();
   if (inUse.error) {
     return (
       <Sheet title="Tags" onClose={onClose}>

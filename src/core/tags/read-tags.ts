@@ -33,6 +33,11 @@ export function readOfferedTags(library: Library): Promise<OfferedTag[]> {
   );
 }
 
+/** Null when the tag has been deleted. */
+export async function readTagName({ db }: Library, id: number): Promise<string | null> {
+  return (await db.selectFrom('tags').select('name').where('id', '=', id).executeTakeFirst())?.name ?? null;
+}
+
 async function readAll<Row>({ db }: Library, field: RawBuilder<unknown>): Promise<Row[]> {
   const { rows } = await sql<{ tags: string }>`
     SELECT json_group_array(json_object('id', id, 'name', name, 'color', color, ${field})) AS tags

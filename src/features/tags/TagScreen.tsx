@@ -2,16 +2,20 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { DeletedScreen } from '../../components/DeletedScreen';
 import { ShelfScreen } from '../../components/item-list/ShelfScreen';
-import { useTags } from '../../state/queries';
+import { readTagName } from '../../core/tags/read-tags';
 import type { ScreenProps } from '../../state/routes';
+import { useLibraryQuery } from '../../state/use-library-query';
 
 export function TagScreen({ route: { params } }: ScreenProps<'Tag'>): ReactNode {
-  const { data: tags, isFetching } = useTags();
-  const tag = tags?.find(({ id }) => id === params.tagId);
-  if (tags && !isFetching && !tag) return <DeletedScreen noun="tag" />;
+  const { data: name } = useLibraryQuery(
+    ['tag-name', params.tagId],
+    (library) => readTagName(library, params.tagId),
+    ['tags', 'purged'],
+  );
+  if (name === null) return <DeletedScreen noun="tag" />;
   return (
     <ShelfScreen
-      title={tag?.name}
+      title={name}
       shelf={params}
       icon={Tag}
       hint="Select items in the Library and choose Tag, or pick this tag as you save."
