@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListedItem } from '../core/items/item-rows';
 import { fetchAgain } from '../core/links/link-actions';
@@ -16,6 +16,7 @@ import { LAYOUT, MARGIN } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
 import { useTheme } from '../ui/use-theme';
 import { factsOf, sourceOf } from './item-words';
+import { ReadAhead } from './ReadAhead';
 import { TagChips } from './TagChip';
 import { Thumbnail } from './Thumbnail';
 
@@ -46,6 +47,7 @@ export const ItemRow = memo(function ItemRow({
   const { colors } = useTheme();
   const isSelecting = selected !== undefined;
   const facts = factsOf(item);
+  const [isPressed, setPressed] = useState(false);
   function hold(): void {
     feelGrip();
     onLongPress?.(item);
@@ -57,6 +59,8 @@ export const ItemRow = memo(function ItemRow({
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={selected}
         onPress={() => onPress(item)}
+        onPressIn={() => setPressed(true)}
+        onPressOut={() => setPressed(false)}
         onLongPress={onLongPress && hold}
         accessibilityActions={actions?.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -97,6 +101,7 @@ export const ItemRow = memo(function ItemRow({
         </View>
         {item.thumbnailPath ? <Thumbnail path={item.thumbnailPath} /> : null}
       </Touch>
+      {isPressed && !isSelecting && item.type === 'article' && <ReadAhead itemId={item.id} />}
       {!isSelecting && (item.fetchState === 'failed' || item.archived === 1) && <Remedies item={item} />}
       <Hairline />
     </View>

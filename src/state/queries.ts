@@ -1,6 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type CollectionNode, readCollectionTree } from '../core/collections/collection-tree';
-import type { Item } from '../core/db/schema';
+import type { Highlight, Item } from '../core/db/schema';
+import { textToHtml } from '../core/extract/clean-html';
+import { listHighlights } from '../core/highlights/highlights';
+import { readBody } from '../core/items/body';
 import { readItemRows } from '../core/items/item-rows';
 import { readItem } from '../core/items/read-item';
 import { type ItemTag, type OfferedTag, readOfferedTags } from '../core/tags/read-tags';
@@ -18,6 +21,23 @@ export function useItemTags(itemId: number): UseQueryResult<ItemTag[]> {
     async (library) => (await readItemRows(library, [itemId]))[0]?.tags ?? [],
     ['tags'],
   );
+}
+
+export function useArticle(itemId: number): UseQueryResult<{ text: string; html: string }> {
+  return useLibraryQuery(
+    ['article', itemId],
+    async (library) => {
+      const { text = '', html } = (await readBody(library, itemId)) ?? {};
+      return { text, html: html ?? textToHtml(text) };
+    },
+    [`body:${itemId}`],
+  );
+}
+
+export function useHighlights(itemId: number): UseQueryResult<Highlight[]> {
+  return useLibraryQuery(['highlights', itemId], (library) => listHighlights(library, itemId), [
+    'highlights',
+  ]);
 }
 
 export function useTags(): UseQueryResult<OfferedTag[]> {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking } from 'react-native';
 import { listHighlights } from '../../src/core/highlights/highlights';
+import * as bodies from '../../src/core/items/body';
 import { readItem } from '../../src/core/items/read-item';
 import type { FromPage, ToPage } from '../../src/reader-page/protocol';
 import { READY } from '../../src/sandbox-page/handshake';
@@ -44,6 +45,21 @@ test('the web view goes nowhere, and a link opens only when the owner asks', asy
   expect(Linking.openURL).not.toHaveBeenCalled();
   await fireEvent.press(screen.getByText('Open'));
   expect(Linking.openURL).toHaveBeenCalledWith(url);
+});
+
+test('an article is read while the finger is still down, and not again when it opens', async () => {
+  const library = await launchApp();
+  await addItem(library, { title: BASIL.title, text: 'Basil' });
+  const reads = jest.spyOn(bodies, 'readBody');
+  const [title] = await screen.findAllByText(BASIL.title);
+  await fireEvent(title, 'pressIn');
+  await waitFor(() => expect(reads).toHaveBeenCalled());
+  await fireEvent.press(title);
+  await screen.findByLabelText('Article');
+  await post(READY);
+  await expectSent('article', { article: { html: '<p>Basil</p>' } });
+  expect(reads).toHaveBeenCalledTimes(1);
+  reads.mockRestore();
 });
 
 test('a web view that the phone kills comes back at the same place, with its highlights', async () => {

@@ -5,16 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Loaded } from '../../components/Loaded';
 import type { Highlight, Item } from '../../core/db/schema';
-import { textToHtml } from '../../core/extract/clean-html';
-import { readBody } from '../../core/items/body';
 import { openLink } from '../../platform/open-link';
 import type { FromPage, Place, Target } from '../../reader-page/protocol';
 import { noteActivity } from '../../state/activity';
 import { useIsSpeaking } from '../../state/listening';
+import { useArticle } from '../../state/queries';
 import { type ItemTarget, useNavigator } from '../../state/routes';
 import { useAction } from '../../state/use-action';
 import { useItemActions } from '../../state/use-item-actions';
-import { useLibraryQuery } from '../../state/use-library-query';
 import { useReading } from '../../state/use-reading';
 import { Screen } from '../../ui/Screen';
 import { LAYOUT } from '../../ui/tokens';
@@ -43,14 +41,7 @@ export function ArticleView({ item, target, highlights }: Props): ReactNode {
   const act = useAction();
   const navigator = useNavigator();
   const { archive, restore } = useItemActions();
-  const body = useLibraryQuery(
-    ['article', itemId],
-    async (library) => {
-      const { text = '', html } = (await readBody(library, itemId)) ?? {};
-      return { text, html: html ?? textToHtml(text) };
-    },
-    [`body:${itemId}`],
-  );
+  const body = useArticle(itemId);
   // The player keeps the place and the time itself.
   const reading = useReading(itemId, useIsSpeaking(itemId));
   const [page, setPage] = useState<Page>(null);

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import type { Item } from '../../core/db/schema';
-import { listHighlights } from '../../core/highlights/highlights';
+import { useHighlights } from '../../state/queries';
 import type { ItemTarget } from '../../state/routes';
-import { useLibraryQuery } from '../../state/use-library-query';
 import { ArticleView } from './ArticleView';
 import { LinkView } from './LinkView';
 
 export function Reader({ item, target }: { item: Item; target: ItemTarget }): ReactNode {
-  const highlights = useLibraryQuery(['highlights', item.id], (library) => listHighlights(library, item.id), [
-    'highlights',
-  ]);
+  const highlights = useHighlights(item.id);
   return item.type === 'link' ? (
     <LinkView item={item} highlights={highlights.data ?? []} />
   ) : (
