@@ -10,6 +10,15 @@ export interface Task<Progress = number> {
 
 /** A little under a frame at 60 Hz. */
 const SLICE_MS = 12;
+/** From a finger's landing to the answer on the screen. */
+const ANSWER_MS = 250;
+
+let touchedAt = -Infinity;
+
+/** Long work stands aside for a moment, or a slice of it would come between every two reads of the answer. */
+export function makeWayForTouch(): void {
+  touchedAt = Date.now();
+}
 
 /**
  * For long work on the thread that also draws the screen. Await the returned function between
@@ -18,7 +27,7 @@ const SLICE_MS = 12;
 export function createPacer(signal?: AbortSignal): () => Promise<void> {
   let sliceStart = Date.now();
   return async () => {
-    if (Date.now() - sliceStart >= SLICE_MS) {
+    while (Date.now() - sliceStart >= SLICE_MS || Math.abs(Date.now() - touchedAt) < ANSWER_MS) {
       await nextTurn();
       sliceStart = Date.now();
     }

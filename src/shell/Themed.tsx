@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { ROOT_PROPS } from '../platform/display';
 import { setSystemLook } from '../platform/system-look';
-import { noteActivity } from '../state/activity';
+import { noteActivity, noteTouch } from '../state/activity';
 import type { ThemeName } from '../ui/themes';
 import { LAYOUT } from '../ui/tokens';
 import { ThemeContext, useChosenTheme } from '../ui/use-theme';
@@ -30,8 +30,8 @@ export function Themed({
       <NavigationBar style={ink} />
       <View
         {...ROOT_PROPS}
-        onPointerDown={noteActivity}
-        onTouchStart={noteActivity}
+        onPointerDown={noteTouch}
+        onTouchStart={noteTouch}
         onTouchMove={noteActivity}
         onKeyDownCapture={noteActivity}
         style={[LAYOUT.fill, { backgroundColor }]}

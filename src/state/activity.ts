@@ -1,5 +1,6 @@
 import { sleep } from '../core/clock';
 import type { Library } from '../core/db/library';
+import { makeWayForTouch } from '../core/pace';
 
 /** Long enough for a finger to lift, and for what it asked for to be drawn. */
 const TAP_MS = 400;
@@ -11,6 +12,12 @@ let lastWrite: Promise<unknown> = Promise.resolve();
 /** The shell calls this at every touch and key press. */
 export function noteActivity(): void {
   lastActiveAt = Date.now();
+}
+
+/** The same for a finger that lands, which may be a tap. */
+export function noteTouch(): void {
+  noteActivity();
+  makeWayForTouch();
 }
 
 /** For how long the owner has left the app alone. */
